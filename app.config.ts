@@ -1,0 +1,31 @@
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+
+/** Encodes version 1.2.3 as 10203, so the build number rises with every release. */
+const getBuildNumber = (version: string): number =>
+    version.split('.').reduce((buildNumber, part) => buildNumber * 100 + Number(part), 0);
+
+/** Extends app.json. `APP_VARIANT=development` changes the name and identifier, so both variants install together. */
+const createConfig = ({ config }: ConfigContext): ExpoConfig => {
+    const isDevelopment = process.env.APP_VARIANT === 'development';
+    const productionId = process.env.LINTEL_APPLICATION_ID ?? 'app.lintel';
+    const applicationId = isDevelopment ? `${productionId}.dev` : productionId;
+    const buildNumber = getBuildNumber(config.version ?? '0.0.0');
+
+    return {
+        ...config,
+        name: isDevelopment ? 'Lintel Dev' : 'Lintel',
+        slug: 'lintel',
+        scheme: [isDevelopment ? 'lintel-dev' : 'lintel', applicationId],
+        ios: { ...config.ios, bundleIdentifier: applicationId, buildNumber: String(buildNumber) },
+        android: { ...config.android, package: applicationId, versionCode: buildNumber },
+        extra: {
+            LINTEL_FIREBASE_API_KEY: process.env.LINTEL_FIREBASE_API_KEY,
+            LINTEL_FIREBASE_AUTH_DOMAIN: process.env.LINTEL_FIREBASE_AUTH_DOMAIN,
+            LINTEL_FIREBASE_PROJECT_ID: process.env.LINTEL_FIREBASE_PROJECT_ID,
+            LINTEL_FIREBASE_APP_ID: process.env.LINTEL_FIREBASE_APP_ID,
+            LINTEL_FORCE_LONG_POLLING: process.env.LINTEL_FORCE_LONG_POLLING,
+        },
+    };
+};
+
+export default createConfig;
