@@ -1,0 +1,41 @@
+import type { z } from 'zod';
+
+import { activityEventSchema } from './records/activityEvent';
+import { assetSchema } from './records/asset';
+import { clientSchema } from './records/client';
+import { creditBalanceSchema, ledgerEntrySchema } from './records/credits';
+import { membershipSchema } from './records/membership';
+import { projectSchema } from './records/project';
+import { userSchema } from './records/user';
+import { versionSchema } from './records/version';
+import { workspaceSchema } from './records/workspace';
+
+const SCHEMAS = {
+    activityEvents: activityEventSchema,
+    assets: assetSchema,
+    clients: clientSchema,
+    creditBalances: creditBalanceSchema,
+    creditLedger: ledgerEntrySchema,
+    memberships: membershipSchema,
+    projects: projectSchema,
+    users: userSchema,
+    versions: versionSchema,
+    workspaces: workspaceSchema,
+};
+
+export type CollectionName = keyof typeof SCHEMAS;
+type Records = { [Name in CollectionName]: z.infer<(typeof SCHEMAS)[Name]> };
+export type RecordOf<Name extends CollectionName> = Records[Name];
+
+/** The collections whose records have all the fields of `Fields`. */
+export type CollectionWith<Fields> = {
+    [Name in CollectionName]: RecordOf<Name> extends Fields ? Name : never;
+}[CollectionName];
+
+/** Equality filters by field. An array value matches any of its elements. */
+export type RecordFilters<Name extends CollectionName> = {
+    [Field in keyof RecordOf<Name>]?: RecordOf<Name>[Field] | RecordOf<Name>[Field][];
+};
+
+export const getRecordSchema = <Name extends CollectionName>(collectionName: Name): z.ZodType<RecordOf<Name>> =>
+    SCHEMAS[collectionName] as unknown as z.ZodType<RecordOf<Name>>;

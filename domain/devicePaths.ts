@@ -1,0 +1,19 @@
+type WorkspaceScope = { userId: string; workspaceId: string };
+
+export const SIGNED_IN_USER_PATH = 'signed-in-user.json';
+
+/** Outlives sign-out. Only work that exists nowhere else belongs here: pending scans and drafts. */
+export const getUserDirectory = (userId: string): string => `users/${userId}`;
+
+/** Removed at sign-out. */
+export const getCacheDirectory = (userId: string): string => `${getUserDirectory(userId)}/cache`;
+
+export const getWorkspaceCachesDirectory = (userId: string): string => `${getCacheDirectory(userId)}/workspaces`;
+
+/** Also removed when the user stops being a member. */
+export const getWorkspaceCacheDirectory = ({ userId, workspaceId }: WorkspaceScope): string =>
+    `${getWorkspaceCachesDirectory(userId)}/${workspaceId}`;
+
+/** Where media that the user keeps on the device is stored. */
+export const getKeptMediaPath = (scope: WorkspaceScope, storageKey: string): string =>
+    `${getWorkspaceCacheDirectory(scope)}/media/${storageKey}`;

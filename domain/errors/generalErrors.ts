@@ -1,0 +1,15 @@
+export const GENERAL_ERROR_MESSAGES = {
+    offline: 'Needs internet',
+    unreachable: "We can't reach Lintel right now. Check your connection and try again.",
+    unauthenticated: "We couldn't confirm your sign-in. Check your connection and try again.",
+    permission_denied: "You don't have permission to do that.",
+    not_owner: 'Only the person who added this can change it.',
+    device_read_only: "This can't be changed on this device.",
+    not_found: 'This item is no longer available.',
+    project_unavailable: 'This project has been deleted.',
+    invalid_input: "Something in this request isn't valid. Check it and try again.",
+    upload_failed: "The upload didn't finish. Try again.",
+    download_failed: "The download didn't finish. Try again.",
+    image_unreadable: 'This file is damaged and could not be opened.',
+    unknown: 'Something went wrong. Try again.',
+} as const;

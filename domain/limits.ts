@@ -1,0 +1,10 @@
+export const MAX_NAME_LENGTH = 120;
+export const MAX_NOTE_LENGTH = 500;
+export const MAX_PROMPT_LENGTH = 1000;
+export const MIN_PASSWORD_LENGTH = 8;
+
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const MAX_PHOTO_BYTES = 25 * BYTES_PER_MEGABYTE;
+export const MAX_PHOTO_SIDE_PX = 4096;
+export const MAX_UPLOAD_BYTES = 100 * BYTES_PER_MEGABYTE;
+export const MAX_KEYS_PER_SIGNING_CALL = 100;

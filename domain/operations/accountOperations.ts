@@ -1,0 +1,8 @@
+import { z } from 'zod';
+
+import { nameSchema } from '../records/fields';
+import type { OperationDefinitions } from './definition';
+
+export const ACCOUNT_OPERATIONS = {
+    initializeAccount: { permission: null, input: z.object({ name: nameSchema.nullable() }), output: z.null() },
+} satisfies OperationDefinitions;

@@ -1,0 +1,14 @@
+import type { z } from 'zod';
+
+import { ACCOUNT_OPERATIONS } from './accountOperations';
+import { MEDIA_OPERATIONS } from './mediaOperations';
+
+/** The contract between app and server: everything the `runOperation` callable accepts. */
+export const OPERATIONS = {
+    ...ACCOUNT_OPERATIONS,
+    ...MEDIA_OPERATIONS,
+};
+
+export type OperationName = keyof typeof OPERATIONS;
+export type OperationInput<Name extends OperationName> = z.infer<(typeof OPERATIONS)[Name]['input']>;
+export type OperationOutput<Name extends OperationName> = z.infer<(typeof OPERATIONS)[Name]['output']>;

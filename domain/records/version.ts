@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import { idSchema, projectChildFields, timestampSchema } from './fields';
+import { storedImageSchema } from './storedImage';
+
+export const versionSchema = z.object({
+    ...projectChildFields,
+    number: z.int().positive(),
+    assetId: idSchema,
+    /** The asset's image, repeated so that the history needs no read per row. */
+    image: storedImageSchema,
+    /** The image that the render was made from: the "Before" of its comparison. */
+    sourceAssetId: idSchema,
+    sourceImage: storedImageSchema,
+    parentVersionId: idSchema.nullable(),
+    restoredFromNumber: z.int().nullable(),
+    /** The job that holds the marks and options behind this version. */
+    jobId: idSchema.nullable(),
+    prompt: z.string(),
+    note: z.string(),
+    authorId: idSchema,
+    authorName: z.string(),
+    createdAt: timestampSchema,
+});
+
+export type Version = z.infer<typeof versionSchema>;

@@ -1,0 +1,184 @@
+rules_version = '2';
+
+// Anything not allowed here is written only by Cloud Functions, which bypass these rules.
+// No rule allows a delete: a delete cannot carry a device tag, so deletes are operations.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function getPath(collectionName, id) {
+      return /databases/$(database)/documents/$(collectionName)/$(id);
+    }
+
+    function isUser(userId) {
+      return request.auth != null && request.auth.uid == userId;
+    }
+
+    function getMembershipPath(workspaceId) {
+      return getPath('memberships', workspaceId + '_' + request.auth.uid);
+    }
+
+    function isMember(workspaceId) {
+      return request.auth != null && exists(getMembershipPath(workspaceId));
+    }
+
+    function hasRole(workspaceId, roles) {
+      return isMember(workspaceId) && get(getMembershipPath(workspaceId)).data.role in roles;
+    }
+
+    // A missing document is readable, so that a screen can tell "deleted" from "refused".
+    function canReadWorkspaceDocument() {
+      return request.auth != null && (resource == null || isMember(resource.data.workspaceId));
+    }
+
+    function isText(value, minLength, maxLength) {
+      return value is string && value.size() >= minLength && value.size() <= maxLength;
+    }
+
+    function isName(value) {
+      return isText(value, 1, 120) && value.trim().size() > 0;
+    }
+
+    function isTagged(deviceClasses) {
+      return request.resource.data.deviceClass in deviceClasses && request.resource.data.updatedAt == request.time;
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys()
+        .hasOnly(fields.concat(['deviceClass', 'updatedAt']));
+    }
+
+    function isEditingOwner(deviceClasses) {
+      return isUser(request.resource.data.ownerId)
+        && hasRole(request.resource.data.workspaceId, ['admin', 'designer'])
+        && isTagged(deviceClasses);
+    }
+
+    function canCreate(id, fields, deviceClasses) {
+      let allFields = fields.concat(['workspaceId', 'ownerId', 'createdAt', 'deviceClass', 'updatedAt']);
+      return isEditingOwner(deviceClasses)
+        && id.matches('[A-Za-z0-9_-]{1,128}')
+        && request.resource.data.keys().hasAll(allFields)
+        && request.resource.data.keys().hasOnly(allFields)
+        && request.resource.data.createdAt == request.time;
+    }
+
+    // workspaceId and ownerId are never among `fields`, so they cannot change.
+    function canUpdate(fields, deviceClasses) {
+      return isEditingOwner(deviceClasses) && changesOnly(fields);
+    }
+
+    function isOpenInWorkspace(collectionName, id) {
+      let target = get(getPath(collectionName, id)).data;
+      return target.workspaceId == request.resource.data.workspaceId && !target.get('isDeleting', false);
+    }
+
+    // True when `field` is null, unchanged, or the id of a document of `collectionName` in the same workspace.
+    function isValidReference(field, collectionName) {
+      let id = request.resource.data[field];
+      return id == null
+        || (resource != null && resource.data[field] == id)
+        || (id is string && isOpenInWorkspace(collectionName, id));
+    }
+
+    match /users/{userId} {
+      allow get: if isUser(userId);
+      allow update: if isUser(userId)
+        && isTagged(['phone', 'tablet', 'web'])
+        && changesOnly(['name', 'unitSystem', 'lastWorkspaceId'])
+        && isName(request.resource.data.name)
+        && request.resource.data.unitSystem in ['metric', 'imperial']
+        && (request.resource.data.lastWorkspaceId == resource.data.lastWorkspaceId
+          || isMember(request.resource.data.lastWorkspaceId));
+    }
+
+    match /workspaces/{workspaceId} {
+      allow get: if isMember(workspaceId);
+      allow update: if isUser(resource.data.ownerId)
+        && hasRole(workspaceId, ['admin', 'designer'])
+        && isTagged(['tablet', 'web'])
+        && changesOnly(['name'])
+        && isName(request.resource.data.name);
+    }
+
+    match /memberships/{id} {
+      allow read: if isUser(resource.data.userId) || isMember(resource.data.workspaceId);
+    }
+
+    match /invitations/{id} {
+      allow read: if hasRole(resource.data.workspaceId, ['admin']);
+    }
+
+    match /projects/{id} {
+      function isValidProject() {
+        return isName(request.resource.data.name)
+          && request.resource.data.status in ['active', 'archived']
+          && isValidReference('clientId', 'clients');
+      }
+
+      allow read: if canReadWorkspaceDocument();
+      allow create: if canCreate(id, ['name', 'status', 'clientId'], ['tablet', 'web']) && isValidProject();
+      allow update: if canUpdate(['name', 'status', 'clientId'], ['tablet', 'web'])
+        && !resource.data.get('isDeleting', false)
+        && isValidProject();
+    }
+
+    match /clients/{id} {
+      allow read: if canReadWorkspaceDocument();
+    }
+
+    match /opportunities/{id} {
+      allow read: if canReadWorkspaceDocument();
+    }
+
+    match /sofaConfigs/{id} {
+      allow read: if canReadWorkspaceDocument();
+    }
+
+    match /moodboards/{id} {
+      allow read: if canReadWorkspaceDocument();
+    }
+
+    match /assets/{id} {
+      allow read: if canReadWorkspaceDocument();
+    }
+
+    match /versions/{id} {
+      allow read: if canReadWorkspaceDocument();
+    }
+
+    match /generationJobs/{id} {
+      allow read: if canReadWorkspaceDocument();
+    }
+
+    match /scans/{id} {
+      allow read: if canReadWorkspaceDocument();
+    }
+
+    match /shopLookResults/{id} {
+      allow read: if canReadWorkspaceDocument();
+    }
+
+    match /activityEvents/{id} {
+      allow read: if canReadWorkspaceDocument();
+    }
+
+    match /consents/{id} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    match /creditLedger/{id} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    match /creditBalances/{userId} {
+      allow get: if isUser(userId);
+    }
+
+    match /catalogItems/{id} {
+      allow read: if request.auth != null;
+    }
+
+    match /featureFlags/{id} {
+      allow read: if request.auth != null;
+    }
+  }
+}

@@ -1,0 +1,28 @@
+import { once } from 'es-toolkit';
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { onInit } from 'firebase-functions/v2/core';
+
+import { createActivityTriggers } from './activity/createActivityTriggers';
+import type { Dependencies, ExternalDependencies } from './dependencies';
+import { createOperationCallable } from './operations/createOperationCallable';
+
+/**
+ * Returns every deployed function by name. `createExternalDependencies` runs when an instance starts, not while the
+ * Firebase CLI lists the functions, because settings and secrets are unavailable then.
+ */
+export const createFunctions = (createExternalDependencies: () => ExternalDependencies): Record<string, unknown> => {
+    const app = initializeApp();
+    const getDependencies = once((): Dependencies => ({
+        ...createExternalDependencies(),
+        auth: getAuth(app),
+        firestore: getFirestore(app),
+    }));
+    onInit(getDependencies);
+
+    return {
+        runOperation: createOperationCallable(getDependencies),
+        ...createActivityTriggers(getDependencies),
+    };
+};

@@ -1,0 +1,54 @@
+import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
+
+import type { CollectionName, RecordOf } from '@/domain/collections';
+import { convertTimestamps } from '@/domain/records/fields';
+
+export type TransactionScope = { firestore: Firestore; transaction: Transaction };
+
+/** Twice the SDK's default, since many requests can contend for one balance or one project. */
+const MAX_TRANSACTION_ATTEMPTS = 10;
+
+export const runTransaction = <Result>(
+    firestore: Firestore,
+    run: (scope: TransactionScope) => Promise<Result>,
+): Promise<Result> =>
+    firestore.runTransaction((transaction) => run({ firestore, transaction }), {
+        maxAttempts: MAX_TRANSACTION_ATTEMPTS,
+    });
+
+/** Converts record fields to their stored form: without `id`, and with Firestore timestamps. */
+export const serializeFields = ({ id, ...fields }: { id?: string }): Record<string, unknown> =>
+    convertTimestamps(fields, (value) => (typeof value === 'number' ? Timestamp.fromMillis(value) : value));
+
+/** Fails the transaction if the record already exists. */
+export const createRecord = <Name extends CollectionName>(
+    { firestore, transaction }: TransactionScope,
+    collectionName: Name,
+    record: RecordOf<Name>,
+): void => {
+    transaction.create(firestore.collection(collectionName).doc(record.id), serializeFields(record));
+};
+
+export const setRecord = <Name extends CollectionName>(
+    { firestore, transaction }: TransactionScope,
+    collectionName: Name,
+    record: RecordOf<Name>,
+): void => {
+    transaction.set(firestore.collection(collectionName).doc(record.id), serializeFields(record));
+};
+
+export const updateRecord = <Name extends CollectionName>(
+    { firestore, transaction }: TransactionScope,
+    collectionName: Name,
+    changes: { id: string } & Partial<RecordOf<Name>>,
+): void => {
+    transaction.update(firestore.collection(collectionName).doc(changes.id), serializeFields(changes));
+};
+
+export const deleteRecord = (
+    { firestore, transaction }: TransactionScope,
+    collectionName: CollectionName,
+    id: string,
+): void => {
+    transaction.delete(firestore.collection(collectionName).doc(id));
+};

@@ -1,0 +1,16 @@
+import type { OperationInput, OperationName, OperationOutput } from '@/domain/operations/operations';
+import type { DeviceClass } from '@/domain/permissions';
+
+import type { Dependencies } from '../dependencies';
+
+export type OperationContext = Dependencies & { userId: string; deviceClass: DeviceClass };
+
+/** Runs after authentication, input validation and the role and device checks. */
+export type OperationHandler<Name extends OperationName> = (
+    context: OperationContext,
+    input: OperationInput<Name>,
+) => Promise<OperationOutput<Name>>;
+
+export type OperationHandlers<Definitions> = {
+    [Name in keyof Definitions & OperationName]: OperationHandler<Name>;
+};
