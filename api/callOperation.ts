@@ -1,0 +1,16 @@
+import { httpsCallable } from 'firebase/functions';
+
+import type { OperationInput, OperationName, OperationOutput } from '@/domain/operations/operations';
+import type { Backend } from '@/services/types';
+
+import { throwDomainError } from './convertFirebaseError';
+
+export const callOperation = async <Name extends OperationName>(
+    { firebase, deviceClass }: Backend,
+    operation: Name,
+    input: OperationInput<Name>,
+): Promise<OperationOutput<Name>> => {
+    const runOperation = httpsCallable<unknown, OperationOutput<Name>>(firebase.functions, 'runOperation');
+    const { data } = await runOperation({ operation, deviceClass, input }).catch(throwDomainError);
+    return data;
+};

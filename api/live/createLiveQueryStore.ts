@@ -1,0 +1,92 @@
+import type { Firestore } from 'firebase/firestore';
+
+import type { CollectionName } from '@/domain/collections';
+
+import { writeDeviceFile } from '../deviceFiles';
+import { fetchRecords } from './firestoreRecords';
+import { getLiveQueryOptions, getScopeKey, type LiveQueryScope, type LiveState } from './liveQueryOptions';
+import { mergePages } from './mergePages';
+import { getQueryFile } from './queryFile';
+import type { LiveRecord, RecordQuery } from './recordQuery';
+import { startListener } from './startListener';
+
+/** A listener outlives its last screen by this long, so that going back and forth does not read the list again. */
+const RELEASE_DELAY_MS = 5000;
+
+type Listener = {
+    workspaceId: string | null;
+    subscriberCount: number;
+    releaseTimer?: ReturnType<typeof setTimeout>;
+    start: () => () => void;
+    stop: () => void;
+};
+
+export type LiveQueryStore = LiveQueryScope & {
+    /** Keeps one listener running for all subscribers of `query`. Returns the release function. */
+    retain<Name extends CollectionName>(query: RecordQuery<Name>): () => void;
+    /** Reads `query` from the server into memory and its device file. */
+    download<Name extends CollectionName>(query: RecordQuery<Name>): Promise<LiveRecord<Name>[]>;
+    /** Starts every listener anew, which also revives one that an error ended. */
+    restartListeners(): void;
+    /** Stops a workspace's listeners and drops its results from memory. */
+    forgetWorkspace(workspaceId: string): void;
+    stopListeners(): void;
+};
+
+/** One store serves one signed-in user. */
+export const createLiveQueryStore = (scope: LiveQueryScope & { firestore: Firestore }): LiveQueryStore => {
+    const { queryClient, deviceStorage, userId, firestore } = scope;
+    const listeners = new Map<string, Listener>();
+
+    const removeListener = (listener: Listener, listenerKey: string): void => {
+        clearTimeout(listener.releaseTimer);
+        listener.stop();
+        listeners.delete(listenerKey);
+    };
+
+    const retain = <Name extends CollectionName>(query: RecordQuery<Name>): (() => void) => {
+        const listenerKey = JSON.stringify(query);
+        const start = (): (() => void) => startListener(scope, query);
+        const { workspaceId } = query;
+        const listener = listeners.get(listenerKey) ?? { workspaceId, subscriberCount: 0, start, stop: start() };
+        listeners.set(listenerKey, listener);
+        clearTimeout(listener.releaseTimer);
+        listener.subscriberCount += 1;
+
+        return () => {
+            listener.subscriberCount -= 1;
+            if (listener.subscriberCount > 0 || listeners.get(listenerKey) !== listener) return;
+            listener.releaseTimer = setTimeout(() => removeListener(listener, listenerKey), RELEASE_DELAY_MS);
+        };
+    };
+
+    const download = async <Name extends CollectionName>(query: RecordQuery<Name>): Promise<LiveRecord<Name>[]> => {
+        const options = getLiveQueryOptions(scope, query);
+        const serverPage = await fetchRecords(firestore, query);
+        const state = await queryClient.ensureQueryData(options);
+        const page = mergePages(query, serverPage, state.page);
+        queryClient.setQueryData<LiveState<Name>>(options.queryKey, { ...state, page, error: null });
+        await writeDeviceFile(deviceStorage, getQueryFile(userId, query), page);
+        return serverPage.records;
+    };
+
+    return {
+        queryClient,
+        deviceStorage,
+        userId,
+        retain,
+        download,
+        restartListeners: () =>
+            listeners.forEach((listener) => {
+                listener.stop();
+                listener.stop = listener.start();
+            }),
+        forgetWorkspace: (workspaceId) => {
+            listeners.forEach((listener, listenerKey) => {
+                if (listener.workspaceId === workspaceId) removeListener(listener, listenerKey);
+            });
+            queryClient.removeQueries({ queryKey: getScopeKey(userId, workspaceId) });
+        },
+        stopListeners: () => listeners.forEach(removeListener),
+    };
+};

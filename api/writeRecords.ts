@@ -1,0 +1,35 @@
+import { doc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
+
+import type { CollectionName, RecordOf } from '@/domain/collections';
+import type { Backend } from '@/services/types';
+
+import { throwDomainError } from './convertFirebaseError';
+
+type RecordFields<Name extends CollectionName> = { id: string } & Partial<RecordOf<Name>>;
+
+/** The fields that the rules require of every direct write. */
+export const getWriteTag = ({ deviceClass }: Backend): Record<string, unknown> => ({
+    deviceClass,
+    updatedAt: serverTimestamp(),
+});
+
+/** Settles only when the server answers. Until then Firestore keeps the write queued and lists show it as saving. */
+export const createRecord = <Name extends CollectionName>(
+    backend: Backend,
+    collectionName: Name,
+    { id, ...fields }: RecordFields<Name>,
+): Promise<void> =>
+    setDoc(doc(backend.firebase.firestore, collectionName, id), {
+        ...fields,
+        ...getWriteTag(backend),
+        createdAt: serverTimestamp(),
+    }).catch(throwDomainError);
+
+export const updateRecord = <Name extends CollectionName>(
+    backend: Backend,
+    collectionName: Name,
+    { id, ...changes }: RecordFields<Name>,
+): Promise<void> =>
+    updateDoc(doc(backend.firebase.firestore, collectionName, id), { ...changes, ...getWriteTag(backend) }).catch(
+        throwDomainError,
+    );

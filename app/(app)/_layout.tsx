@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import { Stack } from 'expo-router';
+
+import SheetHost from '@/components/shell/SheetHost';
+import WorkspaceGate from '@/components/shell/WorkspaceGate';
+import { useAuth } from '@/context/auth';
+import { ConnectionProvider } from '@/context/connection';
+import { LiveQueryProvider } from '@/context/liveQueries';
+import { useCurrentWorkspace } from '@/context/workspace';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+/** Keyed by workspace, so that no screen or state survives a switch. */
+const WorkspaceStack = (): ReactNode => (
+    <Stack key={useCurrentWorkspace().workspaceId} screenOptions={{ headerShown: false }} />
+);
+
+const SignedInLayout = (): ReactNode => {
+    const { userId } = useAuth();
+    if (!userId) return null;
+
+    return (
+        <LiveQueryProvider key={userId} userId={userId}>
+            <ConnectionProvider>
+                <WorkspaceGate>
+                    <SheetHost>
+                        <WorkspaceStack />
+                    </SheetHost>
+                </WorkspaceGate>
+            </ConnectionProvider>
+        </LiveQueryProvider>
+    );
+};
+
+export default SignedInLayout;

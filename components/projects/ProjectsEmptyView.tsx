@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import Archive from 'lucide-react-native/icons/archive';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import SearchX from 'lucide-react-native/icons/search-x';
+
+import MessageView from '@/components/primitives/MessageView';
+import type { ProjectStatus } from '@/domain/records/project';
+import { usePermission } from '@/hooks/usePermission';
+
+type ProjectsEmptyViewProps = { isSearching: boolean; status: ProjectStatus | 'all'; createButton: ReactNode };
+
+const ProjectsEmptyView = ({ isSearching, status, createButton }: ProjectsEmptyViewProps): ReactNode => {
+    const canCreate = usePermission('editContent');
+
+    if (isSearching) {
+        return <MessageView icon={SearchX} title="No matches" text="Try another name, or look under All." />;
+    }
+    if (status === 'archived') {
+        return <MessageView icon={Archive} title="Nothing archived" text="Finished projects are kept here, whole." />;
+    }
+    const text = canCreate
+        ? 'Start a project, add a site photo and turn it into a proposal.'
+        : 'Projects started on a tablet or the web appear here, ready for site visits.';
+    return <MessageView icon={LayoutGrid} title="No projects yet" text={text} action={createButton} />;
+};
+
+export default ProjectsEmptyView;

@@ -1,0 +1,74 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import Plus from 'lucide-react-native/icons/plus';
+
+import ActionButton from '@/components/primitives/ActionButton';
+import OptionPicker from '@/components/primitives/OptionPicker';
+import SearchField from '@/components/primitives/SearchField';
+import PageHeading from '@/components/shell/PageHeading';
+import RecordList from '@/components/shell/RecordList';
+import { useOpenSheet } from '@/context/sheets';
+import type { ProjectStatus } from '@/domain/records/project';
+import { useClientNames } from '@/hooks/queries/useClientNames';
+import { useProjectSearch } from '@/hooks/queries/useProjectSearch';
+import { useProjectsQuery } from '@/hooks/queries/useProjectsQuery';
+import { usePermission } from '@/hooks/usePermission';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import ProjectFormSheet from '@/sheets/ProjectFormSheet';
+
+import ProjectsEmptyView from './ProjectsEmptyView';
+import ProjectTile, { PROJECT_TILE_MIN_WIDTH } from './ProjectTile';
+
+const STATUS_OPTIONS = [
+    { value: 'active', label: 'Active' },
+    { value: 'archived', label: 'Archived' },
+    { value: 'all', label: 'All' },
+] as const;
+
+const ProjectsScreen = (): ReactNode => {
+    const [status, setStatus] = useState<ProjectStatus | 'all'>('active');
+    const [searchText, setSearchText] = useState('');
+    const pagedResult = useProjectsQuery(status);
+    const searchResult = useProjectSearch(searchText, status);
+    const clientNames = useClientNames();
+    const canCreate = usePermission('editContent');
+    const openSheet = useOpenSheet();
+    const { isWide } = useWindowLayout();
+
+    const isSearching = searchText.trim() !== '';
+    const isCreateInEmptyView = !isSearching && status !== 'archived' && pagedResult.data?.length === 0;
+    const createButton = canCreate && (
+        <ActionButton
+            label="New project"
+            icon={Plus}
+            onPress={() => openSheet<string>((close) => <ProjectFormSheet onClose={close} />)}
+        />
+    );
+
+    return (
+        <RecordList
+            result={isSearching ? searchResult : pagedResult}
+            minColumnWidth={PROJECT_TILE_MIN_WIDTH}
+            skeletonStyle={styles.skeleton}
+            renderItem={(project) => <ProjectTile project={project} clientName={clientNames.get(project.clientId)} />}
+            empty={<ProjectsEmptyView isSearching={isSearching} status={status} createButton={createButton} />}
+            header={
+                <PageHeading title="Projects">
+                    <SearchField
+                        label="Search projects or clients"
+                        value={searchText}
+                        onChangeText={setSearchText}
+                        style={isWide && styles.wideSearch}
+                    />
+                    <OptionPicker label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+                    {!isCreateInEmptyView && createButton}
+                </PageHeading>
+            }
+        />
+    );
+};
+
+export default ProjectsScreen;
+
+const styles = StyleSheet.create({ skeleton: { aspectRatio: 1.25 }, wideSearch: { width: 260 } });

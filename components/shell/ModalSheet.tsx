@@ -1,0 +1,66 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { TrueSheet } from '@lodev09/react-native-true-sheet';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { SheetDismissibleContext, type CloseSheet } from '@/context/sheets';
+import { colors, opacities, radii, spacing } from '@/theme/tokens';
+
+const MAX_HEIGHT_FRACTION = 0.88;
+
+type ModalSheetProps = {
+    renderSheet: (close: CloseSheet<unknown>) => ReactNode;
+    onDismissed: (result: unknown) => void;
+};
+
+/** One native sheet: presented on mount, as tall as its content, and centered on a tablet. */
+const ModalSheet = ({ renderSheet, onDismissed }: ModalSheetProps): ReactNode => {
+    const sheetRef = useRef<TrueSheet>(null);
+    const scrollRef = useRef<ScrollView>(null);
+    const resultRef = useRef<unknown>(undefined);
+    const [isDismissible, setIsDismissible] = useState(true);
+    const { height } = useWindowDimensions();
+
+    const closeSheet = (result?: unknown): void => {
+        resultRef.current = result;
+        void sheetRef.current?.dismiss();
+    };
+
+    return (
+        <TrueSheet
+            ref={sheetRef}
+            scrollableRef={scrollRef}
+            detents={['auto']}
+            initialDetentIndex={0}
+            presentation="form"
+            maxContentHeight={height * MAX_HEIGHT_FRACTION}
+            dismissible={isDismissible}
+            grabber={false}
+            dimOpacity={opacities.pressed}
+            cornerRadius={radii.sheet}
+            backgroundColor={colors.card}
+            backgroundStyle={styles.background}
+            onDidDismiss={() => onDismissed(resultRef.current)}
+        >
+            <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+                <GestureHandlerRootView style={styles.content}>
+                    <SheetDismissibleContext value={setIsDismissible}>
+                        <SheetContent renderSheet={renderSheet} onClose={closeSheet} />
+                    </SheetDismissibleContext>
+                </GestureHandlerRootView>
+            </ScrollView>
+        </TrueSheet>
+    );
+};
+
+type SheetContentProps = Pick<ModalSheetProps, 'renderSheet'> & { onClose: CloseSheet<unknown> };
+
+const SheetContent = ({ renderSheet, onClose }: SheetContentProps): ReactNode => renderSheet(onClose);
+
+export default ModalSheet;
+
+const styles = StyleSheet.create({
+    background: { backgroundColor: colors.card },
+    content: { flexGrow: 1, padding: spacing.xl },
+});

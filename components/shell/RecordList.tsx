@@ -1,0 +1,109 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+
+import SkeletonBlock from '@/components/primitives/SkeletonBlock';
+import { useScreenInsets } from '@/context/screenInsets';
+import type { QueryResult } from '@/hooks/live/types';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { colors, sizes, spacing } from '@/theme/tokens';
+
+import QueryStateView from './QueryStateView';
+
+const GAP = spacing.md;
+const SKELETON_ROW_COUNT = 3;
+// FlashList otherwise holds the scroll position when a newer row is prepended, which hides that row.
+const SCROLL_ANCHORING = { disabled: true };
+
+type RecordListProps<Item> = Pick<FlashListProps<Item>, 'getItemType' | 'onScroll'> & {
+    result: QueryResult<Item[]> & { loadMore?: () => void };
+    renderItem: (item: Item, index: number) => ReactNode;
+    header?: ReactElement;
+    empty: ReactNode;
+    /** The list gets as many columns of at least this width as fit. Without it, one column of readable width. */
+    minColumnWidth?: number;
+    /** The height or aspect ratio of one item, for the loading skeleton. */
+    skeletonStyle: ViewStyle;
+};
+
+/** A virtualized list or grid with paging, pull-to-refresh and every query state, clear of the floating bars. */
+const RecordList = <Item extends { id: string }>({
+    result,
+    renderItem,
+    header,
+    empty,
+    minColumnWidth,
+    skeletonStyle,
+    ...listProps
+}: RecordListProps<Item>): ReactNode => {
+    const listRef = useRef<FlashListRef<Item>>(null);
+    const [isRefreshing, setIsRefreshing] = useState(false);
+    const insets = useScreenInsets();
+    const { width, margin } = useWindowLayout();
+    useScrollToTop(listRef);
+
+    const sideMargin = minColumnWidth ? margin : Math.max(margin, (width - sizes.readableWidth) / 2);
+    const columnCount = minColumnWidth
+        ? Math.max(1, Math.floor((width - 2 * margin + GAP) / (minColumnWidth + GAP)))
+        : 1;
+
+    const refreshList = async (): Promise<void> => {
+        setIsRefreshing(true);
+        await result.refresh();
+        setIsRefreshing(false);
+    };
+
+    const skeleton = (
+        <View style={styles.skeleton}>
+            {Array.from({ length: columnCount * SKELETON_ROW_COUNT }, (_, index) => (
+                <View key={index} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+                    <SkeletonBlock style={skeletonStyle} />
+                </View>
+            ))}
+        </View>
+    );
+
+    return (
+        <FlashList
+            {...listProps}
+            ref={listRef}
+            data={result.data}
+            numColumns={columnCount}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item, index }) => <View style={styles.cell}>{renderItem(item, index)}</View>}
+            ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
+            ListEmptyComponent={
+                <QueryStateView result={result} skeleton={skeleton}>
+                    {() => empty}
+                </QueryStateView>
+            }
+            onEndReached={result.loadMore}
+            onEndReachedThreshold={1}
+            maintainVisibleContentPosition={SCROLL_ANCHORING}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            refreshControl={
+                <RefreshControl
+                    refreshing={isRefreshing}
+                    onRefresh={refreshList}
+                    progressViewOffset={insets.top}
+                    tintColor={colors.textSecondary}
+                />
+            }
+            contentContainerStyle={{
+                paddingTop: insets.top + spacing.md,
+                paddingBottom: insets.bottom + spacing.md,
+                paddingHorizontal: sideMargin - GAP / 2,
+            }}
+        />
+    );
+};
+
+export default RecordList;
+
+const styles = StyleSheet.create({
+    cell: { paddingHorizontal: GAP / 2, paddingBottom: GAP },
+    skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
+});

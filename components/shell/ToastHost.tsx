@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import InlineNotice from '@/components/primitives/InlineNotice';
+import { radii, shadows, sizes, spacing } from '@/theme/tokens';
+
+const TOAST_CONFIG: ToastConfig = {
+    success: ({ text1, isVisible }) =>
+        isVisible && (
+            <View style={styles.toast}>
+                <InlineNotice tone="success" icon={Check} text={text1 ?? ''} />
+            </View>
+        ),
+    error: ({ text1, isVisible }) =>
+        isVisible && (
+            <View style={styles.toast}>
+                <InlineNotice tone="danger" icon={CircleAlert} text={text1 ?? ''} />
+            </View>
+        ),
+};
+
+/** Mounted in the sheet overlay, so that a toast shows above an open sheet. */
+const ToastHost = (): ReactNode => {
+    const { top } = useSafeAreaInsets();
+    return (
+        <TrueSheetOverlay>
+            <Toast config={TOAST_CONFIG} topOffset={top + sizes.header + spacing.lg} />
+        </TrueSheetOverlay>
+    );
+};
+
+export default ToastHost;
+
+const styles = StyleSheet.create({
+    toast: { width: '92%', maxWidth: sizes.formWidth, borderRadius: radii.card, boxShadow: shadows.floating },
+});

@@ -1,0 +1,36 @@
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+
+import { subscribeToSignedInUser } from '@/api/queries/signedInUser';
+
+import { createRequiredContext } from './createRequiredContext';
+import { useServices } from './services';
+
+type Auth = {
+    /** Undefined until it is known whether anyone is signed in. */
+    userId: string | null | undefined;
+    /** The name typed when creating the account. The profile is created before Firebase has stored that name. */
+    newAccountName: string | null;
+    setNewAccountName: (name: string | null) => void;
+};
+
+const [AuthContext, useAuth] = createRequiredContext<Auth>('AuthContext');
+
+export { useAuth };
+
+export const AuthProvider = ({ children }: PropsWithChildren): ReactNode => {
+    const services = useServices();
+    const [userId, setUserId] = useState<string | null>();
+    const [newAccountName, setNewAccountName] = useState<string | null>(null);
+
+    useEffect(
+        () =>
+            subscribeToSignedInUser(services, (signedInUserId) => {
+                setUserId(signedInUserId);
+                if (signedInUserId === null) setNewAccountName(null);
+            }),
+        [services],
+    );
+
+    const auth = useMemo(() => ({ userId, newAccountName, setNewAccountName }), [userId, newAccountName]);
+    return <AuthContext value={auth}>{children}</AuthContext>;
+};

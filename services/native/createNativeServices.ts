@@ -1,0 +1,22 @@
+import { DeviceType, deviceType } from 'expo-device';
+
+import { createHttpMediaStore } from '../createHttpMediaStore';
+import type { FirebaseServices, Services } from '../types';
+import { createNativeConnectivity } from './createNativeConnectivity';
+import { createNativeDeviceStorage } from './createNativeDeviceStorage';
+import { createNativeFileExporter } from './createNativeFileExporter';
+import { createNativeImageCache } from './createNativeImageCache';
+import { uploadNativeFile } from './files';
+
+export const createNativeServices = (firebase: FirebaseServices): Services => {
+    const deviceClass = deviceType === DeviceType.TABLET || deviceType === DeviceType.DESKTOP ? 'tablet' : 'phone';
+    return {
+        connectivity: createNativeConnectivity(),
+        deviceClass,
+        deviceStorage: createNativeDeviceStorage(),
+        fileExporter: createNativeFileExporter(),
+        firebase,
+        imageCache: createNativeImageCache(),
+        mediaStore: createHttpMediaStore({ firebase, deviceClass }, uploadNativeFile),
+    };
+};

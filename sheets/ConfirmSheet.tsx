@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { useOpenSheet, type CloseSheet } from '@/context/sheets';
+
+import SheetActions from './SheetActions';
+import SheetLayout from './SheetLayout';
+
+type Confirmation = { title: string; text: string; confirmLabel: string; cancelLabel?: string; isDanger?: boolean };
+
+type ConfirmSheetProps = Confirmation & { onClose: CloseSheet<boolean> };
+
+const ConfirmSheet = ({ title, text, isDanger = true, onClose, ...labels }: ConfirmSheetProps): ReactNode => (
+    <SheetLayout title={title} text={text}>
+        <SheetActions {...labels} isDanger={isDanger} onConfirm={() => onClose(true)} onCancel={() => onClose(false)} />
+    </SheetLayout>
+);
+
+/** Returns a function that asks before a destructive action, and resolves to the user's answer. */
+export const useConfirm = (): ((confirmation: Confirmation) => Promise<boolean>) => {
+    const openSheet = useOpenSheet();
+    return async (confirmation) =>
+        (await openSheet<boolean>((close) => <ConfirmSheet {...confirmation} onClose={close} />)) ?? false;
+};

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import ControlledTextField from '@/components/primitives/ControlledTextField';
+import type { CloseSheet } from '@/context/sheets';
+import { nameSchema } from '@/domain/records/fields';
+
+import SheetActions from './SheetActions';
+import SheetLayout from './SheetLayout';
+
+const nameFormSchema = z.object({ name: nameSchema });
+
+type NameSheetProps = {
+    title: string;
+    fieldLabel: string;
+    confirmLabel?: string;
+    initialName?: string;
+    /** Reports its own failure. The sheet then stays open with the typed name. */
+    onSubmit: (name: string) => Promise<unknown>;
+    onClose: CloseSheet;
+};
+
+/** Asks for one name, to create or rename something. */
+const NameSheet = ({
+    title,
+    fieldLabel,
+    confirmLabel = 'Save',
+    initialName = '',
+    onSubmit,
+    onClose,
+}: NameSheetProps): ReactNode => {
+    const { control, handleSubmit, formState } = useForm({
+        resolver: zodResolver(nameFormSchema),
+        defaultValues: { name: initialName },
+    });
+    const submission = useMutation({ mutationFn: (name: string) => onSubmit(name), onSuccess: () => onClose() });
+    const submitForm = handleSubmit(({ name }) => {
+        if (!submission.isPending) submission.mutate(name);
+    });
+
+    return (
+        <SheetLayout title={title} isDismissible={!formState.isDirty}>
+            <ControlledTextField
+                control={control}
+                name="name"
+                label={fieldLabel}
+                autoFocus
+                onSubmitEditing={submitForm}
+            />
+            <SheetActions
+                confirmLabel={submission.isPending ? 'Saving…' : confirmLabel}
+                isBusy={submission.isPending}
+                onConfirm={submitForm}
+                onCancel={onClose}
+            />
+        </SheetLayout>
+    );
+};
+
+export default NameSheet;

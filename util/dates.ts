@@ -1,0 +1,17 @@
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
+
+export const formatTime = (time: number): string => format(time, 'HH:mm');
+
+export const formatFullDate = (time: number): string => format(time, 'd MMM yyyy');
+
+/** "Today", "Yesterday", "6 Jan", or "6 Jan 2025" for another year. */
+export const formatDay = (time: number): string => {
+    if (isToday(time)) return 'Today';
+    if (isYesterday(time)) return 'Yesterday';
+    return isThisYear(time) ? format(time, 'd MMM') : formatFullDate(time);
+};
+
+export const formatDayAndTime = (time: number): string => `${formatDay(time)}, ${formatTime(time)}`;

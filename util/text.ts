@@ -1,0 +1,20 @@
+const numberFormat = new Intl.NumberFormat('en-US');
+
+export const formatNumber = (value: number): string => numberFormat.format(value);
+
+/** "1 credit", "1,200 credits". */
+export const formatCount = (count: number, singular: string, plural = `${singular}s`): string =>
+    `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+
+/** Joins the parts of a subtitle with a middle dot, leaving out absent ones. */
+export const joinDetails = (...parts: (string | null | undefined | false)[]): string =>
+    parts.filter(Boolean).join(' · ');
+
+export const getInitials = (name: string): string =>
+    name
+        .trim()
+        .split(/\s+/)
+        .slice(0, 2)
+        .map((word) => [...word][0])
+        .join('')
+        .toUpperCase();

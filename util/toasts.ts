@@ -1,0 +1,19 @@
+import { AccessibilityInfo } from 'react-native';
+
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import Toast from 'react-native-toast-message';
+
+import { getErrorCode, getErrorMessage } from '@/domain/errors/DomainError';
+
+const showToast = (type: 'success' | 'error', text: string, feedbackType: NotificationFeedbackType): void => {
+    Toast.show({ type, text1: text });
+    AccessibilityInfo.announceForAccessibility(text);
+    void notificationAsync(feedbackType);
+};
+
+export const showSuccessToast = (text: string): void => showToast('success', text, NotificationFeedbackType.Success);
+
+export const showErrorToast = (error: unknown): void => {
+    if (getErrorCode(error) === 'unknown') console.error(error);
+    showToast('error', getErrorMessage(error), NotificationFeedbackType.Error);
+};

@@ -1,0 +1,3 @@
+import { indexedDBLocalPersistence, type Dependencies as AuthOptions } from 'firebase/auth';
+
+export const getBrowserAuthOptions = (): AuthOptions => ({ persistence: indexedDBLocalPersistence });

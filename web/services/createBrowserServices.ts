@@ -1,0 +1,17 @@
+import { createHttpMediaStore } from '@/services/createHttpMediaStore';
+import type { Backend, Services } from '@/services/types';
+
+import { uploadBrowserFile } from './blobs';
+import { createBrowserConnectivity } from './createBrowserConnectivity';
+import { createBrowserDeviceStorage } from './createBrowserDeviceStorage';
+import { createBrowserFileExporter } from './createBrowserFileExporter';
+import { createBrowserImageCache } from './createBrowserImageCache';
+
+export const createBrowserServices = (backend: Backend): Services => ({
+    ...backend,
+    connectivity: createBrowserConnectivity(),
+    deviceStorage: createBrowserDeviceStorage(),
+    fileExporter: createBrowserFileExporter(),
+    imageCache: createBrowserImageCache(),
+    mediaStore: createHttpMediaStore(backend, uploadBrowserFile),
+});
