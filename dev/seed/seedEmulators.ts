@@ -1,0 +1,12 @@
+import { createFakeDependencies } from '../functions/createFakeDependencies';
+import { connectAdmin } from '../stack/connectAdmin';
+import { runWithoutTriggers } from '../stack/runWithoutTriggers';
+import { seedProjects } from './seedProjects';
+import { seedTeam } from './seedTeam';
+
+export const seedEmulators = (): Promise<void> =>
+    runWithoutTriggers(async () => {
+        const context = { ...connectAdmin(), ...createFakeDependencies() };
+        await seedTeam(context);
+        await seedProjects(context);
+    });

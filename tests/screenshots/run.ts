@@ -1,0 +1,14 @@
+import { seedEmulators } from '@/dev/seed/seedEmulators';
+import { runCommand } from '@/dev/stack/runCommand';
+import { servePreview } from '@/dev/stack/servePreview';
+import { startBackend } from '@/dev/stack/startBackend';
+
+import { captureScenes } from './captureScenes';
+
+process.env.LINTEL_PORT_OFFSET ??= '42';
+
+void runCommand(async (addCleanup) => {
+    await startBackend(addCleanup);
+    await Promise.all([seedEmulators(), servePreview(addCleanup)]);
+    return captureScenes();
+});
