@@ -5,6 +5,7 @@ import { assetSchema } from './records/asset';
 import { clientSchema } from './records/client';
 import { creditBalanceSchema, ledgerEntrySchema } from './records/credits';
 import { membershipSchema } from './records/membership';
+import { moodboardSchema } from './records/moodboard';
 import { projectSchema } from './records/project';
 import { userSchema } from './records/user';
 import { versionSchema } from './records/version';
@@ -17,6 +18,7 @@ const SCHEMAS = {
     creditBalances: creditBalanceSchema,
     creditLedger: ledgerEntrySchema,
     memberships: membershipSchema,
+    moodboards: moodboardSchema,
     projects: projectSchema,
     users: userSchema,
     versions: versionSchema,
