@@ -173,6 +173,11 @@ service cloud.firestore {
       allow get: if isUser(userId);
     }
 
+    // billingAccounts and storeTransactions have no rule: only the server reads them.
+    match /subscriptions/{id} {
+      allow read: if isUser(resource.data.userId);
+    }
+
     match /catalogItems/{id} {
       allow read: if request.auth != null;
     }

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import { activityEventSchema } from './records/activityEvent';
 import { assetSchema } from './records/asset';
+import { billingAccountSchema, storeTransactionSchema, subscriptionSchema } from './records/billing';
 import { clientSchema } from './records/client';
 import { creditBalanceSchema, ledgerEntrySchema } from './records/credits';
 import { membershipSchema } from './records/membership';
@@ -14,12 +15,15 @@ import { workspaceSchema } from './records/workspace';
 const SCHEMAS = {
     activityEvents: activityEventSchema,
     assets: assetSchema,
+    billingAccounts: billingAccountSchema,
     clients: clientSchema,
     creditBalances: creditBalanceSchema,
     creditLedger: ledgerEntrySchema,
     memberships: membershipSchema,
     moodboards: moodboardSchema,
     projects: projectSchema,
+    storeTransactions: storeTransactionSchema,
+    subscriptions: subscriptionSchema,
     users: userSchema,
     versions: versionSchema,
     workspaces: workspaceSchema,
