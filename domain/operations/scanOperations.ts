@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import { idSchema, nameSchema, timestampSchema } from '../records/fields';
+import { storageKeySchema } from '../storageKeys';
+import type { OperationDefinitions } from './definition';
+
+const scanReferenceSchema = z.object({ workspaceId: idSchema, scanId: idSchema });
+
+/** `byteSize` is the size of the file on the device. The server refuses an object of any other size. */
+const uploadSchema = z.object({ key: storageKeySchema, byteSize: z.int().positive() });
+
+/** The last millisecond of the year 9999, the limit of a Firestore timestamp. */
+const MAX_TIMESTAMP = 253_402_300_799_999;
+
+export const SCAN_OPERATIONS = {
+    /** Success confirms that both files are stored. A caller's `localId` yields one scan, however often it is sent. */
+    saveScan: {
+        permission: 'captureScan',
+        input: z.object({
+            workspaceId: idSchema,
+            projectId: idSchema,
+            localId: idSchema,
+            name: nameSchema,
+            capturedAt: timestampSchema.min(0).max(MAX_TIMESTAMP),
+            captureUpload: uploadSchema,
+            /** Null when RoomPlan measured the room but could not export its USDZ. */
+            modelUpload: uploadSchema.nullable(),
+        }),
+        output: z.object({ scanId: idSchema }),
+    },
+    renameScan: {
+        permission: 'editContent',
+        input: scanReferenceSchema.extend({ name: nameSchema }),
+        output: z.null(),
+    },
+    deleteScan: { permission: 'editContent', input: scanReferenceSchema, output: z.null() },
+} satisfies OperationDefinitions;
+
+export type ScanUpload = z.infer<typeof uploadSchema>;
