@@ -57,6 +57,17 @@ export type FileExporter = {
     clear(): Promise<void>;
 };
 
+export type PickedPhoto = {
+    fileName: string;
+    /** Resolves to a JPEG or PNG to upload, or rejects with the cause. Decoding takes memory, so call one at a time. */
+    prepare(): Promise<LocalFile>;
+};
+
+export type PhotoImporter = {
+    /** Opens the system picker. Resolves to an empty list when the user cancels. */
+    pickPhotos(): Promise<PickedPhoto[]>;
+};
+
 export type Services = {
     connectivity: Connectivity;
     deviceClass: DeviceClass;
@@ -65,6 +76,7 @@ export type Services = {
     firebase: FirebaseServices;
     imageCache: ImageCache;
     mediaStore: MediaStore;
+    photoImporter: PhotoImporter;
 };
 
 /** What an `api/` function needs to reach the server. */

@@ -1,12 +1,14 @@
 import { AUTH_ERROR_MESSAGES } from './authErrors';
 import { GENERAL_ERROR_MESSAGES } from './generalErrors';
 import { JOB_ERROR_MESSAGES } from './jobErrors';
+import { PROJECT_ERROR_MESSAGES } from './projectErrors';
 
 /** Every error code, with the text that users see for it. */
 export const ERROR_MESSAGES = {
     ...AUTH_ERROR_MESSAGES,
     ...GENERAL_ERROR_MESSAGES,
     ...JOB_ERROR_MESSAGES,
+    ...PROJECT_ERROR_MESSAGES,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_MESSAGES;

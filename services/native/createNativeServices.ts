@@ -1,12 +1,14 @@
 import { DeviceType, deviceType } from 'expo-device';
 
 import { createHttpMediaStore } from '../createHttpMediaStore';
+import { createPhotoImporter } from '../createPhotoImporter';
 import type { FirebaseServices, Services } from '../types';
 import { createNativeConnectivity } from './createNativeConnectivity';
 import { createNativeDeviceStorage } from './createNativeDeviceStorage';
 import { createNativeFileExporter } from './createNativeFileExporter';
 import { createNativeImageCache } from './createNativeImageCache';
 import { uploadNativeFile } from './files';
+import { pickNativePhotos } from './pickNativePhotos';
 
 export const createNativeServices = (firebase: FirebaseServices): Services => {
     const deviceClass = deviceType === DeviceType.TABLET || deviceType === DeviceType.DESKTOP ? 'tablet' : 'phone';
@@ -18,5 +20,6 @@ export const createNativeServices = (firebase: FirebaseServices): Services => {
         firebase,
         imageCache: createNativeImageCache(),
         mediaStore: createHttpMediaStore({ firebase, deviceClass }, uploadNativeFile),
+        photoImporter: createPhotoImporter(pickNativePhotos),
     };
 };

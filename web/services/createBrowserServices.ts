@@ -1,4 +1,5 @@
 import { createHttpMediaStore } from '@/services/createHttpMediaStore';
+import { createPhotoImporter } from '@/services/createPhotoImporter';
 import type { Backend, Services } from '@/services/types';
 
 import { uploadBrowserFile } from './blobs';
@@ -6,6 +7,7 @@ import { createBrowserConnectivity } from './createBrowserConnectivity';
 import { createBrowserDeviceStorage } from './createBrowserDeviceStorage';
 import { createBrowserFileExporter } from './createBrowserFileExporter';
 import { createBrowserImageCache } from './createBrowserImageCache';
+import { pickBrowserPhotos } from './pickBrowserPhotos';
 
 export const createBrowserServices = (backend: Backend): Services => ({
     ...backend,
@@ -14,4 +16,5 @@ export const createBrowserServices = (backend: Backend): Services => ({
     fileExporter: createBrowserFileExporter(),
     imageCache: createBrowserImageCache(),
     mediaStore: createHttpMediaStore(backend, uploadBrowserFile),
+    photoImporter: createPhotoImporter(pickBrowserPhotos),
 });
