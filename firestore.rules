@@ -182,6 +182,10 @@ service cloud.firestore {
       allow read: if request.auth != null;
     }
 
+    match /catalogRevisions/{id} {
+      allow read: if request.auth != null;
+    }
+
     match /featureFlags/{id} {
       allow read: if request.auth != null;
     }

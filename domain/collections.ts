@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { activityEventSchema } from './records/activityEvent';
 import { assetSchema } from './records/asset';
 import { billingAccountSchema, storeTransactionSchema, subscriptionSchema } from './records/billing';
+import { catalogItemSchema, catalogRevisionSchema } from './records/catalogItem';
 import { clientSchema } from './records/client';
 import { creditBalanceSchema, ledgerEntrySchema } from './records/credits';
 import { membershipSchema } from './records/membership';
@@ -16,6 +17,8 @@ const SCHEMAS = {
     activityEvents: activityEventSchema,
     assets: assetSchema,
     billingAccounts: billingAccountSchema,
+    catalogItems: catalogItemSchema,
+    catalogRevisions: catalogRevisionSchema,
     clients: clientSchema,
     creditBalances: creditBalanceSchema,
     creditLedger: ledgerEntrySchema,

@@ -2,7 +2,7 @@ import { deburr } from 'es-toolkit';
 
 export type SearchIndex<Item> = { item: Item; text: string }[];
 
-const normalizeText = (text: string): string => deburr(text).toLowerCase();
+export const normalizeText = (text: string): string => deburr(text).toLowerCase();
 
 /** Normalizes each item's text once, so that a keystroke only compares strings. */
 export const buildSearchIndex = <Item>(items: Item[], getText: (item: Item) => string): SearchIndex<Item> =>

@@ -65,6 +65,7 @@ const buildListQuery = <Name extends CollectionName>(firestore: Firestore, query
             where(fieldName, Array.isArray(value) ? 'in' : '==', value),
         ),
         ...(query.newestFirstBy ? [orderBy(query.newestFirstBy, 'desc')] : []),
+        ...(query.ascendingBy ? [orderBy(query.ascendingBy)] : []),
         ...(query.limit ? [limit(query.limit)] : []),
     );
 };

@@ -12,6 +12,8 @@ export type ListQuery<Name extends CollectionName> = QueryScope<Name> & {
     filters?: RecordFilters<Name>;
     /** Sorts by this numeric or timestamp field, highest first. */
     newestFirstBy?: keyof RecordOf<Name> & string;
+    /** Sorts by this field, lowest first. For a list that is not paged. */
+    ascendingBy?: keyof RecordOf<Name> & string;
     limit?: number;
 };
 
@@ -27,6 +29,7 @@ export type RecordPage<Name extends CollectionName> = { records: LiveRecord<Name
 export const getQueryName = <Name extends CollectionName>(query: RecordQuery<Name>): string => {
     if ('id' in query) return `${query.collectionName}--id-${query.id}`;
     const filterNames = Object.entries(query.filters ?? {}).map(([fieldName, value]) => `${fieldName}-${value}`);
-    const orderNames = query.newestFirstBy ? [`by-${query.newestFirstBy}`] : [];
+    const sortField = query.newestFirstBy ?? query.ascendingBy;
+    const orderNames = sortField ? [`by-${sortField}`] : [];
     return [query.collectionName, ...filterNames.sort(), ...orderNames].join('--');
 };

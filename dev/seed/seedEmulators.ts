@@ -1,6 +1,7 @@
 import { createFakeDependencies } from '../functions/createFakeDependencies';
 import { connectAdmin } from '../stack/connectAdmin';
 import { runWithoutTriggers } from '../stack/runWithoutTriggers';
+import { seedCatalog } from './seedCatalog';
 import { seedProjects } from './seedProjects';
 import { seedTeam } from './seedTeam';
 
@@ -8,5 +9,6 @@ export const seedEmulators = (): Promise<void> =>
     runWithoutTriggers(async () => {
         const context = { ...connectAdmin(), ...createFakeDependencies() };
         await seedTeam(context);
+        await seedCatalog(context);
         await seedProjects(context);
     });

@@ -6,6 +6,7 @@ import { onInit } from 'firebase-functions/v2/core';
 
 import { createActivityTriggers } from './activity/createActivityTriggers';
 import type { Dependencies, ExternalDependencies } from './dependencies';
+import { createUploadCleanupSchedule } from './media/deleteAbandonedUploads';
 import { createOperationCallable } from './operations/createOperationCallable';
 
 /**
@@ -23,6 +24,7 @@ export const createFunctions = (createExternalDependencies: () => ExternalDepend
 
     return {
         runOperation: createOperationCallable(getDependencies),
+        deleteAbandonedUploads: createUploadCleanupSchedule(getDependencies),
         ...createActivityTriggers(getDependencies),
     };
 };

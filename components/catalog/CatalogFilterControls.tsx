@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import OptionPicker from '@/components/primitives/OptionPicker';
+import SearchField from '@/components/primitives/SearchField';
+import type { CatalogFilter } from '@/hooks/useCatalogFilter';
+import { spacing } from '@/theme/tokens';
+
+const CatalogFilterControls = ({ filter }: { filter: CatalogFilter }): ReactNode => (
+    <View style={styles.controls}>
+        <SearchField
+            label="Search products or finishes"
+            value={filter.searchText}
+            onChangeText={filter.setSearchText}
+        />
+        <OptionPicker
+            label="Category"
+            isScrollable
+            options={[{ value: null, label: 'All' }, ...filter.categories.map((value) => ({ value, label: value }))]}
+            value={filter.category}
+            onChange={filter.setCategory}
+        />
+    </View>
+);
+
+export default CatalogFilterControls;
+
+const styles = StyleSheet.create({ controls: { width: '100%', gap: spacing.sm } });
