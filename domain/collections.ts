@@ -6,9 +6,11 @@ import { billingAccountSchema, storeTransactionSchema, subscriptionSchema } from
 import { catalogItemSchema, catalogRevisionSchema } from './records/catalogItem';
 import { clientSchema } from './records/client';
 import { creditBalanceSchema, ledgerEntrySchema } from './records/credits';
+import { featureFlagSchema } from './records/featureFlag';
 import { membershipSchema } from './records/membership';
 import { moodboardSchema } from './records/moodboard';
 import { projectSchema } from './records/project';
+import { shopLookResultSchema } from './records/shopLookResult';
 import { userSchema } from './records/user';
 import { versionSchema } from './records/version';
 import { workspaceSchema } from './records/workspace';
@@ -22,9 +24,11 @@ const SCHEMAS = {
     clients: clientSchema,
     creditBalances: creditBalanceSchema,
     creditLedger: ledgerEntrySchema,
+    featureFlags: featureFlagSchema,
     memberships: membershipSchema,
     moodboards: moodboardSchema,
     projects: projectSchema,
+    shopLookResults: shopLookResultSchema,
     storeTransactions: storeTransactionSchema,
     subscriptions: subscriptionSchema,
     users: userSchema,

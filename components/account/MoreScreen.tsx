@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+
+import Activity from 'lucide-react-native/icons/activity';
+import Building from 'lucide-react-native/icons/building';
+import Download from 'lucide-react-native/icons/download';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import User from 'lucide-react-native/icons/user';
+
+import RecentActivity from '@/components/activity/RecentActivity';
+import LinkRow from '@/components/primitives/LinkRow';
+import RowGroup from '@/components/primitives/RowGroup';
+import PageHeading from '@/components/shell/PageHeading';
+import TwoColumnPage from '@/components/shell/TwoColumnPage';
+import { useCurrentWorkspace } from '@/context/workspace';
+import { useWorkspaceQuery } from '@/hooks/queries/useWorkspaceQuery';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+
+import ProfileSummary from './ProfileSummary';
+import SignOutRow from './SignOutRow';
+
+const MoreScreen = (): ReactNode => {
+    const workspaceName = useWorkspaceQuery(useCurrentWorkspace().workspaceId).data?.name;
+    const { isWide } = useWindowLayout();
+
+    return (
+        <TwoColumnPage
+            header={<PageHeading title="More" />}
+            firstColumn={
+                <>
+                    <ProfileSummary />
+                    <RowGroup>
+                        <LinkRow label="Workspaces" icon={Building} value={workspaceName} href="/workspaces" />
+                        <LinkRow label="Activity" icon={Activity} href="/activity" />
+                        <LinkRow label="Queue" icon={ListOrdered} href="/queue" />
+                    </RowGroup>
+                    <RowGroup>
+                        <LinkRow label="Account" icon={User} href="/account" />
+                        <LinkRow label="Credits and plan" icon={Sparkles} href="/account/credits" />
+                        <LinkRow label="On this device" icon={Download} href="/on-this-device" />
+                    </RowGroup>
+                    <RowGroup>
+                        <SignOutRow />
+                    </RowGroup>
+                </>
+            }
+            secondColumn={isWide && <RecentActivity />}
+        />
+    );
+};
+
+export default MoreScreen;

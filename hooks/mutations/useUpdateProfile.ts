@@ -1,0 +1,12 @@
+import { updateRecord } from '@/api/writeRecords';
+import { useServices } from '@/context/services';
+import { useCurrentWorkspace } from '@/context/workspace';
+import type { UserProfile } from '@/domain/records/user';
+
+import { useOnlineMutation, type Mutation } from './useOnlineMutation';
+
+export const useUpdateProfile = (): Mutation<Partial<Pick<UserProfile, 'name' | 'unitSystem'>>> => {
+    const services = useServices();
+    const { userId } = useCurrentWorkspace();
+    return useOnlineMutation((changes) => updateRecord(services, 'users', { ...changes, id: userId }));
+};
