@@ -10,6 +10,7 @@ import { featureFlagSchema } from './records/featureFlag';
 import { membershipSchema } from './records/membership';
 import { moodboardSchema } from './records/moodboard';
 import { projectSchema } from './records/project';
+import { scanSchema } from './records/scan';
 import { shopLookResultSchema } from './records/shopLookResult';
 import { userSchema } from './records/user';
 import { versionSchema } from './records/version';
@@ -28,6 +29,7 @@ const SCHEMAS = {
     memberships: membershipSchema,
     moodboards: moodboardSchema,
     projects: projectSchema,
+    scans: scanSchema,
     shopLookResults: shopLookResultSchema,
     storeTransactions: storeTransactionSchema,
     subscriptions: subscriptionSchema,

@@ -1,0 +1,9 @@
+import { getScanQuery } from '@/api/queries/scanQueries';
+import { useCurrentWorkspace } from '@/context/workspace';
+import type { Scan } from '@/domain/records/scan';
+
+import type { QueryResult } from '../live/types';
+import { useLiveRecord } from '../live/useLiveRecord';
+
+export const useScanQuery = (scanId: string): QueryResult<Scan | null> =>
+    useLiveRecord(getScanQuery(useCurrentWorkspace().workspaceId, scanId));
