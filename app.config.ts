@@ -1,5 +1,7 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 
+import appSettings from './appSettings';
+
 /** Encodes version 1.2.3 as 10203, so the build number rises with every release. */
 const getBuildNumber = (version: string): number =>
     version.split('.').reduce((buildNumber, part) => buildNumber * 100 + Number(part), 0);
@@ -18,13 +20,7 @@ const createConfig = ({ config }: ConfigContext): ExpoConfig => {
         scheme: [isDevelopment ? 'lintel-dev' : 'lintel', applicationId],
         ios: { ...config.ios, bundleIdentifier: applicationId, buildNumber: String(buildNumber) },
         android: { ...config.android, package: applicationId, versionCode: buildNumber },
-        extra: {
-            LINTEL_FIREBASE_API_KEY: process.env.LINTEL_FIREBASE_API_KEY,
-            LINTEL_FIREBASE_AUTH_DOMAIN: process.env.LINTEL_FIREBASE_AUTH_DOMAIN,
-            LINTEL_FIREBASE_PROJECT_ID: process.env.LINTEL_FIREBASE_PROJECT_ID,
-            LINTEL_FIREBASE_APP_ID: process.env.LINTEL_FIREBASE_APP_ID,
-            LINTEL_FORCE_LONG_POLLING: process.env.LINTEL_FORCE_LONG_POLLING,
-        },
+        extra: appSettings,
     };
 };
 

@@ -7,6 +7,7 @@ import App from '@/App';
 import { deviceClassSchema } from '@/domain/permissions';
 import { createNativeServices } from '@/services/native/createNativeServices';
 import { getNativeAuthOptions } from '@/services/native/nativeAuthOptions';
+import '@/web/page.css';
 import { getBrowserAuthOptions } from '@/web/services/browserAuthOptions';
 import { createBrowserServices } from '@/web/services/createBrowserServices';
 import type { Services } from '@/services/types';

@@ -4,6 +4,7 @@ import { getCatalogSearchText, listCategories } from '@/domain/catalog/catalogIt
 import type { CatalogItem } from '@/domain/records/catalogItem';
 
 import type { QueryResult } from './live/types';
+import { useCatalogFirstPage } from './queries/useCatalogFirstPage';
 import { useCatalogQuery } from './queries/useCatalogQuery';
 import { useSearch } from './useSearch';
 
@@ -27,5 +28,7 @@ export const useCatalogFilter = (): CatalogFilter => {
         () => (category === null ? matches : matches?.filter((item) => item.category === category)),
         [matches, category],
     );
-    return { result: { ...catalog, data }, searchText, setSearchText, categories, category, setCategory };
+    const firstPage = useCatalogFirstPage({ isEnabled: catalog.isDownloading });
+    const result = { ...catalog, data: data ?? (searchText === '' ? firstPage : undefined) };
+    return { result, searchText, setSearchText, categories, category, setCategory };
 };

@@ -11,7 +11,7 @@ import { useRefresh } from '../live/useRefresh';
 import { useCatalogSync } from './useCatalogSync';
 
 /** The whole catalog in name order, from the device's copy. It has no listener: only an import changes it. */
-export const useCatalogQuery = (): QueryResult<CatalogItem[]> => {
+export const useCatalogQuery = (): QueryResult<CatalogItem[]> & { isDownloading: boolean } => {
     const store = useLiveQueryStore();
     const isOffline = useIsOffline();
     const sync = useCatalogSync();
@@ -25,5 +25,10 @@ export const useCatalogQuery = (): QueryResult<CatalogItem[]> => {
         gcTime: 0,
     });
 
-    return { data: storedPage?.records, error: sync.error ?? repair.error, refresh: useRefresh(getCatalogQuery()) };
+    return {
+        data: storedPage?.records,
+        isDownloading: storedPage === null && !isOffline,
+        error: sync.error ?? repair.error,
+        refresh: useRefresh(getCatalogQuery()),
+    };
 };
