@@ -2,6 +2,7 @@ import { createFakeDependencies } from '../functions/createFakeDependencies';
 import { connectAdmin } from '../stack/connectAdmin';
 import { runWithoutTriggers } from '../stack/runWithoutTriggers';
 import { seedCatalog } from './seedCatalog';
+import { seedMoodboards } from './seedMoodboards';
 import { seedProjects } from './seedProjects';
 import { seedTeam } from './seedTeam';
 
@@ -11,4 +12,5 @@ export const seedEmulators = (): Promise<void> =>
         await seedTeam(context);
         await seedCatalog(context);
         await seedProjects(context);
+        await seedMoodboards(context);
     });
