@@ -1,0 +1,23 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { updatePendingScan } from '@/api/pendingScans/pendingScanList';
+import { useIsOffline } from '@/context/connection';
+import { useLiveQueryStore } from '@/context/liveQueries';
+import type { ScanDestination } from '@/domain/pendingScans/pendingScan';
+import { showErrorToast, showSuccessToast } from '@/util/toasts';
+
+import type { Mutation } from './useOnlineMutation';
+import { useUploadPendingScan } from './useUploadPendingScan';
+
+/** Saves a scan to a project on this device, and starts its upload when there is a connection. */
+export const useSavePendingScan = (localId: string): Mutation<ScanDestination> => {
+    const store = useLiveQueryStore();
+    const isOffline = useIsOffline();
+    const upload = useUploadPendingScan();
+    return useMutation({
+        mutationFn: (destination) =>
+            updatePendingScan(store, localId, { destination, status: 'pending', uploadErrorCode: null }),
+        onSuccess: () => (isOffline ? showSuccessToast('Saved on this device') : upload.mutate(localId)),
+        onError: (error) => showErrorToast(error),
+    });
+};
