@@ -14,20 +14,31 @@ import type { Services } from '@/services/types';
 
 import { addFakeServices } from './services/addFakeServices';
 import { createEmulatorFirebase } from './services/createEmulatorFirebase';
+import { createFakeRoomScanner } from './services/createFakeRoomScanner';
 import { readPreviewOption } from './services/readPreviewOption';
 import { getAddressOfApp } from './stack/addresses';
 
-const createPreviewServices = (): Services =>
-    addFakeServices(
-        createBrowserServices({
-            firebase: createEmulatorFirebase(getAddressOfApp(window.location.host), getBrowserAuthOptions()),
-            deviceClass: deviceClassSchema.parse(readPreviewOption('device') ?? 'tablet'),
-        }),
-    );
+const createPreviewServices = (): Services => {
+    const services = createBrowserServices({
+        firebase: createEmulatorFirebase(getAddressOfApp(window.location.host), getBrowserAuthOptions()),
+        deviceClass: deviceClassSchema.parse(readPreviewOption('device') ?? 'tablet'),
+    });
+    const roomScanner = createFakeRoomScanner(services.deviceStorage, {
+        hasSensor: readPreviewOption('sensor') !== '0',
+        isCameraDenied: readPreviewOption('camera') === 'denied',
+        isCaptureDamaged: readPreviewOption('capture') === 'damaged',
+    });
+    return addFakeServices(services.deviceClass === 'web' ? services : { ...services, roomScanner });
+};
 
 const createDeviceServices = (): Services => {
     const address = getAddressOfApp(Constants.expoConfig?.hostUri ?? '');
-    return addFakeServices(createNativeServices(createEmulatorFirebase(address, getNativeAuthOptions())));
+    const services = createNativeServices(createEmulatorFirebase(address, getNativeAuthOptions()));
+    // A device that has the sensor keeps the real scanner, so that RoomPlan can be tried against the emulators.
+    const roomScanner = services.roomScanner?.isSupported()
+        ? services.roomScanner
+        : createFakeRoomScanner(services.deviceStorage);
+    return addFakeServices({ ...services, roomScanner });
 };
 
 const services = Platform.OS === 'web' ? createPreviewServices() : createDeviceServices();

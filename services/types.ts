@@ -68,6 +68,19 @@ export type PhotoImporter = {
     pickPhotos(): Promise<PickedPhoto[]>;
 };
 
+export type RoomScanner = {
+    /** True when the device has a depth sensor and a system that can capture with it. */
+    isSupported(): boolean;
+    /** Prompts the first time. After a denial it resolves to false until access is allowed in the system's settings. */
+    requestCameraAccess(): Promise<boolean>;
+    openSettings(): Promise<void>;
+    /**
+     * Runs the live capture and writes the files named in `domain/pendingScans/files.ts` into `outputDirectory`, a
+     * `DeviceStorage` path. A canceled capture writes nothing. Finished rooms stay on disk when it rejects.
+     */
+    captureRooms(outputDirectory: string): Promise<void>;
+};
+
 export type Services = {
     connectivity: Connectivity;
     deviceClass: DeviceClass;
@@ -77,6 +90,8 @@ export type Services = {
     imageCache: ImageCache;
     mediaStore: MediaStore;
     photoImporter: PhotoImporter;
+    /** Null on the web. */
+    roomScanner: RoomScanner | null;
 };
 
 /** What an `api/` function needs to reach the server. */

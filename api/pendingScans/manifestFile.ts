@@ -16,10 +16,7 @@ const getManifestFile = (reference: PendingScanReference): DeviceFile<Manifest> 
 });
 
 /** A missing or damaged manifest reads as a draft without a project, so that it never hides its capture. */
-export const readManifest = async (
-    deviceStorage: DeviceStorage,
-    reference: PendingScanReference,
-): Promise<Manifest> =>
+export const readManifest = async (deviceStorage: DeviceStorage, reference: PendingScanReference): Promise<Manifest> =>
     (await readDeviceFile(deviceStorage, getManifestFile(reference)).catch(() => null)) ?? createManifest(null);
 
 export const writeManifest = (

@@ -1,9 +1,6 @@
 import { DomainError } from '@/domain/errors/DomainError';
 import type { ScanUpload } from '@/domain/operations/scanOperations';
-import {
-    getCaptureFileName,
-    getModelFileName,
-} from '@/domain/pendingScans/files';
+import { getCaptureFileName, getModelFileName } from '@/domain/pendingScans/files';
 import { assertScanByteSizes } from '@/domain/pendingScans/assertScanByteSizes';
 import { getPendingScanName, type PendingScan } from '@/domain/pendingScans/pendingScan';
 import type { LocalFile, Services } from '@/services/types';

@@ -1,4 +1,5 @@
 import { AUTH_ERROR_MESSAGES } from './authErrors';
+import { CAPTURE_ERROR_MESSAGES } from './captureErrors';
 import { CAPTURE_FILE_ERROR_MESSAGES } from './captureFileErrors';
 import { GENERAL_ERROR_MESSAGES } from './generalErrors';
 import { JOB_ERROR_MESSAGES } from './jobErrors';
@@ -7,6 +8,7 @@ import { PROJECT_ERROR_MESSAGES } from './projectErrors';
 /** Every error code, with the text that users see for it. */
 export const ERROR_MESSAGES = {
     ...AUTH_ERROR_MESSAGES,
+    ...CAPTURE_ERROR_MESSAGES,
     ...CAPTURE_FILE_ERROR_MESSAGES,
     ...GENERAL_ERROR_MESSAGES,
     ...JOB_ERROR_MESSAGES,

@@ -3,12 +3,14 @@ import type { z } from 'zod';
 import { ACCOUNT_OPERATIONS } from './accountOperations';
 import { MEDIA_OPERATIONS } from './mediaOperations';
 import { PROJECT_OPERATIONS } from './projectOperations';
+import { SCAN_OPERATIONS } from './scanOperations';
 
 /** The contract between app and server: everything the `runOperation` callable accepts. */
 export const OPERATIONS = {
     ...ACCOUNT_OPERATIONS,
     ...MEDIA_OPERATIONS,
     ...PROJECT_OPERATIONS,
+    ...SCAN_OPERATIONS,
 };
 
 export type OperationName = keyof typeof OPERATIONS;

@@ -41,7 +41,11 @@ export type PendingScanState = 'unreadable' | 'uploading' | 'needsProject' | 'dr
 
 const DESTINATION_ERROR_CODES: (ErrorCode | null)[] = ['project_unavailable', 'permission_denied'];
 
-export const getScanDestination = ({ workspaceId, id, name }: Project): ScanDestination => ({ workspaceId, projectId: id, projectName: name });
+export const getScanDestination = ({ workspaceId, id, name }: Project): ScanDestination => ({
+    workspaceId,
+    projectId: id,
+    projectName: name,
+});
 
 export const createManifest = (destination: ScanDestination | null): Manifest => ({
     destination,
@@ -60,7 +64,6 @@ export const getPendingScanState = (scan: PendingScan): PendingScanState => {
 
 export const getPendingScanName = ({ name, roomData }: PendingScan): string => {
     if (name !== null) return name;
-    const [firstRoom, ...otherRooms] = roomData?.rooms ?? [];
-    if (firstRoom === undefined) return 'Room scan';
-    return otherRooms.length === 0 ? firstRoom.name : `${otherRooms.length + 1} rooms`;
+    const roomCount = roomData?.rooms.length ?? 0;
+    return roomCount > 1 ? `${roomCount} rooms` : 'Room scan';
 };

@@ -7,6 +7,7 @@ import { createNativeConnectivity } from './createNativeConnectivity';
 import { createNativeDeviceStorage } from './createNativeDeviceStorage';
 import { createNativeFileExporter } from './createNativeFileExporter';
 import { createNativeImageCache } from './createNativeImageCache';
+import { createNativeRoomScanner } from './createNativeRoomScanner';
 import { uploadNativeFile } from './files';
 import { pickNativePhotos } from './pickNativePhotos';
 
@@ -21,5 +22,6 @@ export const createNativeServices = (firebase: FirebaseServices): Services => {
         imageCache: createNativeImageCache(),
         mediaStore: createHttpMediaStore({ firebase, deviceClass }, uploadNativeFile),
         photoImporter: createPhotoImporter(pickNativePhotos),
+        roomScanner: createNativeRoomScanner(),
     };
 };

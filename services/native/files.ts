@@ -4,9 +4,13 @@ import { DomainError } from '@/domain/errors/DomainError';
 
 import type { UploadFile } from '../createHttpMediaStore';
 
-/** Copies a local file, or downloads an HTTP URL, over `destination`. */
+/** Copies a local file or a base64 data URI, or downloads an HTTP URL, over `destination`. */
 export const copyUriToFile = async (sourceUri: string, destination: File): Promise<void> => {
     destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    if (sourceUri.startsWith('data:')) {
+        destination.create({ overwrite: true });
+        return destination.write(sourceUri.slice(sourceUri.indexOf(',') + 1), { encoding: 'base64' });
+    }
     if (!sourceUri.startsWith('http')) return new File(sourceUri).copy(destination, { overwrite: true });
 
     await File.downloadFileAsync(sourceUri, destination, { idempotent: true }).catch((error: unknown) => {

@@ -17,4 +17,5 @@ export const createBrowserServices = (backend: Backend): Services => ({
     imageCache: createBrowserImageCache(),
     mediaStore: createHttpMediaStore(backend, uploadBrowserFile),
     photoImporter: createPhotoImporter(pickBrowserPhotos),
+    roomScanner: null,
 });

@@ -3,10 +3,12 @@ import type { OPERATIONS } from '@/domain/operations/operations';
 import { ACCOUNT_HANDLERS } from '../accounts/handlers';
 import { MEDIA_HANDLERS } from '../media/handlers';
 import { PROJECT_HANDLERS } from '../projects/handlers';
+import { SCAN_HANDLERS } from '../scans/handlers';
 import type { OperationHandlers } from './types';
 
 export const HANDLERS: OperationHandlers<typeof OPERATIONS> = {
     ...ACCOUNT_HANDLERS,
     ...MEDIA_HANDLERS,
     ...PROJECT_HANDLERS,
+    ...SCAN_HANDLERS,
 };

@@ -8,4 +8,5 @@ import type { TransactionScope } from '../database/writeRecords';
 export const recordScanActivity = (
     scope: TransactionScope,
     { type, actor, scan }: { type: ActivityType; actor: Membership; scan: Scan },
-): void => addActivityEvent(scope, { type, actor, targetId: scan.id, targetName: scan.name, projectId: scan.projectId });
+): void =>
+    addActivityEvent(scope, { type, actor, targetId: scan.id, targetName: scan.name, projectId: scan.projectId });

@@ -9,7 +9,13 @@ import type { Scan } from '@/domain/records/scan';
 import { getProjectPrefix } from '@/domain/storageKeys';
 
 import { findRecord, getRecord, listRecords } from '../database/readRecords';
-import { createRecord, deleteRecord, runTransaction, updateRecord, type TransactionScope } from '../database/writeRecords';
+import {
+    createRecord,
+    deleteRecord,
+    runTransaction,
+    updateRecord,
+    type TransactionScope,
+} from '../database/writeRecords';
 import { deleteObjects } from '../media/deleteObjects';
 import { assertOwnUpload, getOpenProject } from '../operations/access';
 import type { OperationHandler } from '../operations/types';
@@ -30,7 +36,9 @@ const listSupersededScans = async (scope: TransactionScope, { ownerId, localId }
 
     const memberships = await listRecords(scope, 'memberships', { userId: ownerId });
     return earlierScans.filter((scan) =>
-        memberships.some(({ workspaceId, role }) => workspaceId === scan.workspaceId && isRoleAllowed(role, 'captureScan')),
+        memberships.some(
+            ({ workspaceId, role }) => workspaceId === scan.workspaceId && isRoleAllowed(role, 'captureScan'),
+        ),
     );
 };
 

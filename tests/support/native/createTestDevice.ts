@@ -4,6 +4,7 @@ import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 
 import { createEmulatorFirebase } from '@/dev/services/createEmulatorFirebase';
+import { createFakeRoomScanner } from '@/dev/services/createFakeRoomScanner';
 import { getStackAddress } from '@/dev/stack/environment';
 import { createHttpMediaStore } from '@/services/createHttpMediaStore';
 
@@ -44,10 +45,11 @@ export const createTestDevice = async ({ deviceClass, user = null, ...overrides 
     firebaseApps.push(firebase.auth.app);
     if (user !== null) await signInWithEmailAndPassword(firebase.auth, user.email, TEST_PASSWORD);
 
+    const deviceStorage = createMemoryDeviceStorage();
     return {
         connectivity: createSwitchableConnectivity(),
         deviceClass,
-        deviceStorage: createMemoryDeviceStorage(),
+        deviceStorage,
         fileExporter: {
             shareFile: jest.fn(async () => {}),
             shareText: jest.fn(async () => {}),
@@ -59,6 +61,7 @@ export const createTestDevice = async ({ deviceClass, user = null, ...overrides 
         firebase,
         imageCache: { getUri: (_storageKey, getRemoteUrl) => getRemoteUrl(), clear: jest.fn(async () => {}) },
         mediaStore: createHttpMediaStore({ firebase, deviceClass }, uploadFile),
+        roomScanner: createFakeRoomScanner(deviceStorage, { hasSensor: false }),
         ...overrides,
     };
 };
