@@ -149,6 +149,10 @@ service cloud.firestore {
       allow read: if canReadWorkspaceDocument();
     }
 
+    match /jobRequests/{id} {
+      allow read: if canReadWorkspaceDocument();
+    }
+
     match /scans/{id} {
       allow read: if canReadWorkspaceDocument();
     }

@@ -5,8 +5,11 @@ import { assetSchema } from './records/asset';
 import { billingAccountSchema, storeTransactionSchema, subscriptionSchema } from './records/billing';
 import { catalogItemSchema, catalogRevisionSchema } from './records/catalogItem';
 import { clientSchema } from './records/client';
+import { consentSchema } from './records/consent';
 import { creditBalanceSchema, ledgerEntrySchema } from './records/credits';
 import { featureFlagSchema } from './records/featureFlag';
+import { generationJobSchema } from './records/generationJob';
+import { jobRequestSchema } from './records/jobRequest';
 import { membershipSchema } from './records/membership';
 import { moodboardSchema } from './records/moodboard';
 import { projectSchema } from './records/project';
@@ -23,9 +26,12 @@ const SCHEMAS = {
     catalogItems: catalogItemSchema,
     catalogRevisions: catalogRevisionSchema,
     clients: clientSchema,
+    consents: consentSchema,
     creditBalances: creditBalanceSchema,
     creditLedger: ledgerEntrySchema,
     featureFlags: featureFlagSchema,
+    generationJobs: generationJobSchema,
+    jobRequests: jobRequestSchema,
     memberships: membershipSchema,
     moodboards: moodboardSchema,
     projects: projectSchema,

@@ -1,8 +1,13 @@
 import type { ExternalDependencies } from '@/functions/src/dependencies';
 
 import { getFileServerConfig } from '../fileServer/config';
+import { createFakeAiProcessor } from './createFakeAiProcessor';
 import { createFakeObjectStore } from './createFakeObjectStore';
 
+const DEFAULT_PROCESSOR_DELAY_MS = 4000;
+
 export const createFakeDependencies = (): ExternalDependencies => ({
+    aiProcessor: createFakeAiProcessor(Number(process.env.LINTEL_PROCESSOR_DELAY_MS ?? DEFAULT_PROCESSOR_DELAY_MS)),
+    ffmpegPath: 'ffmpeg',
     objectStore: createFakeObjectStore(getFileServerConfig()),
 });

@@ -9,7 +9,7 @@ import {
     MIN_VIDEO_SECONDS,
 } from '../jobs/limits';
 import { MAX_NOTE_LENGTH, MAX_PROMPT_LENGTH } from '../limits';
-import { aspectSchema } from '../marks/aspect';
+import { aspectRatioSchema } from '../marks/aspectRatio';
 import { marksSchema } from '../marks/mark';
 import { useTypeSchema } from '../records/consent';
 import { idSchema } from '../records/fields';
@@ -27,7 +27,7 @@ export const JOB_OPERATIONS = {
             ...requestFields,
             sourceAssetId: idSchema,
             prompt: z.string().trim().min(1).max(MAX_PROMPT_LENGTH),
-            aspect: aspectSchema,
+            aspect: aspectRatioSchema,
             marks: marksSchema,
             /** Has no effect without brush marks. */
             isRestUnchanged: z.boolean(),

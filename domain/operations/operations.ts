@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { ACCOUNT_OPERATIONS } from './accountOperations';
+import { JOB_OPERATIONS } from './jobOperations';
 import { MEDIA_OPERATIONS } from './mediaOperations';
 import { PROJECT_OPERATIONS } from './projectOperations';
 import { SCAN_OPERATIONS } from './scanOperations';
@@ -8,6 +9,7 @@ import { SCAN_OPERATIONS } from './scanOperations';
 /** The contract between app and server: everything the `runOperation` callable accepts. */
 export const OPERATIONS = {
     ...ACCOUNT_OPERATIONS,
+    ...JOB_OPERATIONS,
     ...MEDIA_OPERATIONS,
     ...PROJECT_OPERATIONS,
     ...SCAN_OPERATIONS,

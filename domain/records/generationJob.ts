@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { jobErrorCodeSchema } from '../errors/jobErrors';
-import { aspectSchema } from '../marks/aspect';
+import { aspectRatioSchema } from '../marks/aspectRatio';
 import { useTypeSchema } from './consent';
 import { idSchema, projectChildFields, timestampSchema } from './fields';
 import { storedImageSchema } from './storedImage';
@@ -23,7 +23,7 @@ export const generationJobSchema = z.object({
     parentVersionId: idSchema.nullable(),
     /** Empty for a video. */
     prompt: z.string(),
-    aspect: aspectSchema,
+    aspect: aspectRatioSchema,
     durationSeconds: z.number().nullable(),
     requiredUseTypes: z.array(useTypeSchema),
     creditsCost: z.int().positive(),

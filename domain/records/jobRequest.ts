@@ -15,7 +15,7 @@ export const referenceSchema = z.object({ name: z.string(), image: storedImageSc
 /** The large part of an image request. It is kept apart from the jobs, so that listing them stays light. */
 export const jobRequestSchema = z.object({
     ...projectChildFields,
-    /** JSON text, because Firestore cannot nest arrays and would index every point. */
+    /** JSON text, because Firestore would index every coordinate of an array. */
     marksJson: z.string(),
     isRestUnchanged: z.boolean(),
     references: z.array(referenceSchema),

@@ -6,6 +6,7 @@ import { onInit } from 'firebase-functions/v2/core';
 
 import { createActivityTriggers } from './activity/createActivityTriggers';
 import type { Dependencies, ExternalDependencies } from './dependencies';
+import { createJobFunctions, createTaskJobQueue } from './jobs/createJobFunctions';
 import { createUploadCleanupSchedule } from './media/deleteAbandonedUploads';
 import { createOperationCallable } from './operations/createOperationCallable';
 
@@ -13,18 +14,23 @@ import { createOperationCallable } from './operations/createOperationCallable';
  * Returns every deployed function by name. `createExternalDependencies` runs when an instance starts, not while the
  * Firebase CLI lists the functions, because settings and secrets are unavailable then.
  */
-export const createFunctions = (createExternalDependencies: () => ExternalDependencies): Record<string, unknown> => {
+export const createFunctions = (
+    createExternalDependencies: () => ExternalDependencies,
+    { maxConcurrentJobCount }: { maxConcurrentJobCount: number },
+): Record<string, unknown> => {
     const app = initializeApp();
     const getDependencies = once((): Dependencies => ({
         ...createExternalDependencies(),
         auth: getAuth(app),
         firestore: getFirestore(app),
+        jobQueue: createTaskJobQueue(app),
     }));
     onInit(getDependencies);
 
     return {
         runOperation: createOperationCallable(getDependencies),
         deleteAbandonedUploads: createUploadCleanupSchedule(getDependencies),
+        ...createJobFunctions(getDependencies, maxConcurrentJobCount),
         ...createActivityTriggers(getDependencies),
     };
 };

@@ -1,11 +1,19 @@
 import { setGlobalOptions } from 'firebase-functions/v2/options';
 
+import { createHttpAiProcessor } from './ai/createHttpAiProcessor';
+import { readProcessorSettings } from './ai/processorSettings';
 import { createFunctions } from './createFunctions';
 import { createS3ObjectStore, readS3Settings } from './media/createS3ObjectStore';
+import { findSetting } from './settings';
 
 // These settings come from Secret Manager. The others come from functions/.env.
-setGlobalOptions({ secrets: ['LINTEL_S3_SECRET_ACCESS_KEY'] });
+setGlobalOptions({ secrets: ['LINTEL_AI_API_KEY', 'LINTEL_S3_SECRET_ACCESS_KEY'] });
 
-module.exports = createFunctions(() => ({
-    objectStore: createS3ObjectStore(readS3Settings()),
-}));
+module.exports = createFunctions(
+    () => ({
+        aiProcessor: createHttpAiProcessor(readProcessorSettings()),
+        ffmpegPath: findSetting('LINTEL_FFMPEG_PATH') ?? 'ffmpeg',
+        objectStore: createS3ObjectStore(readS3Settings()),
+    }),
+    { maxConcurrentJobCount: 20 },
+);

@@ -1,17 +1,12 @@
 import { useCurrentWorkspace } from '@/context/workspace';
-import type { GenerationJob } from '@/domain/records/generationJob';
 
-import { useEnsureCanGenerate } from '../useEnsureCanGenerate';
 import { useCallConsentedOperation } from './useCallConsentedOperation';
-import { useOnlineMutation, type Mutation } from './useOnlineMutation';
+import { useOnlineMutation } from './useOnlineMutation';
+import type { OperationMutation } from './useOperationMutation';
 
-/** Checks credits and consent first. Resolves to the new job's id, or to null when a check stopped it. */
-export const useRetryJob = (): Mutation<GenerationJob, string | null> => {
+/** Call it after `useEnsureCanGenerate` has resolved to true. */
+export const useRetryJob = (): OperationMutation<'retryJob'> => {
     const { workspaceId } = useCurrentWorkspace();
-    const ensureCanGenerate = useEnsureCanGenerate();
     const callConsentedOperation = useCallConsentedOperation();
-    return useOnlineMutation(async ({ id, creditsCost, requiredUseTypes }) => {
-        if (!(await ensureCanGenerate({ creditsCost, useTypes: requiredUseTypes }))) return null;
-        return (await callConsentedOperation('retryJob', { workspaceId, jobId: id })).jobId;
-    });
+    return useOnlineMutation(({ jobId }) => callConsentedOperation('retryJob', { workspaceId, jobId }));
 };

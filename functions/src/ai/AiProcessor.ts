@@ -1,4 +1,4 @@
-export type ImageSize = { width: number; height: number };
+import type { ImageSize } from '@/domain/marks/aspectRatio';
 
 export type RequestControls = {
     /** Rejects once the job may send nothing more. Await it before every request that carries the user's content. */

@@ -1,3 +1,4 @@
+import type { Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 
 import type { StoredImage } from '@/domain/records/storedImage';
@@ -16,13 +17,8 @@ type StoreImageOptions = {
     masterBytes: Buffer;
 };
 
-const createJpegCopy = async (bytes: Buffer, sidePx: number, quality: number): Promise<Buffer> => {
-    const sharp = await loadSharp();
-    return sharp(bytes)
-        .resize(sidePx, sidePx, { fit: 'inside', withoutEnlargement: true })
-        .jpeg({ quality })
-        .toBuffer();
-};
+const createJpegCopy = (source: Sharp, sidePx: number, quality: number): Promise<Buffer> =>
+    source.clone().resize(sidePx, sidePx, { fit: 'inside', withoutEnlargement: true }).jpeg({ quality }).toBuffer();
 
 const createPlaceholderHash = async (bytes: Buffer): Promise<string> => {
     const sharp = await loadSharp();
@@ -34,26 +30,34 @@ const createPlaceholderHash = async (bytes: Buffer): Promise<string> => {
     return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
 };
 
+/** Writes the preview and thumbnail of `source`, which may be pixels that the caller has already decoded. */
+export const storeImageCopies = async (
+    objectStore: ObjectStore,
+    { keyPrefix, source }: { keyPrefix: string; source: Sharp },
+): Promise<Pick<StoredImage, 'previewKey' | 'thumbnailKey' | 'placeholderHash'>> => {
+    const [previewBytes, thumbnailBytes] = await Promise.all([
+        createJpegCopy(source, PREVIEW_SIDE_PX, 85),
+        createJpegCopy(source, THUMBNAIL_SIDE_PX, 74),
+    ]);
+    const previewKey = `${keyPrefix}preview.jpg`;
+    const thumbnailKey = `${keyPrefix}thumbnail.jpg`;
+    const [placeholderHash] = await Promise.all([
+        createPlaceholderHash(thumbnailBytes),
+        objectStore.write(previewKey, previewBytes, 'image/jpeg'),
+        objectStore.write(thumbnailKey, thumbnailBytes, 'image/jpeg'),
+    ]);
+    return { previewKey, thumbnailKey, placeholderHash };
+};
+
 /** Writes a master image with its preview and thumbnail. */
 export const storeImage = async (
     objectStore: ObjectStore,
     { keyPrefix, masterBytes }: StoreImageOptions,
 ): Promise<StoredImage> => {
-    const sharp = await loadSharp();
-    const [{ width, height, format }, previewBytes, thumbnailBytes] = await Promise.all([
-        sharp(masterBytes).metadata(),
-        createJpegCopy(masterBytes, PREVIEW_SIDE_PX, 85),
-        createJpegCopy(masterBytes, THUMBNAIL_SIDE_PX, 74),
-    ]);
+    const source = (await loadSharp())(masterBytes);
+    const { width, height, format } = await source.metadata();
     const storageKey = `${keyPrefix}master.${format === 'png' ? 'png' : 'jpg'}`;
-    const previewKey = `${keyPrefix}preview.jpg`;
-    const thumbnailKey = `${keyPrefix}thumbnail.jpg`;
-
-    const [placeholderHash] = await Promise.all([
-        createPlaceholderHash(thumbnailBytes),
-        objectStore.write(storageKey, masterBytes, `image/${format}`),
-        objectStore.write(previewKey, previewBytes, 'image/jpeg'),
-        objectStore.write(thumbnailKey, thumbnailBytes, 'image/jpeg'),
-    ]);
-    return { storageKey, previewKey, thumbnailKey, placeholderHash, width, height, byteSize: masterBytes.length };
+    const copies = await storeImageCopies(objectStore, { keyPrefix, source });
+    await objectStore.write(storageKey, masterBytes, `image/${format}`);
+    return { ...copies, storageKey, width, height, byteSize: masterBytes.length };
 };

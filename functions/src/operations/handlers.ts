@@ -1,6 +1,7 @@
 import type { OPERATIONS } from '@/domain/operations/operations';
 
 import { ACCOUNT_HANDLERS } from '../accounts/handlers';
+import { JOB_HANDLERS } from '../jobs/handlers';
 import { MEDIA_HANDLERS } from '../media/handlers';
 import { PROJECT_HANDLERS } from '../projects/handlers';
 import { SCAN_HANDLERS } from '../scans/handlers';
@@ -8,6 +9,7 @@ import type { OperationHandlers } from './types';
 
 export const HANDLERS: OperationHandlers<typeof OPERATIONS> = {
     ...ACCOUNT_HANDLERS,
+    ...JOB_HANDLERS,
     ...MEDIA_HANDLERS,
     ...PROJECT_HANDLERS,
     ...SCAN_HANDLERS,

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+
+import { noop } from 'es-toolkit';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+
+import ActionButton from '@/components/primitives/ActionButton';
+import { useCurrentWorkspace } from '@/context/workspace';
+import { canChangeRecord } from '@/domain/permissions';
+import { isJobRetryable, type GenerationJob } from '@/domain/records/generationJob';
+import { useCancelJob } from '@/hooks/mutations/useCancelJob';
+import { useRetryJob } from '@/hooks/mutations/useRetryJob';
+import { useEnsureCanGenerate } from '@/sheets/useEnsureCanGenerate';
+import { formatCount } from '@/util/text';
+import { showSuccessToast } from '@/util/toasts';
+
+type JobActionButtonProps = { job: GenerationJob; onRetried?: (newJobId: string) => void };
+
+const CancelButton = ({ job }: JobActionButtonProps): ReactNode => {
+    const { mutateAsync: cancelJob, isPending } = useCancelJob();
+    // The button unmounts when the job changes, which can be before the reply. The mutation shows its own error.
+    const cancel = (): void =>
+        void cancelJob({ jobId: job.id }).then(
+            () => showSuccessToast(`Canceled. ${formatCount(job.creditsCost, 'credit')} refunded.`),
+            noop,
+        );
+    return <ActionButton label="Cancel" variant="secondary" isBusy={isPending} onPress={cancel} />;
+};
+
+const RetryButton = ({ job, onRetried }: JobActionButtonProps): ReactNode => {
+    const ensureCanGenerate = useEnsureCanGenerate();
+    const { mutateAsync: retryJob, isPending } = useRetryJob();
+    const retry = async (): Promise<void> => {
+        if (!(await ensureCanGenerate({ creditsCost: job.creditsCost, useTypes: job.requiredUseTypes }))) return;
+        await retryJob({ jobId: job.id }).then(({ jobId }) => onRetried?.(jobId), noop);
+    };
+    return <ActionButton label="Retry" icon={RotateCw} variant="secondary" isBusy={isPending} onPress={retry} />;
+};
+
+/** Cancel for a queued job, Retry for a failed one, and nothing where the user may not change the job. */
+const JobActionButton = ({ job, onRetried }: JobActionButtonProps): ReactNode => {
+    if (!canChangeRecord(useCurrentWorkspace(), job)) return null;
+    if (job.status === 'queued') return <CancelButton key={job.id} job={job} />;
+    return isJobRetryable(job) && <RetryButton key={job.id} job={job} onRetried={onRetried} />;
+};
+
+export default JobActionButton;

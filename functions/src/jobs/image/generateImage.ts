@@ -1,0 +1,89 @@
+import { MAX_PHOTO_SIDE_PX } from '@/domain/limits';
+import { getCropRectangle, type ImageSize } from '@/domain/marks/aspectRatio';
+import type { GenerationJob } from '@/domain/records/generationJob';
+import { parseRequestMarks } from '@/domain/records/jobRequest';
+import type { StoredImage } from '@/domain/records/storedImage';
+
+import type { RequestControls } from '../../ai/AiProcessor';
+import { decodeResultImage } from '../../ai/decodeResultImage';
+import { getRecord } from '../../database/readRecords';
+import type { Dependencies } from '../../dependencies';
+import { loadSharp } from '../../media/loadSharp';
+import type { ObjectStore } from '../../media/ObjectStore';
+import { storeImageCopies } from '../../media/storeImage';
+import { getResultPrefix, readJobInput } from '../jobMedia';
+import { buildEditImages } from './buildEditImages';
+import { blendEdit, computeEditWeights } from './compositeMasked';
+import { decodeRgb, limitSize, openRgb, type RgbImage } from './rgbImage';
+
+/** The part of the progress bar that the processor's work fills. */
+const PROCESSOR_PROGRESS_SHARE = 0.95;
+
+const MASTER_FORMATS = {
+    lossless: { extension: 'png', format: 'png', options: { compressionLevel: 2, adaptiveFiltering: true } },
+    lossy: { extension: 'jpg', format: 'jpeg', options: { quality: 95, chromaSubsampling: '4:4:4' } },
+} as const;
+
+const storeResult = async (
+    objectStore: ObjectStore,
+    { keyPrefix, image, isLossless }: { keyPrefix: string; image: RgbImage; isLossless: boolean },
+): Promise<StoredImage> => {
+    const { extension, format, options } = MASTER_FORMATS[isLossless ? 'lossless' : 'lossy'];
+    const storageKey = `${keyPrefix}master.${extension}`;
+    const writeMaster = async (): Promise<number> => {
+        const bytes = await (await openRgb(image)).toFormat(format, options).toBuffer();
+        await objectStore.write(storageKey, bytes, `image/${format}`);
+        return bytes.length;
+    };
+    const [byteSize, copies] = await Promise.all([
+        writeMaster(),
+        storeImageCopies(objectStore, { keyPrefix, source: await openRgb(image) }),
+    ]);
+    return { ...copies, storageKey, byteSize, width: image.width, height: image.height };
+};
+
+/** The largest size with the proportions of `crop` that fits in `result`, so that a result is never enlarged. */
+const getWholeImageSize = (crop: ImageSize, result: ImageSize): ImageSize => {
+    const scale = Math.min(result.width / crop.width, result.height / crop.height);
+    return limitSize({ width: crop.width * scale, height: crop.height * scale }, MAX_PHOTO_SIDE_PX);
+};
+
+export const generateImage = async (
+    { aiProcessor, firestore, objectStore }: Dependencies,
+    job: GenerationJob,
+    controls: RequestControls,
+): Promise<StoredImage> => {
+    const sharp = await loadSharp();
+    const crop = getCropRectangle(job.sourceImage, job.aspect);
+    const [request, source] = await Promise.all([
+        getRecord({ firestore }, 'jobRequests', job.requestId),
+        readJobInput(objectStore, job.sourceImage.storageKey).then((bytes) => decodeRgb(sharp(bytes).extract(crop))),
+    ]);
+    const marks = parseRequestMarks(request);
+    const [editImages, weights, references] = await Promise.all([
+        buildEditImages(source, marks, crop),
+        request.isRestUnchanged ? computeEditWeights(marks, crop) : null,
+        Promise.all(
+            request.references.map(async ({ name, image }) => ({
+                name,
+                image: await readJobInput(objectStore, image.thumbnailKey),
+            })),
+        ),
+    ]);
+
+    await controls.assertMaySend();
+    const resultBytes = await aiProcessor.editImage(
+        { ...editImages, prompt: job.prompt, references },
+        { ...controls, onProgress: (fraction) => controls.onProgress(fraction * PROCESSOR_PROGRESS_SHARE) },
+    );
+
+    const edit = await decodeResultImage(resultBytes, (pipeline, resultSize) => {
+        const { width, height } = weights === null ? getWholeImageSize(crop, resultSize) : crop;
+        return decodeRgb(pipeline.resize(width, height, { fit: 'cover' }));
+    });
+    const keyPrefix = getResultPrefix(job);
+    if (weights === null) return storeResult(objectStore, { keyPrefix, image: edit, isLossless: false });
+
+    blendEdit(source, edit, weights);
+    return storeResult(objectStore, { keyPrefix, image: source, isLossless: true });
+};

@@ -1,0 +1,28 @@
+import type { Sharp } from 'sharp';
+
+import type { ImageSize } from '@/domain/marks/aspectRatio';
+
+import { loadSharp } from '../../media/loadSharp';
+
+export const RGB_CHANNEL_COUNT = 3;
+
+/** Decoded pixels, one byte a channel. A job decodes each image once and derives everything else from this. */
+export type RgbImage = ImageSize & { pixels: Buffer };
+
+export const decodeRgb = async (pipeline: Sharp): Promise<RgbImage> => {
+    const { data, info } = await pipeline
+        .removeAlpha()
+        .toColourspace('srgb')
+        .raw()
+        .toBuffer({ resolveWithObject: true });
+    return { pixels: data, width: info.width, height: info.height };
+};
+
+export const openRgb = async ({ pixels, width, height }: RgbImage): Promise<Sharp> =>
+    (await loadSharp())(pixels, { raw: { width, height, channels: RGB_CHANNEL_COUNT } });
+
+/** The largest size with the proportions of `size` whose longest side is at most `maxSidePx`. Never enlarges. */
+export const limitSize = ({ width, height }: ImageSize, maxSidePx: number): ImageSize => {
+    const scale = Math.min(1, maxSidePx / Math.max(width, height));
+    return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+};

@@ -1,0 +1,23 @@
+import { DomainError } from '@/domain/errors/DomainError';
+import type { Reference, ReferenceId } from '@/domain/records/jobRequest';
+
+import { getRecord, type Reader } from '../database/readRecords';
+import { getWorkspaceRecord } from '../operations/access';
+
+export const resolveReference = async (
+    reader: Reader,
+    workspaceId: string,
+    referenceId: ReferenceId,
+): Promise<Reference> => {
+    if (referenceId.type === 'catalogItem') {
+        const { name, images } = await getRecord(reader, 'catalogItems', referenceId.catalogItemId);
+        if (images[0] !== undefined) return { name, image: images[0] };
+    } else {
+        const { items } = await getWorkspaceRecord(reader, 'moodboards', { workspaceId, id: referenceId.moodboardId });
+        const item = items.find(({ id }) => id === referenceId.itemId);
+        if (item !== undefined && item.type !== 'color' && item.image !== null) {
+            return { name: item.label, image: item.image };
+        }
+    }
+    throw new DomainError('not_found', `reference ${JSON.stringify(referenceId)} has no image`);
+};
