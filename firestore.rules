@@ -134,7 +134,27 @@ service cloud.firestore {
     }
 
     match /moodboards/{id} {
+      function isValidMoodboard() {
+        let moodboard = request.resource.data;
+        return isName(moodboard.title)
+          && isValidReference('projectId', 'projects')
+          && moodboard.items is list && moodboard.items.size() <= 60
+          && moodboard.slides is list && moodboard.slides.size() <= 30
+          && moodboard.revision is int;
+      }
+
+      // A tab that has not seen the latest save sends a revision that is already taken.
+      function isNextRevision() {
+        return request.resource.data.revision == resource.data.revision + 1;
+      }
+
       allow read: if canReadWorkspaceDocument();
+      allow create: if canCreate(id, ['title', 'projectId', 'items', 'slides', 'revision'], ['web'])
+        && request.resource.data.revision == 0
+        && isValidMoodboard();
+      allow update: if canUpdate(['title', 'projectId', 'items', 'slides', 'revision'], ['web'])
+        && (changesOnly(['title', 'projectId']) || isNextRevision())
+        && isValidMoodboard();
     }
 
     match /assets/{id} {

@@ -1,3 +1,6 @@
+import { sumBy } from 'es-toolkit';
+
+import { getItemImage } from '@/domain/moodboards/items';
 import { getMoodboardPrefix } from '@/domain/moodboards/storageKeys';
 import type { Moodboard, MoodboardContent, MoodboardItem } from '@/domain/records/moodboard';
 import { addActivityEvent } from '@/functions/src/activity/addActivityEvent';
@@ -54,9 +57,10 @@ const seedMoodboard = async (context: SeedContext, seed: SeedMoodboard): Promise
     const createdAt = getTimeHoursAgo(seed.hoursAgo);
     const board = { id, title, projectId, workspaceId: SEED_WORKSPACE_ID, ownerId: owner.userId, revision: 1 };
     const content = await buildSeedContent(context, board, seed);
+    const byteSize = sumBy(content.items, (item) => getItemImage(item)?.byteSize ?? 0);
 
     await runTransaction(context.firestore, async (scope) => {
-        setRecord(scope, 'moodboards', { ...board, ...content, createdAt, updatedAt: createdAt });
+        setRecord(scope, 'moodboards', { ...board, ...content, byteSize, createdAt, updatedAt: createdAt });
         const event = { actor: getSeedMembership(owner), targetId: id, targetName: title, projectId, createdAt };
         addActivityEvent(scope, { ...event, type: 'moodboard_created' });
     });

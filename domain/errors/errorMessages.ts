@@ -3,6 +3,7 @@ import { CAPTURE_ERROR_MESSAGES } from './captureErrors';
 import { CAPTURE_FILE_ERROR_MESSAGES } from './captureFileErrors';
 import { GENERAL_ERROR_MESSAGES } from './generalErrors';
 import { JOB_ERROR_MESSAGES } from './jobErrors';
+import { MOODBOARD_ERROR_MESSAGES } from './moodboardErrors';
 import { PROJECT_ERROR_MESSAGES } from './projectErrors';
 
 /** Every error code, with the text that users see for it. */
@@ -12,6 +13,7 @@ export const ERROR_MESSAGES = {
     ...CAPTURE_FILE_ERROR_MESSAGES,
     ...GENERAL_ERROR_MESSAGES,
     ...JOB_ERROR_MESSAGES,
+    ...MOODBOARD_ERROR_MESSAGES,
     ...PROJECT_ERROR_MESSAGES,
 } as const;
 

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { ACCOUNT_OPERATIONS } from './accountOperations';
 import { JOB_OPERATIONS } from './jobOperations';
 import { MEDIA_OPERATIONS } from './mediaOperations';
+import { MOODBOARD_OPERATIONS } from './moodboardOperations';
 import { PROJECT_OPERATIONS } from './projectOperations';
 import { SCAN_OPERATIONS } from './scanOperations';
 
@@ -11,6 +12,7 @@ export const OPERATIONS = {
     ...ACCOUNT_OPERATIONS,
     ...JOB_OPERATIONS,
     ...MEDIA_OPERATIONS,
+    ...MOODBOARD_OPERATIONS,
     ...PROJECT_OPERATIONS,
     ...SCAN_OPERATIONS,
 };

@@ -54,6 +54,8 @@ export const moodboardSchema = moodboardContentSchema.extend({
     revision: z.int().nonnegative(),
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
+    /** Total size of the master images stored for this board. Only the server writes it. */
+    byteSize: z.int().default(0),
 });
 
 export type MoodboardImage = z.infer<typeof moodboardImageSchema>;

@@ -1,7 +1,9 @@
 import type { Dependencies } from '../dependencies';
+import { describeMoodboardChange } from '../moodboards/describeMoodboardChange';
 import { describeProjectChange } from '../projects/describeProjectChange';
 import { createActivityTrigger, type ActivityTrigger } from './createActivityTrigger';
 
 export const createActivityTriggers = (getDependencies: () => Dependencies): Record<string, ActivityTrigger> => ({
+    recordMoodboardActivity: createActivityTrigger(getDependencies, 'moodboards', describeMoodboardChange),
     recordProjectActivity: createActivityTrigger(getDependencies, 'projects', describeProjectChange),
 });

@@ -7,7 +7,7 @@ import { MAX_STORED_BYTES } from '@/domain/photos/limits';
 
 import { buildQuery } from '../database/readRecords';
 
-const METERED_COLLECTIONS: CollectionWith<{ ownerId: string; byteSize: number }>[] = ['assets', 'scans'];
+const METERED_COLLECTIONS: CollectionWith<{ ownerId: string; byteSize: number }>[] = ['assets', 'moodboards', 'scans'];
 
 /** Sums the records themselves, so no counter has to follow deletions and changes of owner. */
 const getStoredByteCount = async (firestore: Firestore, ownerId: string): Promise<number> => {

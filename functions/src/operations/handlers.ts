@@ -3,6 +3,7 @@ import type { OPERATIONS } from '@/domain/operations/operations';
 import { ACCOUNT_HANDLERS } from '../accounts/handlers';
 import { JOB_HANDLERS } from '../jobs/handlers';
 import { MEDIA_HANDLERS } from '../media/handlers';
+import { MOODBOARD_HANDLERS } from '../moodboards/handlers';
 import { PROJECT_HANDLERS } from '../projects/handlers';
 import { SCAN_HANDLERS } from '../scans/handlers';
 import type { OperationHandlers } from './types';
@@ -11,6 +12,7 @@ export const HANDLERS: OperationHandlers<typeof OPERATIONS> = {
     ...ACCOUNT_HANDLERS,
     ...JOB_HANDLERS,
     ...MEDIA_HANDLERS,
+    ...MOODBOARD_HANDLERS,
     ...PROJECT_HANDLERS,
     ...SCAN_HANDLERS,
 };

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+
+import { MAX_NAME_LENGTH } from '../limits';
+import { parseHexColor } from '../moodboards/hexColors';
+import { idSchema, nameSchema } from '../records/fields';
+
+export const moodboardFormSchema = z.object({ title: nameSchema, projectId: idSchema.nullable() });
+
+export const colorFormSchema = z.object({
+    code: z
+        .string()
+        .transform(parseHexColor)
+        .pipe(z.string({ error: 'Enter a color code such as #A8552F.' })),
+    label: z.string().trim().max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`),
+});
+
+export type MoodboardFormValues = z.infer<typeof moodboardFormSchema>;
+export type ColorFormValues = z.infer<typeof colorFormSchema>;

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+
+import { compact, sumBy } from 'es-toolkit';
+
+import { DomainError } from '@/domain/errors/DomainError';
+import { getItemImage } from '@/domain/moodboards/items';
+import { getMoodboardPrefix } from '@/domain/moodboards/storageKeys';
+import type { Moodboard, MoodboardItem } from '@/domain/records/moodboard';
+import type { StoredImage } from '@/domain/records/storedImage';
+import { storageKeySchema } from '@/domain/storageKeys';
+
+import { findRecord } from '../database/readRecords';
+import { createRecord, runTransaction } from '../database/writeRecords';
+import { assertStorageAvailable } from '../media/assertStorageAvailable';
+import { copyStoredImage } from '../media/copyStoredImage';
+import { deleteObjectsUnder } from '../media/deleteObjects';
+import type { ObjectStore } from '../media/ObjectStore';
+import { getWorkspaceRecord } from '../operations/access';
+import type { OperationHandler } from '../operations/types';
+
+/** A device writes the keys inside `items`, so the server copies only objects that it stored for this board. */
+const assertOwnImages = (moodboard: Moodboard, images: StoredImage[]): void => {
+    const prefix = getMoodboardPrefix(moodboard);
+    const foreignKey = images
+        .flatMap(({ storageKey, previewKey, thumbnailKey }) => [storageKey, previewKey, thumbnailKey])
+        .find((key) => !key.startsWith(prefix) || !storageKeySchema.safeParse(key).success);
+    if (foreignKey !== undefined) throw new DomainError('invalid_input', `key ${foreignKey} is not under ${prefix}`);
+};
+
+/** Copies one image at a time, which bounds the memory that a full board takes. */
+const copyItems = async (
+    objectStore: ObjectStore,
+    items: MoodboardItem[],
+    prefix: string,
+): Promise<MoodboardItem[]> => {
+    const copiedItems: MoodboardItem[] = [];
+    for (const [index, item] of items.entries()) {
+        if (item.type === 'color' || item.image === null) {
+            copiedItems.push(item);
+        } else {
+            const image = await copyStoredImage(objectStore, { image: item.image, keyPrefix: `${prefix}${index}/` });
+            copiedItems.push({ ...item, image });
+        }
+    }
+    return copiedItems;
+};
+
+export const duplicateMoodboard: OperationHandler<'duplicateMoodboard'> = async (context, input) => {
+    const { firestore, objectStore, userId } = context;
+    const { workspaceId, moodboardId, copyId, title } = input;
+    const existingCopy = await findRecord(context, 'moodboards', copyId);
+    if (existingCopy?.ownerId === userId && existingCopy.workspaceId === workspaceId) return null;
+    if (existingCopy !== null) throw new DomainError('invalid_input', `copyId ${copyId} is already in use`);
+
+    const original = await getWorkspaceRecord(context, 'moodboards', { workspaceId, id: moodboardId });
+    const images = compact(original.items.map(getItemImage));
+    assertOwnImages(original, images);
+    const byteSize = sumBy(images, (image) => image.byteSize);
+    await assertStorageAvailable(context, byteSize);
+
+    // Each attempt has its own directory, so that a failed one removes nothing of a simultaneous retry.
+    const prefix = `${getMoodboardPrefix({ workspaceId, id: copyId })}${randomUUID()}/`;
+    try {
+        const items = await copyItems(objectStore, original.items, prefix);
+        const createdAt = Date.now();
+        const copy = { ...original, id: copyId, ownerId: userId, title, items, byteSize, revision: 0, createdAt };
+        await runTransaction(firestore, async (scope) =>
+            createRecord(scope, 'moodboards', { ...copy, updatedAt: createdAt }),
+        );
+    } catch (error) {
+        await deleteObjectsUnder(objectStore, prefix);
+        throw error;
+    }
+    return null;
+};
