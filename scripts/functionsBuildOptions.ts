@@ -9,5 +9,5 @@ export const getFunctionsBuildOptions = (entryPath: string, outputPath: string):
     target: 'node20',
     format: 'cjs',
     sourcemap: true,
-    external: ['firebase-admin', 'firebase-functions', 'sharp'],
+    external: ['@expo-google-fonts/dela-gothic-one', 'firebase-admin', 'firebase-functions', 'sharp'],
 });

@@ -4,7 +4,7 @@ import { getSlideItems } from '@/domain/moodboards/slides';
 import type { Moodboard, SlideLayout } from '@/domain/records/moodboard';
 import type { Services } from '@/services/types';
 
-import { resolveImageUri } from '../queries/resolveMediaUri';
+import { readImageDataUri } from '../queries/readImageDataUri';
 import { sharePrintDocument } from './sharePrintDocument';
 
 /** An image on one of these slides covers about half a page or more, so the thumbnail is too small for it. */
@@ -30,8 +30,8 @@ export const shareMoodboardPdf = async (
 ): Promise<void> => {
     const imageUris = await Promise.all(
         [...getPrintKeys(moodboard)].map(async ([itemId, storageKey]) => {
-            const uri = await resolveImageUri(services, { userId, workspaceId: moodboard.workspaceId, storageKey });
-            return [itemId, await services.fileExporter.readDataUri({ uri, contentType: 'image/jpeg' })] as const;
+            const uri = await readImageDataUri(services, { userId, workspaceId: moodboard.workspaceId, storageKey });
+            return [itemId, uri] as const;
         }),
     );
     await sharePrintDocument(services, createPresentationDocument(moodboard, new Map(imageUris)));

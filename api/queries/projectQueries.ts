@@ -43,3 +43,9 @@ export const getVersionsQuery = ({ workspaceId, projectId }: ProjectScope): List
     filters: { projectId },
     newestFirstBy: 'number',
 });
+
+export const getVersionQuery = (workspaceId: string, versionId: string): DocumentQuery<'versions'> => ({
+    collectionName: 'versions',
+    workspaceId,
+    id: versionId,
+});

@@ -15,6 +15,8 @@ type StoredImageViewProps = {
     contentFit?: 'cover' | 'contain';
     /** The accessible name. Leave it out when the surrounding control has one. */
     label?: string;
+    /** For a sharper copy laid over another one: nothing is drawn until it has loaded. */
+    isOverlay?: boolean;
     style?: StyleProp<ImageStyle>;
 };
 
@@ -24,6 +26,7 @@ const StoredImageView = ({
     variant = 'thumbnail',
     contentFit = 'cover',
     label,
+    isOverlay = false,
     style,
 }: StoredImageViewProps): ReactNode => {
     const isOffline = useIsOffline();
@@ -37,11 +40,13 @@ const StoredImageView = ({
         if (hasFailedOffline) return () => void refetch();
     }, [hasFailedOffline, refetch]);
 
+    if (isOverlay && !uri) return null;
+
     return (
         <Image
             source={uri ? { uri, cacheKey: storageKey } : fallbackSource}
             recyclingKey={storageKey}
-            placeholder={{ thumbhash: image.placeholderHash }}
+            placeholder={isOverlay ? null : { thumbhash: image.placeholderHash }}
             contentFit={contentFit}
             placeholderContentFit={contentFit}
             transition={MOTION_DURATION_MS}

@@ -5,10 +5,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { fitSize } from '@/domain/fitSize';
 import { useMeasuredSize, type Size } from '@/hooks/useMeasuredSize';
 
 import { useZoomGesture } from './useZoomGesture';
-import { fitSize } from './zoomTransform';
 
 const MAX_SCALE = 6;
 

@@ -10,12 +10,6 @@ export type ZoomBounds = { viewport: Size; content: Size; maxScale: number };
 
 export const IDENTITY_ZOOM: ZoomTransform = { scale: 1, x: 0, y: 0 };
 
-/** The largest size with the aspect ratio of `size` that fits in `bounds`. */
-export const fitSize = (size: Size, bounds: Size): Size => {
-    const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
-    return { width: size.width * scale, height: size.height * scale };
-};
-
 const clampOffset = (offset: number, overflow: number): number => {
     'worklet';
     const limit = Math.max(0, overflow / 2);

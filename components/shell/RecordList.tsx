@@ -5,6 +5,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useScrollToTop } from 'expo-router';
 
 import SkeletonBlock from '@/components/primitives/SkeletonBlock';
+import { useListPane } from '@/context/listPane';
 import { useScreenInsets } from '@/context/screenInsets';
 import type { QueryResult } from '@/hooks/live/types';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -41,7 +42,8 @@ const RecordList = <Item extends { id: string }>({
     const listRef = useRef<FlashListRef<Item>>(null);
     const [isRefreshing, setIsRefreshing] = useState(false);
     const insets = useScreenInsets();
-    const { width, margin } = useWindowLayout();
+    const { width: windowWidth, margin } = useWindowLayout();
+    const { width = windowWidth, onScroll } = useListPane();
     useScrollToTop(listRef);
 
     const sideMargin = minColumnWidth ? margin : Math.max(margin, (width - sizes.readableWidth) / 2);
@@ -67,6 +69,7 @@ const RecordList = <Item extends { id: string }>({
 
     return (
         <FlashList
+            onScroll={onScroll}
             {...listProps}
             ref={listRef}
             data={result.data}

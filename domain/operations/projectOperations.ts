@@ -4,7 +4,8 @@ import { idSchema } from '../records/fields';
 import { storageKeySchema } from '../storageKeys';
 import type { OperationDefinitions } from './definition';
 
-const projectInput = z.object({ workspaceId: idSchema, projectId: idSchema });
+const workspaceInput = z.object({ workspaceId: idSchema });
+const projectInput = workspaceInput.extend({ projectId: idSchema });
 
 export const PROJECT_OPERATIONS = {
     addPhoto: {
@@ -16,4 +17,29 @@ export const PROJECT_OPERATIONS = {
         }),
         output: z.null(),
     },
+    deletePhoto: { permission: 'editContent', input: workspaceInput.extend({ assetId: idSchema }), output: z.null() },
+    /** With a null `assetId`, the cover follows the latest version again. */
+    setProjectCover: {
+        permission: 'editContent',
+        input: projectInput.extend({ assetId: idSchema.nullable() }),
+        output: z.null(),
+    },
+    restoreVersion: {
+        permission: 'editContent',
+        input: workspaceInput.extend({ versionId: idSchema, newVersionId: idSchema }),
+        output: z.object({ number: z.int() }),
+    },
+    /** With a null `otherVersionId`, the version is set beside its own source. */
+    createComparisonImage: {
+        permission: 'view',
+        input: workspaceInput.extend({ versionId: idSchema, otherVersionId: idSchema.nullable() }),
+        output: z.object({ storageKey: z.string() }),
+    },
+    /** Counts the photos, renders, videos, scans and sofas that deleting the project would remove. */
+    countProjectItems: {
+        permission: 'editContent',
+        input: projectInput,
+        output: z.object({ itemCount: z.int(), teammateItemCount: z.int() }),
+    },
+    deleteProject: { permission: 'editContent', input: projectInput, output: z.null() },
 } satisfies OperationDefinitions;

@@ -9,6 +9,7 @@ import type { Dependencies, ExternalDependencies } from './dependencies';
 import { createJobFunctions, createTaskJobQueue } from './jobs/createJobFunctions';
 import { createUploadCleanupSchedule } from './media/deleteAbandonedUploads';
 import { createOperationCallable } from './operations/createOperationCallable';
+import { createProjectDeletionSchedule } from './projects/resumeProjectDeletions';
 
 /**
  * Returns every deployed function by name. `createExternalDependencies` runs when an instance starts, not while the
@@ -31,6 +32,7 @@ export const createFunctions = (
         runOperation: createOperationCallable(getDependencies),
         deleteAbandonedUploads: createUploadCleanupSchedule(getDependencies),
         ...createJobFunctions(getDependencies, maxConcurrentJobCount),
+        resumeProjectDeletions: createProjectDeletionSchedule(getDependencies),
         ...createActivityTriggers(getDependencies),
     };
 };

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import PressableSurface from '@/components/primitives/PressableSurface';
+import StatusBadge from '@/components/primitives/StatusBadge';
+import type { StoredImage } from '@/domain/records/storedImage';
+import { colors, radii, spacing } from '@/theme/tokens';
+
+import StoredImageView from './StoredImageView';
+
+type ImageOptionProps = {
+    image: StoredImage;
+    label: string;
+    badgeText?: string;
+    isSelected: boolean;
+    isDisabled?: boolean;
+    onPress: () => void;
+    /** Sets the width. The height follows. */
+    style: StyleProp<ViewStyle>;
+};
+
+/** A thumbnail that is one choice of a group. */
+const ImageOption = ({ image, badgeText, isSelected, style, ...props }: ImageOptionProps): ReactNode => (
+    <PressableSurface
+        {...props}
+        role="radio"
+        aria-checked={isSelected}
+        style={[styles.option, isSelected && styles.selected, style]}
+    >
+        <StoredImageView image={image} style={styles.image} />
+        {badgeText !== undefined && <StatusBadge label={badgeText} tone="overlay" style={styles.badge} />}
+    </PressableSurface>
+);
+
+export default ImageOption;
+
+const styles = StyleSheet.create({
+    option: { padding: 2, borderWidth: 2, borderColor: colors.pageClear, borderRadius: radii.card },
+    selected: { borderColor: colors.link },
+    image: { aspectRatio: 4 / 3, borderRadius: radii.control },
+    badge: { position: 'absolute', left: spacing.xs, bottom: spacing.xs },
+});

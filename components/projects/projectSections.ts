@@ -1,0 +1,23 @@
+import type { ComponentType } from 'react';
+
+import VersionsTab from '@/components/versions/VersionsTab';
+import type { Permission } from '@/domain/permissions';
+import type { Project } from '@/domain/records/project';
+
+import AddPhotoButton from './AddPhotoButton';
+import ImagesTab from './ImagesTab';
+import RendersTab from './RendersTab';
+
+type ProjectSection = ComponentType<{ project: Project }>;
+
+/** `key` is the route's `tab` parameter. A tab with a `permission` is hidden from whoever lacks it. */
+export type ProjectTab = { key: string; title: string; Content: ProjectSection; permission?: Permission };
+
+export const PROJECT_TABS: ProjectTab[] = [
+    { key: 'images', title: 'Images', Content: ImagesTab },
+    { key: 'renders', title: 'Renders', Content: RendersTab },
+    { key: 'versions', title: 'Versions', Content: VersionsTab },
+];
+
+/** The buttons beside the project's name. Each renders nothing where it does not apply. */
+export const PROJECT_ACTIONS: { key: string; Action: ProjectSection }[] = [{ key: 'addPhoto', Action: AddPhotoButton }];

@@ -1,0 +1,17 @@
+import type { StoredImage } from '../../records/storedImage';
+import type { Version } from '../../records/version';
+
+/** Each pair inlines two images of about half a megabyte, and a device prints the whole document from memory. */
+export const MAX_CLIENT_PDF_VERSIONS = 12;
+
+export type ClientPdfContent = {
+    studioName: string;
+    projectName: string;
+    clientName: string | null;
+    dateText: string;
+    cover: StoredImage | null;
+    versions: Version[];
+};
+
+/** Data URIs by preview key. */
+export type ImageUris = ReadonlyMap<string, string>;

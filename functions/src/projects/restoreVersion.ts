@@ -1,0 +1,41 @@
+import { pick } from 'es-toolkit';
+
+import { DomainError } from '@/domain/errors/DomainError';
+import { getMembershipId } from '@/domain/records/membership';
+
+import { findRecord, getRecord } from '../database/readRecords';
+import { runTransaction } from '../database/writeRecords';
+import { getOpenProject, getWorkspaceRecord } from '../operations/access';
+import type { OperationHandler } from '../operations/types';
+import { addVersion } from './addVersion';
+
+/** The new version shares the old one's files. They never change, and go only with the whole project. */
+export const restoreVersion: OperationHandler<'restoreVersion'> = async (context, input) => {
+    const { workspaceId, versionId, newVersionId } = input;
+    const original = await getWorkspaceRecord(context, 'versions', { workspaceId, id: versionId });
+    const { sourceScanId } = await getRecord(context, 'assets', original.assetId);
+
+    return runTransaction(context.firestore, async (scope) => {
+        const project = await getOpenProject(scope, original);
+        const author = await getRecord(scope, 'memberships', getMembershipId({ workspaceId, userId: context.userId }));
+
+        if ((await findRecord(scope, 'assets', newVersionId)) !== null) {
+            const existingVersion = await findRecord(scope, 'versions', newVersionId);
+            if (existingVersion?.authorId !== author.userId || existingVersion.parentVersionId !== versionId) {
+                throw new DomainError('invalid_input', `newVersionId ${newVersionId} is already in use`);
+            }
+            return { number: existingVersion.number };
+        }
+
+        const { number } = addVersion(scope, {
+            ...pick(original, ['image', 'sourceAssetId', 'sourceImage', 'jobId', 'prompt', 'note']),
+            id: newVersionId,
+            project,
+            author,
+            sourceScanId,
+            parentVersionId: original.id,
+            restoredFromNumber: original.number,
+        });
+        return { number };
+    });
+};

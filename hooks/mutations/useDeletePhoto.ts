@@ -1,0 +1,3 @@
+import { useOperationMutation, type OperationMutation } from './useOperationMutation';
+
+export const useDeletePhoto = (): OperationMutation<'deletePhoto'> => useOperationMutation('deletePhoto');

@@ -1,0 +1,3 @@
+import { useOperationMutation, type OperationMutation } from './useOperationMutation';
+
+export const useSetProjectCover = (): OperationMutation<'setProjectCover'> => useOperationMutation('setProjectCover');
