@@ -1,7 +1,7 @@
 import type { UnitSystem } from './records/user';
 
-const METERS_PER_INCH = 0.0254;
-const SQUARE_METERS_PER_SQUARE_FOOT = 0.09290304;
+export const METERS_PER_INCH = 0.0254;
+export const SQUARE_METERS_PER_SQUARE_FOOT = 0.09290304;
 const QUARTER_GLYPHS = ['', '¼', '½', '¾'];
 
 const formatInches = (quarterCount: number): string =>

@@ -4,6 +4,7 @@ import { runWithoutTriggers } from '../stack/runWithoutTriggers';
 import { seedCatalog } from './seedCatalog';
 import { seedMoodboards } from './seedMoodboards';
 import { seedProjects } from './seedProjects';
+import { seedScans } from './seedScans';
 import { seedTeam } from './seedTeam';
 
 export const seedEmulators = (): Promise<void> =>
@@ -12,5 +13,6 @@ export const seedEmulators = (): Promise<void> =>
         await seedTeam(context);
         await seedCatalog(context);
         await seedProjects(context);
+        await seedScans(context);
         await seedMoodboards(context);
     });

@@ -1,0 +1,82 @@
+import { lazy, Suspense, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import Box from 'lucide-react-native/icons/box';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+
+import ActionButton from '@/components/primitives/ActionButton';
+import MessageView from '@/components/primitives/MessageView';
+import type { StoryPlan } from '@/domain/scans/plan/storyPlan';
+import { colors, spacing } from '@/theme/tokens';
+
+import type { RoomModelCanvasProps } from './dom/RoomModelCanvas';
+
+const LoadFailure = ({ onStatusChange }: RoomModelCanvasProps): ReactNode => {
+    useEffect(() => void onStatusChange('failed'), [onStatusChange]);
+    return null;
+};
+
+// Loaded on first use, which keeps three.js out of the web version's start-up bundle.
+const RoomModelCanvas = lazy(() => import('./dom/RoomModelCanvas').catch(() => ({ default: LoadFailure })));
+
+export type StudioAction = { isBusy: boolean; onSnapshot: (jpegDataUri: string) => void };
+
+type ScanModelViewProps = {
+    plan: StoryPlan;
+    hasFurniture: boolean;
+    selectedWallId: string | null;
+    onSelectWall: (wallId: string | null) => void;
+    studioAction?: StudioAction;
+};
+
+const ScanModelView = ({ plan, onSelectWall, studioAction, ...sceneOptions }: ScanModelViewProps): ReactNode => {
+    const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>('loading');
+    const [snapshotRequestCount, setSnapshotRequestCount] = useState(0);
+    const planJson = useMemo(() => JSON.stringify(plan), [plan]);
+
+    if (status === 'failed') {
+        return <MessageView icon={Box} title="3D isn’t available" text="The plan and all measurements still work." />;
+    }
+    const reportFailure = (): void => setStatus('failed');
+    return (
+        <View style={styles.view}>
+            <Suspense>
+                <RoomModelCanvas
+                    {...sceneOptions}
+                    planJson={planJson}
+                    snapshotRequestCount={snapshotRequestCount}
+                    onSnapshot={async (jpegDataUri) => studioAction?.onSnapshot(jpegDataUri)}
+                    onSelectWall={async (wallId) => onSelectWall(wallId)}
+                    onStatusChange={async (newStatus) => setStatus(newStatus)}
+                    dom={{
+                        useExpoDOMWebView: false,
+                        scrollEnabled: false,
+                        bounces: false,
+                        style: styles.webView,
+                        onError: reportFailure,
+                    }}
+                />
+            </Suspense>
+            {status === 'loading' && (
+                <ActivityIndicator aria-label="Loading 3D model" color={colors.text} style={StyleSheet.absoluteFill} />
+            )}
+            {status === 'ready' && studioAction && (
+                <ActionButton
+                    label="Open this view in the Studio"
+                    icon={Sparkles}
+                    isBusy={studioAction.isBusy}
+                    onPress={() => setSnapshotRequestCount((count) => count + 1)}
+                    style={styles.studioButton}
+                />
+            )}
+        </View>
+    );
+};
+
+export default ScanModelView;
+
+const styles = StyleSheet.create({
+    view: { flex: 1 },
+    webView: { flex: 1, backgroundColor: colors.page },
+    studioButton: { position: 'absolute', right: spacing.lg, bottom: spacing.lg },
+});

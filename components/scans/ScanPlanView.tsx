@@ -1,0 +1,97 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import { useZoomGesture } from '@/components/media/useZoomGesture';
+import { convertToContentPoint } from '@/components/media/zoomTransform';
+import type { UnitSystem } from '@/domain/records/user';
+import { getBoundsCenter } from '@/domain/scans/geometry/polygons';
+import { movePoint, scalePoint, subtractPoints, type Point } from '@/domain/scans/geometry/vectors';
+import { DIMENSION_MARGIN_EM } from '@/domain/scans/plan/dimensions';
+import { drawAnnotations } from '@/domain/scans/plan/drawAnnotations';
+import { drawStructure } from '@/domain/scans/plan/drawStructure';
+import { getFitScale } from '@/domain/scans/plan/planShapes';
+import { findWallNear, type StoryPlan } from '@/domain/scans/plan/storyPlan';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { sizes, spacing, typography } from '@/theme/tokens';
+
+import PlanSvg from './PlanSvg';
+import { useSettledZoom } from './useSettledZoom';
+
+const MIN_ZOOM_LIMIT = 3;
+/** Points per meter at which even a very short wall has room for its dimension. */
+const DETAIL_SCALE = 240;
+/** The drawing exceeds the viewport by this factor, so that a pan reveals plan before the redraw. */
+const OVERSCAN = 1.5;
+
+type ScanPlanViewProps = {
+    plan: StoryPlan;
+    unitSystem: UnitSystem;
+    selectedWallId: string | null;
+    onSelectWall: (wallId: string | null) => void;
+};
+
+/** A gesture transforms the last drawing on the UI thread. At rest the plan is redrawn sharp, with text at its size. */
+const ScanPlanView = ({ plan, unitSystem, selectedWallId, onSelectWall }: ScanPlanViewProps): ReactNode => {
+    const [viewport, measureViewport] = useMeasuredSize();
+    const { fontSize } = viewport.width >= sizes.wideWindow ? typography.label : typography.micro;
+    const fitScale = getFitScale(plan.bounds, viewport, DIMENSION_MARGIN_EM * fontSize + spacing.xs);
+    const zoomBounds = { viewport, content: viewport, maxScale: Math.max(MIN_ZOOM_LIMIT, DETAIL_SCALE / fitScale) };
+    const { transform, zoomStyle, pinch, pan, doubleTap } = useZoomGesture(zoomBounds);
+    const zoom = useSettledZoom(transform);
+
+    const scale = fitScale * zoom.scale;
+    const shapes = useMemo(
+        () => [
+            ...drawStructure(plan, { scale, selectedWallId }),
+            ...drawAnnotations(plan, { scale, selectedWallId, fontSize, unitSystem }),
+        ],
+        [plan, scale, selectedWallId, fontSize, unitSystem],
+    );
+
+    const planCenter = getBoundsCenter(plan.bounds);
+    const selectWallAt = (viewportPoint: Point): void => {
+        const currentZoom = transform.get();
+        const contentPoint = convertToContentPoint(viewportPoint, currentZoom, zoomBounds);
+        const offset = subtractPoints(contentPoint, { x: viewport.width / 2, y: viewport.height / 2 });
+        const reachM = sizes.touchTarget / 2 / (fitScale * currentZoom.scale);
+        onSelectWall(findWallNear(plan, movePoint(planCenter, offset, 1 / fitScale), reachM)?.id ?? null);
+    };
+    const tap = Gesture.Tap()
+        .maxDistance(spacing.md)
+        .runOnJS(true)
+        .onEnd((event, isSuccess) => {
+            if (isSuccess) selectWallAt(event);
+        });
+
+    const inverseZoom = [{ scale: 1 / zoom.scale }, { translateX: -zoom.x }, { translateY: -zoom.y }];
+    const drawingSize = { width: viewport.width * OVERSCAN, height: viewport.height * OVERSCAN };
+    return (
+        <GestureDetector
+            gesture={Gesture.Simultaneous(pinch, pan.enabled(zoom.scale > 1), Gesture.Exclusive(doubleTap, tap))}
+        >
+            <View accessible role="img" aria-label="Floor plan" onLayout={measureViewport} style={styles.viewport}>
+                {viewport.width > 0 && (
+                    <Animated.View style={[styles.drawing, zoomStyle]}>
+                        <View style={{ transform: inverseZoom }}>
+                            <PlanSvg
+                                shapes={shapes}
+                                size={drawingSize}
+                                center={subtractPoints(scalePoint(planCenter, scale), zoom)}
+                            />
+                        </View>
+                    </Animated.View>
+                )}
+            </View>
+        </GestureDetector>
+    );
+};
+
+export default ScanPlanView;
+
+const styles = StyleSheet.create({
+    viewport: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+    drawing: { position: 'absolute', pointerEvents: 'none' },
+});
