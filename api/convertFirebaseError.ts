@@ -4,13 +4,16 @@ import { DomainError } from '@/domain/errors/DomainError';
 import { isErrorCode, type ErrorCode } from '@/domain/errors/errorMessages';
 
 const CODES: Record<string, ErrorCode> = {
+    'auth/account-exists-with-different-credential': 'other_sign_in_method',
     'auth/email-already-in-use': 'email_in_use',
     'auth/invalid-credential': 'wrong_credentials',
     'auth/invalid-email': 'wrong_credentials',
     'auth/network-request-failed': 'unreachable',
     'auth/password-does-not-meet-requirements': 'weak_password',
+    'auth/popup-blocked': 'popup_blocked',
     'auth/too-many-requests': 'too_many_attempts',
     'auth/user-disabled': 'account_disabled',
+    'auth/user-mismatch': 'different_account',
     'auth/user-not-found': 'wrong_credentials',
     'auth/weak-password': 'weak_password',
     'auth/wrong-password': 'wrong_credentials',

@@ -12,8 +12,11 @@ import { getBrowserAuthOptions } from '@/web/services/browserAuthOptions';
 import { createBrowserServices } from '@/web/services/createBrowserServices';
 import type { Services } from '@/services/types';
 
+import { createFakeBilling } from './billing/createFakeBilling';
+import { fakeOutcomeSchema } from './billing/createFakeStoreClient';
 import { addFakeServices } from './services/addFakeServices';
 import { createEmulatorFirebase } from './services/createEmulatorFirebase';
+import { createFakePlatformSignIn, fakeSignInOutcomeSchema } from './services/createFakePlatformSignIn';
 import { createFakeRoomScanner } from './services/createFakeRoomScanner';
 import { readPreviewOption } from './services/readPreviewOption';
 import { getAddressOfApp } from './stack/addresses';
@@ -28,7 +31,12 @@ const createPreviewServices = (): Services => {
         isCameraDenied: readPreviewOption('camera') === 'denied',
         isCaptureDamaged: readPreviewOption('capture') === 'damaged',
     });
-    return addFakeServices(services.deviceClass === 'web' ? services : { ...services, roomScanner });
+    const billing = createFakeBilling(services, fakeOutcomeSchema.parse(readPreviewOption('purchase') ?? 'purchased'));
+    const platformSignIn = createFakePlatformSignIn(services.firebase.auth, {
+        outcome: fakeSignInOutcomeSchema.parse(readPreviewOption('signIn') ?? 'authorized'),
+    });
+    const deviceOnlyServices = services.deviceClass === 'web' ? {} : { billing, roomScanner };
+    return addFakeServices({ ...services, ...deviceOnlyServices, platformSignIn });
 };
 
 const createDeviceServices = (): Services => {
@@ -38,7 +46,12 @@ const createDeviceServices = (): Services => {
     const roomScanner = services.roomScanner?.isSupported()
         ? services.roomScanner
         : createFakeRoomScanner(services.deviceStorage);
-    return addFakeServices({ ...services, roomScanner });
+    return addFakeServices({
+        ...services,
+        roomScanner,
+        billing: createFakeBilling(services),
+        platformSignIn: createFakePlatformSignIn(services.firebase.auth),
+    });
 };
 
 const services = Platform.OS === 'web' ? createPreviewServices() : createDeviceServices();

@@ -4,6 +4,9 @@ import type { Functions } from 'firebase/functions';
 
 import type { DeviceClass } from '@/domain/permissions';
 
+import type { Billing } from './billing/types';
+import type { PlatformSignIn } from './signIn/types';
+
 export type FirebaseServices = { auth: Auth; firestore: Firestore; functions: Functions };
 
 /** A file that this device can read. `uri` is valid only for this run of the app, so it is never stored. */
@@ -82,6 +85,8 @@ export type RoomScanner = {
 };
 
 export type Services = {
+    /** Null on the web. */
+    billing: Billing | null;
     connectivity: Connectivity;
     deviceClass: DeviceClass;
     deviceStorage: DeviceStorage;
@@ -90,6 +95,7 @@ export type Services = {
     imageCache: ImageCache;
     mediaStore: MediaStore;
     photoImporter: PhotoImporter;
+    platformSignIn: PlatformSignIn;
     /** Null on the web. */
     roomScanner: RoomScanner | null;
 };

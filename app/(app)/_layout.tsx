@@ -8,13 +8,16 @@ import { useAuth } from '@/context/auth';
 import { ConnectionProvider } from '@/context/connection';
 import { LiveQueryProvider } from '@/context/liveQueries';
 import { useCurrentWorkspace } from '@/context/workspace';
+import { usePurchaseWatcher } from '@/hooks/usePurchaseWatcher';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
 /** Keyed by workspace, so that no screen or state survives a switch. */
-const WorkspaceStack = (): ReactNode => (
-    <Stack key={useCurrentWorkspace().workspaceId} screenOptions={{ headerShown: false }} />
-);
+const WorkspaceStack = (): ReactNode => {
+    const { workspaceId } = useCurrentWorkspace();
+    usePurchaseWatcher();
+    return <Stack key={workspaceId} screenOptions={{ headerShown: false }} />;
+};
 
 const SignedInLayout = (): ReactNode => {
     const { userId } = useAuth();

@@ -13,6 +13,7 @@ import { usePasswordSignIn } from '@/hooks/mutations/usePasswordSignIn';
 
 import AuthScreen from './AuthScreen';
 import { EMAIL_INPUT_PROPS } from './emailInputProps';
+import PlatformSignInButtons from './PlatformSignInButtons';
 
 const SignInScreen = (): ReactNode => {
     const router = useRouter();
@@ -44,6 +45,7 @@ const SignInScreen = (): ReactNode => {
             />
             <ErrorNotice error={signIn.error} />
             <ActionButton label="Sign in" isLarge isBusy={signIn.isPending} onPress={submitForm} />
+            <PlatformSignInButtons />
             <View style={styles.links}>
                 <ActionButton label="Create account" variant="link" onPress={() => router.push('/create-account')} />
                 <ActionButton label="Forgot password?" variant="link" onPress={() => router.push('/reset-password')} />

@@ -7,7 +7,7 @@ import AppText from '@/components/primitives/AppText';
 import IconTile from '@/components/primitives/IconTile';
 import RowGroup from '@/components/primitives/RowGroup';
 import SkeletonBlock from '@/components/primitives/SkeletonBlock';
-import { CREDIT_COSTS } from '@/domain/jobs/creditCosts';
+import { CREDIT_COSTS } from '@/domain/jobs/costs';
 import type { Subscription } from '@/domain/records/billing';
 import { useCreditBalance } from '@/hooks/queries/useCreditBalance';
 import { colors, spacing, typography } from '@/theme/tokens';

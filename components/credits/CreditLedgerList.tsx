@@ -19,7 +19,9 @@ const CreditLedgerList = ({ children }: PropsWithChildren): ReactNode => (
         result={useCreditLedgerQuery()}
         skeletonStyle={styles.skeleton}
         renderItem={(entry) => <LedgerEntryRow entry={entry} />}
-        empty={<MessageView icon={ReceiptText} title="No history yet" text="Credits that you buy and spend appear here." />}
+        empty={
+            <MessageView icon={ReceiptText} title="No history yet" text="Credits that you buy and spend appear here." />
+        }
         header={
             <View style={styles.header}>
                 {children}

@@ -15,7 +15,11 @@ const renderResult = (redemptions: Redemption[]): ReactNode => {
     if (credits > 0) return <PurchaseNotice outcome={{ status: 'credited', credits, isNew: true }} />;
 
     const uncredited = redemptions.find(({ status }) => status !== 'credited');
-    return uncredited ? <PurchaseNotice outcome={uncredited} /> : <InlineNotice text="Your purchases are up to date." />;
+    return uncredited ? (
+        <PurchaseNotice outcome={uncredited} />
+    ) : (
+        <InlineNotice text="Your purchases are up to date." />
+    );
 };
 
 const RestorePurchases = ({ billing, isDisabled }: { billing: Billing; isDisabled: boolean }): ReactNode => {

@@ -1,4 +1,5 @@
 import { AUTH_ERROR_MESSAGES } from './authErrors';
+import { BILLING_ERROR_MESSAGES } from './billingErrors';
 import { CAPTURE_ERROR_MESSAGES } from './captureErrors';
 import { CAPTURE_FILE_ERROR_MESSAGES } from './captureFileErrors';
 import { GENERAL_ERROR_MESSAGES } from './generalErrors';
@@ -9,6 +10,7 @@ import { PROJECT_ERROR_MESSAGES } from './projectErrors';
 /** Every error code, with the text that users see for it. */
 export const ERROR_MESSAGES = {
     ...AUTH_ERROR_MESSAGES,
+    ...BILLING_ERROR_MESSAGES,
     ...CAPTURE_ERROR_MESSAGES,
     ...CAPTURE_FILE_ERROR_MESSAGES,
     ...GENERAL_ERROR_MESSAGES,

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { ACCOUNT_OPERATIONS } from './accountOperations';
+import { BILLING_OPERATIONS } from './billingOperations';
 import { JOB_OPERATIONS } from './jobOperations';
 import { MEDIA_OPERATIONS } from './mediaOperations';
 import { MOODBOARD_OPERATIONS } from './moodboardOperations';
@@ -10,6 +11,7 @@ import { SCAN_OPERATIONS } from './scanOperations';
 /** The contract between app and server: everything the `runOperation` callable accepts. */
 export const OPERATIONS = {
     ...ACCOUNT_OPERATIONS,
+    ...BILLING_OPERATIONS,
     ...JOB_OPERATIONS,
     ...MEDIA_OPERATIONS,
     ...MOODBOARD_OPERATIONS,

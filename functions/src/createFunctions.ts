@@ -4,7 +4,9 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onInit } from 'firebase-functions/v2/core';
 
+import { createAppleSignInRelay } from './accounts/createAppleSignInRelay';
 import { createActivityTriggers } from './activity/createActivityTriggers';
+import { createStoreNotificationEndpoint } from './billing/storeNotifications';
 import type { Dependencies, ExternalDependencies } from './dependencies';
 import { createJobFunctions, createTaskJobQueue } from './jobs/createJobFunctions';
 import { createUploadCleanupSchedule } from './media/deleteAbandonedUploads';
@@ -33,6 +35,9 @@ export const createFunctions = (
         deleteAbandonedUploads: createUploadCleanupSchedule(getDependencies),
         ...createJobFunctions(getDependencies, maxConcurrentJobCount),
         resumeProjectDeletions: createProjectDeletionSchedule(getDependencies),
+        receiveAppStoreNotification: createStoreNotificationEndpoint(getDependencies, 'apple'),
+        receiveGooglePlayNotification: createStoreNotificationEndpoint(getDependencies, 'google'),
+        relayAppleSignIn: createAppleSignInRelay(getDependencies),
         ...createActivityTriggers(getDependencies),
     };
 };

@@ -25,7 +25,9 @@ const listOffers = async (client: StoreClient, isSubscription: boolean): Promise
     const storeProducts = await client.getProducts(productIds, isSubscription).catch(throwStoreUnavailable);
     return products.flatMap((product) => {
         const listing = storeProducts.find(({ productId }) => productId === product.productId);
-        return listing ? { ...product, ...listing, period: listing.period ? parseBillingPeriod(listing.period) : null } : [];
+        return listing
+            ? { ...product, ...listing, period: listing.period ? parseBillingPeriod(listing.period) : null }
+            : [];
     });
 };
 
@@ -66,7 +68,9 @@ export const createStoreBilling = (backend: Backend, client: StoreClient): Billi
             throw new DomainError('already_subscribed', `the store account already has productId ${productId}`);
         }
         const { accountToken } = await callOperation(backend, 'getAccountToken', {});
-        const result = await client.purchase(productId, isSubscription, accountToken).catch(rethrowAs('purchase_failed'));
+        const result = await client
+            .purchase(productId, isSubscription, accountToken)
+            .catch(rethrowAs('purchase_failed'));
         if (result.status !== 'purchased') return { status: result.status };
 
         return redeemPurchase(result.purchase).catch((error: unknown) => {

@@ -13,7 +13,9 @@ import type { PlatformSignIn } from '../signIn/types';
 
 export const createNativePlatformSignIn = (auth: Auth): PlatformSignIn => {
     const appRedirectUrl = getSignInRedirectUrl(applicationId ?? '');
-    const clientId = findSetting(Platform.OS === 'ios' ? 'LINTEL_GOOGLE_IOS_CLIENT_ID' : 'LINTEL_GOOGLE_ANDROID_CLIENT_ID');
+    const clientId = findSetting(
+        Platform.OS === 'ios' ? 'LINTEL_GOOGLE_IOS_CLIENT_ID' : 'LINTEL_GOOGLE_ANDROID_CLIENT_ID',
+    );
     const servicesId = findSetting('LINTEL_APPLE_SERVICES_ID');
     const apple = servicesId === null ? null : { auth, servicesId, relayUrl: getSetting('LINTEL_APPLE_RELAY_URL') };
 

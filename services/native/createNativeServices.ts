@@ -1,5 +1,8 @@
 import { DeviceType, deviceType } from 'expo-device';
 
+import { loadStoreClient } from '@/modules/store-billing';
+
+import { createStoreBilling } from '../billing/createStoreBilling';
 import { createHttpMediaStore } from '../createHttpMediaStore';
 import { createPhotoImporter } from '../createPhotoImporter';
 import type { FirebaseServices, Services } from '../types';
@@ -7,6 +10,7 @@ import { createNativeConnectivity } from './createNativeConnectivity';
 import { createNativeDeviceStorage } from './createNativeDeviceStorage';
 import { createNativeFileExporter } from './createNativeFileExporter';
 import { createNativeImageCache } from './createNativeImageCache';
+import { createNativePlatformSignIn } from './createNativePlatformSignIn';
 import { createNativeRoomScanner } from './createNativeRoomScanner';
 import { uploadNativeFile } from './files';
 import { pickNativePhotos } from './pickNativePhotos';
@@ -14,6 +18,7 @@ import { pickNativePhotos } from './pickNativePhotos';
 export const createNativeServices = (firebase: FirebaseServices): Services => {
     const deviceClass = deviceType === DeviceType.TABLET || deviceType === DeviceType.DESKTOP ? 'tablet' : 'phone';
     return {
+        billing: createStoreBilling({ firebase, deviceClass }, loadStoreClient()),
         connectivity: createNativeConnectivity(),
         deviceClass,
         deviceStorage: createNativeDeviceStorage(),
@@ -22,6 +27,7 @@ export const createNativeServices = (firebase: FirebaseServices): Services => {
         imageCache: createNativeImageCache(),
         mediaStore: createHttpMediaStore({ firebase, deviceClass }, uploadNativeFile),
         photoImporter: createPhotoImporter(pickNativePhotos),
+        platformSignIn: createNativePlatformSignIn(firebase.auth),
         roomScanner: createNativeRoomScanner(),
     };
 };

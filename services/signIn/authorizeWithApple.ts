@@ -37,7 +37,8 @@ const revokeAuthorizationCode = async ({ auth, relayUrl }: AppleOptions, code: s
             idToken: await (await getCurrentUser(auth)).getIdToken(),
         }),
     });
-    if (!response.ok) throw new DomainError('provider_failed', `accounts:revokeToken returned status ${response.status}`);
+    if (!response.ok)
+        throw new DomainError('provider_failed', `accounts:revokeToken returned status ${response.status}`);
 };
 
 /** Apple's web flow, which has no PKCE. The token carries the nonce's hash, so it is useless without `rawNonce`. */

@@ -10,7 +10,10 @@ const TOKEN_ENDPOINT = 'https://oauth2.googleapis.com/token';
 type GoogleOptions = { clientId: string; appRedirectUrl: string };
 
 /** The authorization code flow with PKCE. A native client has no secret. */
-export const authorizeWithGoogle = async ({ clientId, appRedirectUrl }: GoogleOptions): Promise<Authorization | null> => {
+export const authorizeWithGoogle = async ({
+    clientId,
+    appRedirectUrl,
+}: GoogleOptions): Promise<Authorization | null> => {
     const client = { clientId, redirectUri: appRedirectUrl };
     const response = await requestAuthorization({
         ...client,

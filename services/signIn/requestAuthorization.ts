@@ -22,7 +22,10 @@ export const requestAuthorization = async ({
     ...config
 }: AuthorizationOptions): Promise<AuthorizationResponse | null> => {
     const request = new AuthRequest({ ...config, state: randomUUID() });
-    const session = await openAuthSessionAsync(await request.makeAuthUrlAsync({ authorizationEndpoint }), appRedirectUrl);
+    const session = await openAuthSessionAsync(
+        await request.makeAuthUrlAsync({ authorizationEndpoint }),
+        appRedirectUrl,
+    );
     if (session.type !== 'success') return null;
 
     const result = request.parseReturnUrl(session.url);

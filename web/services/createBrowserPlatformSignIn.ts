@@ -24,7 +24,10 @@ const ignoreCancellation = (error: unknown): null => {
 
 const createAuthProvider = (provider: SignInProvider): AuthProvider => {
     if (provider === 'google') return new GoogleAuthProvider().setCustomParameters({ prompt: 'select_account' });
-    return new OAuthProvider(SIGN_IN_PROVIDER_IDS.apple).addScope('email').addScope('name');
+    const appleProvider = new OAuthProvider(SIGN_IN_PROVIDER_IDS.apple);
+    appleProvider.addScope('email');
+    appleProvider.addScope('name');
+    return appleProvider;
 };
 
 /** Uses Firebase's own pop-up, which handles state and nonce and stores the name. */

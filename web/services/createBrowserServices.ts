@@ -7,15 +7,18 @@ import { createBrowserConnectivity } from './createBrowserConnectivity';
 import { createBrowserDeviceStorage } from './createBrowserDeviceStorage';
 import { createBrowserFileExporter } from './createBrowserFileExporter';
 import { createBrowserImageCache } from './createBrowserImageCache';
+import { createBrowserPlatformSignIn } from './createBrowserPlatformSignIn';
 import { pickBrowserPhotos } from './pickBrowserPhotos';
 
 export const createBrowserServices = (backend: Backend): Services => ({
     ...backend,
+    billing: null,
     connectivity: createBrowserConnectivity(),
     deviceStorage: createBrowserDeviceStorage(),
     fileExporter: createBrowserFileExporter(),
     imageCache: createBrowserImageCache(),
     mediaStore: createHttpMediaStore(backend, uploadBrowserFile),
     photoImporter: createPhotoImporter(pickBrowserPhotos),
+    platformSignIn: createBrowserPlatformSignIn(backend.firebase.auth),
     roomScanner: null,
 });

@@ -26,7 +26,14 @@ export const saveSubscription = async (firestore: Firestore, purchase: OwnedPurc
 
         // A device's receipt does not say whether the plan renews. A new period renews until the store says otherwise.
         const wasRenewing = stored?.periodStartedAt === state.periodStartedAt ? stored.willRenew : true;
-        setRecord(scope, 'subscriptions', { ...times, id, userId, store, productId, willRenew: willRenew ?? wasRenewing });
+        setRecord(scope, 'subscriptions', {
+            ...times,
+            id,
+            userId,
+            store,
+            productId,
+            willRenew: willRenew ?? wasRenewing,
+        });
         if (replacedSubscriptionId !== null) {
             deleteRecord(scope, 'subscriptions', getStoreRecordId(store, replacedSubscriptionId));
         }

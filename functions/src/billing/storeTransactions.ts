@@ -21,7 +21,10 @@ export const getStoreTransaction = async (scope: TransactionScope, id: string): 
 const getNetCredits = ({ credits, isRefunded }: StoreTransaction): number => (isRefunded ? 0 : credits);
 
 /** Writes the change and the ledger entry for the difference it makes, so reports give one balance in any order. */
-export const changeStoreTransaction = (scope: TransactionScope, { before, changes, reason }: TransactionChange): void => {
+export const changeStoreTransaction = (
+    scope: TransactionScope,
+    { before, changes, reason }: TransactionChange,
+): void => {
     const after = { ...before, ...changes };
     const delta = getNetCredits(after) - getNetCredits(before);
     if (delta !== 0 && after.userId !== null) {

@@ -1,6 +1,7 @@
 import type { OPERATIONS } from '@/domain/operations/operations';
 
 import { ACCOUNT_HANDLERS } from '../accounts/handlers';
+import { BILLING_HANDLERS } from '../billing/handlers';
 import { JOB_HANDLERS } from '../jobs/handlers';
 import { MEDIA_HANDLERS } from '../media/handlers';
 import { MOODBOARD_HANDLERS } from '../moodboards/handlers';
@@ -10,6 +11,7 @@ import type { OperationHandlers } from './types';
 
 export const HANDLERS: OperationHandlers<typeof OPERATIONS> = {
     ...ACCOUNT_HANDLERS,
+    ...BILLING_HANDLERS,
     ...JOB_HANDLERS,
     ...MEDIA_HANDLERS,
     ...MOODBOARD_HANDLERS,

@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 
+import { createFakeBilling } from '@/dev/billing/createFakeBilling';
 import { createEmulatorFirebase } from '@/dev/services/createEmulatorFirebase';
+import { createFakePlatformSignIn } from '@/dev/services/createFakePlatformSignIn';
 import { createFakeRoomScanner } from '@/dev/services/createFakeRoomScanner';
 import { getStackAddress } from '@/dev/stack/environment';
 import { createHttpMediaStore } from '@/services/createHttpMediaStore';
@@ -47,6 +49,7 @@ export const createTestDevice = async ({ deviceClass, user = null, ...overrides 
 
     const deviceStorage = createMemoryDeviceStorage();
     return {
+        billing: createFakeBilling({ firebase, deviceClass, deviceStorage }),
         connectivity: createSwitchableConnectivity(),
         deviceClass,
         deviceStorage,
@@ -61,6 +64,7 @@ export const createTestDevice = async ({ deviceClass, user = null, ...overrides 
         firebase,
         imageCache: { getUri: (_storageKey, getRemoteUrl) => getRemoteUrl(), clear: jest.fn(async () => {}) },
         mediaStore: createHttpMediaStore({ firebase, deviceClass }, uploadFile),
+        platformSignIn: createFakePlatformSignIn(firebase.auth),
         roomScanner: createFakeRoomScanner(deviceStorage, { hasSensor: false }),
         ...overrides,
     };

@@ -44,7 +44,11 @@ const issueCertificate = ({ name, issuer = null, isAuthority = false, markerOid 
             ...(markerOid ? [buildExtension(markerOid, ASN1_NULL)] : []),
         ]),
     });
-    const signature = sign('sha256', Buffer.from(AsnConvert.serialize(tbsCertificate)), issuer?.privateKey ?? privateKey);
+    const signature = sign(
+        'sha256',
+        Buffer.from(AsnConvert.serialize(tbsCertificate)),
+        issuer?.privateKey ?? privateKey,
+    );
     const certificate = new x509.Certificate({
         tbsCertificate,
         signatureAlgorithm: ECDSA_WITH_SHA256,
@@ -89,7 +93,9 @@ export const createAppStore = ({ leafOptions = {}, intermediateOptions = {} } = 
                 signedRenewalInfo: transaction.expiresDate && (await signData({ autoRenewStatus })),
                 ...fields,
             };
-            return { body: { signedPayload: await signData({ notificationType, notificationUUID: randomUUID(), data }) } };
+            return {
+                body: { signedPayload: await signData({ notificationType, notificationUUID: randomUUID(), data }) },
+            };
         },
     };
 };

@@ -68,7 +68,8 @@ export const createGoogleVerifier = (config: GoogleConfig): PurchaseVerifier => 
             if (subscription) return fetchSubscriptionReport(config, subscription.purchaseToken);
             if (pack) return fetchPackReport(config, { productId: pack.sku, token: pack.purchaseToken });
             if (!voided) return EMPTY_REPORT;
-            const transactionId = voided.productType === SUBSCRIPTION_PRODUCT_TYPE ? voided.orderId : voided.purchaseToken;
+            const transactionId =
+                voided.productType === SUBSCRIPTION_PRODUCT_TYPE ? voided.orderId : voided.purchaseToken;
             return { purchase: null, refund: { transactionId, isRefunded: true, changedAt: eventTimeMillis } };
         },
     };
