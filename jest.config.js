@@ -46,7 +46,9 @@ module.exports = {
     // The Admin SDK's gRPC channels stay open after the last test.
     forceExit: true,
     projects: [
-        createNodeProject('unit', ['<rootDir>/**/*.test.ts', '!<rootDir>/tests/**']),
+        createNodeProject('unit', ['<rootDir>/**/*.test.ts'], {
+            testPathIgnorePatterns: ['/node_modules/', '<rootDir>/tests/'],
+        }),
         createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),
         createNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts']),
         createNativeProject('acceptance', 'ios', ['<rootDir>/tests/acceptance/**/*.test.tsx']),

@@ -6,5 +6,6 @@ module.exports = {
     displayName: 'standalone',
     rootDir: '..',
     testMatch: ['<rootDir>/tests/{objectStore,bundles}/*.test.ts'],
+    testPathIgnorePatterns: [],
     testTimeout,
 };

@@ -75,8 +75,15 @@ export const importCatalog = async (
         return { ...fields, sortName: normalizeText(fields.name), images, imageKeys };
     };
     const items: CatalogItem[] = [];
-    for (const rowBatch of chunk(rows, CONCURRENT_ROW_COUNT))
-        items.push(...(await Promise.all(rowBatch.map(buildItem))));
+    const problems: string[] = [];
+    for (const rowBatch of chunk(rows, CONCURRENT_ROW_COUNT)) {
+        for (const result of await Promise.allSettled(rowBatch.map(buildItem))) {
+            if (result.status === 'fulfilled') items.push(result.value);
+            else problems.push((result.reason as Error).message);
+        }
+    }
+    if (problems.length > 0) throw new Error(problems.join('
+'));
 
     const changedItems = items.filter((item) => !isEqual(item, existingById.get(item.id)));
     if (changedItems.length > 0) {

@@ -30,3 +30,9 @@ test.each([
 ])('refuses %s with its row and column', (_description, text, expectedMessage) => {
     expect(() => parseItems(text)).toThrow(expectedMessage);
 });
+
+test('treats categories that differ only in case as one', () => {
+    const items = parseItems(`${HEADER}\nOumé,Sofas,,\nTavrin,SOFAS,,`);
+
+    expect(items.map(({ category }) => category)).toEqual(['Sofas', 'Sofas']);
+});

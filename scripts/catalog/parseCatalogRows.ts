@@ -4,6 +4,7 @@ import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import { idSchema, nameSchema } from '@/domain/records/fields';
+import { normalizeText } from '@/domain/search';
 
 import type { TableRow } from './catalogTable';
 
@@ -24,7 +25,7 @@ const dimensionSchema = z
         error: 'It could be a decimal or thousands. Use at most two decimals and no thousands separator.',
         abort: true,
     })
-    .refine((cell) => /^(\d+([.,]\d+)?)?$/.test(cell), 'Use a number of centimeters, such as 82.5.')
+    .refine((cell) => /^(\d+([.,]\d+)?(e[+-]?\d+)?)?$/i.test(cell), 'Use a number of centimeters, such as 82.5.')
     .transform((cell) => (cell === '' ? null : Number(cell.replace(',', '.'))))
     .pipe(z.number().positive('Use a size above zero, or leave it empty.').nullable());
 
@@ -47,6 +48,12 @@ const hashText = (text: string): string => createHash('sha256').update(text).dig
 /** The same row gets the same id on every run, which is what makes a second import an update. */
 const getItemId = ({ id, name }: { id: string; name: string }): string =>
     idSchema.safeParse(id).success ? id : hashText(id || name.toLowerCase());
+
+/** "Sofas" and "sofas" are one category, spelled as in its first row. */
+const unifyCategories = (rows: CatalogRow[]): CatalogRow[] => {
+    const spellings = new Map(rows.map(({ category }) => [normalizeText(category), category] as const).reverse());
+    return rows.map((row) => ({ ...row, category: spellings.get(normalizeText(row.category)) ?? row.category }));
+};
 
 /** Throws one error that lists every problem with its row and column. */
 export const parseCatalogRows = (tableRows: TableRow[]): CatalogRow[] => {
@@ -75,5 +82,5 @@ export const parseCatalogRows = (tableRows: TableRow[]): CatalogRow[] => {
         }
     }
     if (problems.length > 0) throw new Error(problems.join('\n'));
-    return [...rowsById.values()];
+    return unifyCategories([...rowsById.values()]);
 };

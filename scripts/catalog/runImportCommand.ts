@@ -30,6 +30,6 @@ const importFromArguments = async (connectTarget: () => CatalogTarget): Promise<
 /** `connectTarget` is not called for a dry run, which therefore needs no settings and no server. */
 export const runImportCommand = (connectTarget: () => CatalogTarget): Promise<void> =>
     importFromArguments(connectTarget).then(console.log, (error: Error) => {
-        console.error(`${error.message}\nNothing was imported.`);
+        console.error(`Nothing was imported.\n${error.message}`);
         process.exitCode = 1;
     });
