@@ -82,8 +82,7 @@ export const importCatalog = async (
             else problems.push((result.reason as Error).message);
         }
     }
-    if (problems.length > 0) throw new Error(problems.join('
-'));
+    if (problems.length > 0) throw new Error(problems.join('\n'));
 
     const changedItems = items.filter((item) => !isEqual(item, existingById.get(item.id)));
     if (changedItems.length > 0) {
