@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+
+import Coins from 'lucide-react-native/icons/coins';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Pencil from 'lucide-react-native/icons/pencil';
+
+import ListRow from '@/components/primitives/ListRow';
+import RowGroup from '@/components/primitives/RowGroup';
+import { useOpenSheet } from '@/context/sheets';
+import { useCurrentWorkspace } from '@/context/workspace';
+import { canChangeRecord } from '@/domain/permissions';
+import type { Membership } from '@/domain/records/membership';
+import type { Workspace } from '@/domain/records/workspace';
+import { isLastAdmin } from '@/domain/teams/roles';
+import { useOperationMutation } from '@/hooks/mutations/useOperationMutation';
+import { useRenameWorkspace } from '@/hooks/mutations/useRenameWorkspace';
+import { useConfirm } from '@/sheets/ConfirmSheet';
+import NameSheet from '@/sheets/NameSheet';
+
+const WorkspaceSettings = ({ workspace, members }: { workspace: Workspace; members: Membership[] }): ReactNode => {
+    const actor = useCurrentWorkspace();
+    const renameWorkspace = useRenameWorkspace();
+    const leaveWorkspace = useOperationMutation('leaveWorkspace');
+    const openSheet = useOpenSheet();
+    const confirm = useConfirm();
+    const isOnlyAdmin = isLastAdmin(members, actor.userId);
+
+    const editName = (): Promise<void> =>
+        openSheet((close) => (
+            <NameSheet
+                title="Rename workspace"
+                fieldLabel="Workspace name"
+                initialName={workspace.name}
+                onSubmit={renameWorkspace.mutateAsync}
+                onClose={close}
+            />
+        ));
+
+    const confirmLeaving = async (): Promise<void> => {
+        const isConfirmed = await confirm({
+            title: `Leave ${workspace.name}?`,
+            text: "Your queued generations are canceled and refunded, and your work here passes to an admin. You'll need a new invitation to come back.",
+            confirmLabel: 'Leave',
+        });
+        if (isConfirmed) leaveWorkspace.mutate({});
+    };
+
+    return (
+        <RowGroup title="Settings">
+            {canChangeRecord(actor, workspace) && <ListRow label="Rename workspace" icon={Pencil} onPress={editName} />}
+            <ListRow label="Currency" icon={Coins} value={workspace.currency} />
+            {members.length > 1 && (
+                <ListRow
+                    label="Leave workspace"
+                    description={isOnlyAdmin ? 'Make someone else an admin first.' : undefined}
+                    icon={DoorOpen}
+                    isDanger
+                    isDisabled={isOnlyAdmin || leaveWorkspace.isPending}
+                    onPress={confirmLeaving}
+                />
+            )}
+        </RowGroup>
+    );
+};
+
+export default WorkspaceSettings;
