@@ -1,0 +1,161 @@
+import { randomUUID } from 'node:crypto';
+
+import { subMinutes } from 'date-fns/subMinutes';
+
+import { getUploadPrefix, getWorkspacePrefix } from '@/domain/storageKeys';
+import { MAX_SIGN_IN_AGE_MINUTES } from '@/domain/teams/limits';
+import { resumeCleanups } from '@/functions/src/accounts/resumeCleanups';
+import { findRecord, getRecord, listRecords } from '@/functions/src/database/readRecords';
+
+import { handlerBackend } from '../support/backends';
+import { createAdmin, createTeammate } from '../support/fixtures/accounts';
+import { createPhoto, createProject } from '../support/fixtures/projects';
+import { getRolesByUserId } from '../support/fixtures/teams';
+import { runOperationAs } from '../support/runOperationAs';
+
+const { auth, objectStore } = handlerBackend;
+
+const createAuthUser = async (fields = {}) => {
+    const { uid } = await auth.createUser({ email: `new.${randomUUID()}@example.com`, ...fields });
+    return { backend: handlerBackend, userId: uid };
+};
+
+const initializeAs = (user, name = null) => runOperationAs(user, 'initializeAccount', { name });
+
+const listMemberships = ({ userId }) => listRecords(handlerBackend, 'memberships', { userId });
+
+const deleteAs = (user, options = {}) =>
+    runOperationAs(user, 'deleteAccount', {}, { deviceClass: 'phone', signedInAt: Date.now(), ...options });
+
+describe('initializeAccount', () => {
+    test('creates a profile, a zero balance and a workspace with the user as admin', async () => {
+        const user = await createAuthUser();
+
+        await initializeAs(user, 'Maya Ruiz');
+
+        const profile = await getRecord(handlerBackend, 'users', user.userId);
+        expect(await listMemberships(user)).toMatchObject([
+            { role: 'admin', memberName: 'Maya Ruiz', workspaceId: profile.lastWorkspaceId },
+        ]);
+        expect((await getRecord(handlerBackend, 'creditBalances', user.userId)).balance).toBe(0);
+    });
+
+    test("falls back to the provider's display name", async () => {
+        const user = await createAuthUser({ displayName: 'Jun Sato' });
+
+        await initializeAs(user);
+
+        expect((await getRecord(handlerBackend, 'users', user.userId)).name).toBe('Jun Sato');
+    });
+
+    test('creates one workspace for simultaneous calls', async () => {
+        const user = await createAuthUser();
+
+        await Promise.all([initializeAs(user), initializeAs(user)]);
+
+        expect(await listMemberships(user)).toHaveLength(1);
+    });
+
+    test('gives a user who lost their last workspace a new one, and keeps their balance', async () => {
+        const user = await createTeammate(await createAdmin(handlerBackend), { creditBalance: 4 });
+        await runOperationAs(user, 'leaveWorkspace');
+
+        await initializeAs(user);
+
+        expect(await listMemberships(user)).toMatchObject([{ role: 'admin' }]);
+        expect((await getRecord(handlerBackend, 'creditBalances', user.userId)).balance).toBe(4);
+    });
+
+    test('refuses a disabled user', async () => {
+        await expect(initializeAs(await createAuthUser({ disabled: true }))).rejects.toMatchObject({
+            code: 'account_disabled',
+        });
+    });
+});
+
+describe('deleteAccount', () => {
+    test('refuses an old sign-in', async () => {
+        const signedInAt = subMinutes(Date.now(), MAX_SIGN_IN_AGE_MINUTES).getTime();
+
+        await expect(deleteAs(await createAdmin(handlerBackend), { signedInAt })).rejects.toMatchObject({
+            code: 'recent_sign_in_required',
+        });
+    });
+
+    test("deletes the user's sign-in, profile, credits and uploads", async () => {
+        const user = await createAdmin(handlerBackend, { creditBalance: 3 });
+        const { userId } = user;
+        await objectStore.write(`${getUploadPrefix(userId)}photo`, Buffer.from('bytes'), 'image/jpeg');
+
+        await deleteAs(user);
+
+        await expect(auth.getUser(userId)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+        expect(await findRecord(handlerBackend, 'users', userId)).toBeNull();
+        expect(await findRecord(handlerBackend, 'creditBalances', userId)).toBeNull();
+        expect(await listRecords(handlerBackend, 'creditLedger', { userId })).toEqual([]);
+        expect(await objectStore.list(getUploadPrefix(userId))).toEqual([]);
+    });
+
+    test('deletes a workspace that only the user is in, with its documents and media', async () => {
+        const user = await createAdmin(handlerBackend);
+        const { workspaceId } = user;
+        await createPhoto(user, await createProject(user));
+
+        await deleteAs(user);
+
+        expect(await findRecord(handlerBackend, 'workspaces', workspaceId)).toBeNull();
+        expect(await listRecords(handlerBackend, 'projects', { workspaceId })).toEqual([]);
+        expect(await listRecords(handlerBackend, 'assets', { workspaceId })).toEqual([]);
+        expect(await objectStore.list(getWorkspacePrefix(workspaceId))).toEqual([]);
+    });
+
+    test('passes documents in a shared workspace to an admin', async () => {
+        const admin = await createAdmin(handlerBackend);
+        const designer = await createTeammate(admin);
+        const project = await createProject(designer);
+
+        await deleteAs(designer);
+
+        expect((await getRecord(handlerBackend, 'projects', project.id)).ownerId).toBe(admin.userId);
+    });
+
+    test("makes a designer the admin and owner when the only admin's account is deleted", async () => {
+        const admin = await createAdmin(handlerBackend);
+        const viewer = await createTeammate(admin, { role: 'viewer' });
+        const designer = await createTeammate(admin);
+
+        await deleteAs(admin);
+
+        expect(await getRolesByUserId(admin)).toEqual({ [viewer.userId]: 'viewer', [designer.userId]: 'admin' });
+        expect((await getRecord(handlerBackend, 'workspaces', admin.workspaceId)).ownerId).toBe(designer.userId);
+    });
+
+    //JOBTEST
+
+    test('succeeds when retried', async () => {
+        const user = await createAdmin(handlerBackend);
+        await deleteAs(user);
+
+        await expect(deleteAs(user)).resolves.toBeNull();
+    });
+
+    test('the schedule completes an interrupted deletion', async () => {
+        const user = await createAdmin(handlerBackend);
+        const failingStore = { ...objectStore, list: () => Promise.reject(new Error('store is unreachable')) };
+        await expect(deleteAs(user, { objectStore: failingStore })).rejects.toThrow('store is unreachable');
+
+        await resumeCleanups(handlerBackend);
+
+        expect(await findRecord(handlerBackend, 'workspaces', user.workspaceId)).toBeNull();
+        expect(await findRecord(handlerBackend, 'users', user.userId)).toBeNull();
+    });
+
+    test.each(['initializeAccount', 'createWorkspace'])('%s refuses a deleted account', async (operation) => {
+        const user = await createAdmin(handlerBackend);
+        await deleteAs(user);
+
+        await expect(
+            runOperationAs(user, operation, { id: randomUUID(), name: 'Atelier', currency: 'EUR' }),
+        ).rejects.toMatchObject({ code: 'account_deleted' });
+    });
+});

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+
+import { screen, waitFor } from '@testing-library/react-native';
+import { subDays } from 'date-fns/subDays';
+
+import { writeDeviceFile } from '@/api/deviceFiles';
+import { saveRecords } from '@/dev/seed/seedContext';
+
+import { appBackend } from '../support/backends';
+import { createAdmin } from '../support/fixtures/accounts';
+import { createProject } from '../support/fixtures/projects';
+import { buildActivityEvent } from '../support/fixtures/teams';
+import { createTestDevice } from '../support/native/createTestDevice';
+import { press, renderApp, typeInto } from '../support/native/renderApp';
+import { runOperationAs } from '../support/runOperationAs';
+
+test('an admin sends an invitation code through the share sheet', async () => {
+    const tablet = await createTestDevice({ deviceClass: 'tablet', user: await createAdmin(appBackend) });
+    renderApp(tablet, '/workspaces');
+
+    await press('Invite a teammate');
+    await press('Create code');
+    await press('Share code');
+
+    const code = screen.getByText(/^\w{4}-\w{4}-\w{4}$/).props.children;
+    expect(tablet.fileExporter.shareMessage).toHaveBeenCalledWith(expect.stringContaining(code));
+});
+
+test("redeeming a code on a phone opens that workspace's projects", async () => {
+    const [admin, guest] = await Promise.all([createAdmin(appBackend), createAdmin(appBackend)]);
+    await createProject(admin, { name: 'Loft' });
+    const { code } = await runOperationAs(admin, 'createInvitation', { id: randomUUID(), role: 'viewer' });
+    renderApp(await createTestDevice({ deviceClass: 'phone', user: guest }), '/workspaces');
+
+    await press('Join with a code');
+    await typeInto('Invitation code', code.toLowerCase());
+    await press('Join');
+
+    expect(await screen.findByRole('button', { name: 'Loft' })).toBeOnTheScreen();
+});
+
+test('Activity groups events under one heading per day', async () => {
+    const admin = await createAdmin(appBackend);
+    const yesterday = subDays(Date.now(), 1).getTime();
+    await saveRecords(appBackend, 'activityEvents', [
+        buildActivityEvent(admin),
+        buildActivityEvent(admin, { createdAt: yesterday }),
+        buildActivityEvent(admin, { createdAt: yesterday }),
+    ]);
+
+    renderApp(await createTestDevice({ deviceClass: 'phone', user: admin }), '/activity');
+
+    expect(await screen.findAllByRole('button', { name: /created the project Loft/ })).toHaveLength(3);
+    expect(screen.getAllByRole('heading', { name: /Today|Yesterday/ })).toHaveLength(2);
+});
+
+test('an event opens its target', async () => {
+    const admin = await createAdmin(appBackend, { name: 'Maya' });
+    await createProject(admin, { name: 'Loft' });
+    renderApp(await createTestDevice({ deviceClass: 'phone', user: admin }), '/activity');
+
+    await press('Maya created the project Loft');
+
+    expect(await screen.findByRole('heading', { name: 'Loft' })).toBeOnTheScreen();
+});
