@@ -4,11 +4,13 @@ import { activityEventSchema } from './records/activityEvent';
 import { assetSchema } from './records/asset';
 import { billingAccountSchema, storeTransactionSchema, subscriptionSchema } from './records/billing';
 import { catalogItemSchema, catalogRevisionSchema } from './records/catalogItem';
+import { accountDeletionSchema, memberRemovalSchema } from './records/cleanup';
 import { clientSchema } from './records/client';
 import { consentSchema } from './records/consent';
 import { creditBalanceSchema, ledgerEntrySchema } from './records/credits';
 import { featureFlagSchema } from './records/featureFlag';
 import { generationJobSchema } from './records/generationJob';
+import { invitationAttemptsSchema, invitationSchema } from './records/invitation';
 import { jobRequestSchema } from './records/jobRequest';
 import { membershipSchema } from './records/membership';
 import { moodboardSchema } from './records/moodboard';
@@ -20,6 +22,7 @@ import { versionSchema } from './records/version';
 import { workspaceSchema } from './records/workspace';
 
 const SCHEMAS = {
+    accountDeletions: accountDeletionSchema,
     activityEvents: activityEventSchema,
     assets: assetSchema,
     billingAccounts: billingAccountSchema,
@@ -31,7 +34,10 @@ const SCHEMAS = {
     creditLedger: ledgerEntrySchema,
     featureFlags: featureFlagSchema,
     generationJobs: generationJobSchema,
+    invitationAttempts: invitationAttemptsSchema,
+    invitations: invitationSchema,
     jobRequests: jobRequestSchema,
+    memberRemovals: memberRemovalSchema,
     memberships: membershipSchema,
     moodboards: moodboardSchema,
     projects: projectSchema,

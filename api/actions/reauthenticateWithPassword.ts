@@ -9,5 +9,7 @@ import { throwDomainError } from '../convertFirebaseError';
 export const reauthenticateWithPassword = async ({ firebase }: Backend, password: string): Promise<void> => {
     const user = firebase.auth.currentUser;
     if (!user?.email) throw new DomainError('unauthenticated', 'currentUser is null or has no email');
-    await reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email, password)).catch(throwDomainError);
+    await reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email, password)).catch(
+        throwDomainError,
+    );
 };

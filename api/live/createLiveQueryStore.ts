@@ -26,6 +26,8 @@ export type LiveQueryStore = LiveQueryScope & {
     retain<Name extends CollectionName>(query: RecordQuery<Name>): () => void;
     /** Reads `query` from the server into memory and its device file. */
     download<Name extends CollectionName>(query: RecordQuery<Name>): Promise<LiveRecord<Name>[]>;
+    /** Freezes every result until `restartListeners`. */
+    pauseListeners(): void;
     /** Starts every listener anew, which also revives one that an error ended. */
     restartListeners(): void;
     /** Stops a workspace's listeners and drops its results from memory. */
@@ -76,6 +78,7 @@ export const createLiveQueryStore = (scope: LiveQueryScope & { firestore: Firest
         userId,
         retain,
         download,
+        pauseListeners: () => listeners.forEach((listener) => listener.stop()),
         restartListeners: () =>
             listeners.forEach((listener) => {
                 listener.stop();

@@ -13,6 +13,7 @@ import RowGroup from '@/components/primitives/RowGroup';
 import PageHeading from '@/components/shell/PageHeading';
 import TwoColumnPage from '@/components/shell/TwoColumnPage';
 import { useCurrentWorkspace } from '@/context/workspace';
+import { useActiveJobsQuery } from '@/hooks/queries/useActiveJobsQuery';
 import { useWorkspaceQuery } from '@/hooks/queries/useWorkspaceQuery';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
@@ -21,6 +22,7 @@ import SignOutRow from './SignOutRow';
 
 const MoreScreen = (): ReactNode => {
     const workspaceName = useWorkspaceQuery(useCurrentWorkspace().workspaceId).data?.name;
+    const activeJobCount = useActiveJobsQuery().data?.length;
     const { isWide } = useWindowLayout();
 
     return (
@@ -32,7 +34,12 @@ const MoreScreen = (): ReactNode => {
                     <RowGroup>
                         <LinkRow label="Workspaces" icon={Building} value={workspaceName} href="/workspaces" />
                         <LinkRow label="Activity" icon={Activity} href="/activity" />
-                        <LinkRow label="Queue" icon={ListOrdered} href="/queue" />
+                        <LinkRow
+                            label="Queue"
+                            icon={ListOrdered}
+                            value={activeJobCount ? `${activeJobCount} in progress` : undefined}
+                            href="/queue"
+                        />
                     </RowGroup>
                     <RowGroup>
                         <LinkRow label="Account" icon={User} href="/account" />

@@ -1,8 +1,10 @@
 import { compact } from 'es-toolkit';
+import { useRouter } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Pencil from 'lucide-react-native/icons/pencil';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { useOpenSheet } from '@/context/sheets';
@@ -10,6 +12,7 @@ import { useCurrentWorkspace } from '@/context/workspace';
 import { canChangeRecord } from '@/domain/permissions';
 import type { Project, ProjectStatus } from '@/domain/records/project';
 import { useUpdateProject } from '@/hooks/mutations/useUpdateProject';
+import { useIsShopTheLookEnabled } from '@/hooks/queries/useIsShopTheLookEnabled';
 import { useGoBack } from '@/hooks/useGoBack';
 import CoverSheet from '@/sheets/CoverSheet';
 import DeleteProjectSheet, { type DeleteProjectOutcome } from '@/sheets/DeleteProjectSheet';
@@ -24,6 +27,8 @@ export const useProjectMenuItems = (project: Project): MenuItem[] => {
     const openSheet = useOpenSheet();
     const updateProject = useUpdateProject();
     const goBack = useGoBack();
+    const router = useRouter();
+    const isShopTheLookEnabled = useIsShopTheLookEnabled();
     const { id, name, clientId } = project;
 
     const setStatus = (status: ProjectStatus): void =>
@@ -56,5 +61,10 @@ export const useProjectMenuItems = (project: Project): MenuItem[] => {
             : { label: 'Restore', icon: ArchiveRestore, onSelect: () => setStatus('active') },
         { label: 'Delete project', icon: Trash, isDanger: true, onSelect: confirmDeletion },
     ];
-    return compact(canChange ? ownerItems : []);
+    const shopTheLookItem = isShopTheLookEnabled && {
+        label: 'Shop the look',
+        icon: ShoppingBag,
+        onSelect: () => router.push(`/account/saved-looks?projectId=${id}`),
+    };
+    return compact([shopTheLookItem, ...(canChange ? ownerItems : [])]);
 };

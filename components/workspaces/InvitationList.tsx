@@ -21,7 +21,9 @@ const InvitationList = ({ workspaceName }: { workspaceName: string }): ReactNode
                 <ListRow
                     label="Invite a teammate"
                     icon={UserPlus}
-                    onPress={() => openSheet((close) => <InvitationSheet workspaceName={workspaceName} onClose={close} />)}
+                    onPress={() =>
+                        openSheet((close) => <InvitationSheet workspaceName={workspaceName} onClose={close} />)
+                    }
                 />
                 {invitations?.map((invitation) => (
                     <InvitationRow key={invitation.id} invitation={invitation} />

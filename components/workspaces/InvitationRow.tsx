@@ -31,7 +31,9 @@ const InvitationRow = ({ invitation: { id, role, codeSuffix, expiresAt } }: { in
             label={`Code ending in ${codeSuffix}`}
             description={joinDetails(ROLE_LABELS[role], expiryText)}
             icon={Ticket}
-            trailing={<ActionButton label="Revoke" variant="link" isBusy={revocation.isPending} onPress={confirmRevocation} />}
+            trailing={
+                <ActionButton label="Revoke" variant="link" isBusy={revocation.isPending} onPress={confirmRevocation} />
+            }
         />
     );
 };

@@ -54,7 +54,12 @@ const MemberRow = ({ member, canManage }: { member: Membership; canManage: boole
                         icon: UserPen,
                         onSelect: () => changeRole(role),
                     })),
-                !isSelf && { label: 'Remove from workspace', icon: UserMinus, isDanger: true, onSelect: confirmRemoval },
+                !isSelf && {
+                    label: 'Remove from workspace',
+                    icon: UserMinus,
+                    isDanger: true,
+                    onSelect: confirmRemoval,
+                },
             ],
         });
 

@@ -5,7 +5,10 @@ import { seedCatalog } from './seedCatalog';
 import { seedMoodboards } from './seedMoodboards';
 import { seedProjects } from './seedProjects';
 import { seedScans } from './seedScans';
+import { seedSecondWorkspace } from './seedSecondWorkspace';
+import { seedShopTheLook } from './seedShopTheLook';
 import { seedTeam } from './seedTeam';
+import { seedTeamActivity } from './seedTeamActivity';
 
 export const seedEmulators = (): Promise<void> =>
     runWithoutTriggers(async () => {
@@ -15,4 +18,7 @@ export const seedEmulators = (): Promise<void> =>
         await seedProjects(context);
         await seedScans(context);
         await seedMoodboards(context);
+        await seedSecondWorkspace(context);
+        await seedShopTheLook(context);
+        await seedTeamActivity(context);
     });

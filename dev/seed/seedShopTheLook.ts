@@ -22,7 +22,10 @@ export const seedShopTheLook = async (context: SeedContext): Promise<void> => {
         });
     const image = await storeLookImage('rooms/loft-proposal-1');
     const items = await Promise.all(
-        ITEMS.map(async ({ imageName, ...item }) => ({ ...item, image: await storeLookImage(`products/${imageName}`) })),
+        ITEMS.map(async ({ imageName, ...item }) => ({
+            ...item,
+            image: await storeLookImage(`products/${imageName}`),
+        })),
     );
 
     await saveRecords(context, 'featureFlags', [{ id: SHOP_THE_LOOK_FLAG_ID, isEnabled: false }]);

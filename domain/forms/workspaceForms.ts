@@ -10,7 +10,10 @@ export const workspaceFormSchema = z.object({
         .string()
         .trim()
         .toUpperCase()
-        .refine((code) => workspaceSchema.shape.currency.safeParse(code).success, 'Enter a three-letter code like EUR.'),
+        .refine(
+            (code) => workspaceSchema.shape.currency.safeParse(code).success,
+            'Enter a three-letter code like EUR.',
+        ),
 });
 
 export const joinWorkspaceFormSchema = z.object({ code: invitationCodeSchema });

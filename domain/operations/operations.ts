@@ -7,6 +7,7 @@ import { MEDIA_OPERATIONS } from './mediaOperations';
 import { MOODBOARD_OPERATIONS } from './moodboardOperations';
 import { PROJECT_OPERATIONS } from './projectOperations';
 import { SCAN_OPERATIONS } from './scanOperations';
+import { TEAM_OPERATIONS } from './teamOperations';
 
 /** The contract between app and server: everything the `runOperation` callable accepts. */
 export const OPERATIONS = {
@@ -17,6 +18,7 @@ export const OPERATIONS = {
     ...MOODBOARD_OPERATIONS,
     ...PROJECT_OPERATIONS,
     ...SCAN_OPERATIONS,
+    ...TEAM_OPERATIONS,
 };
 
 export type OperationName = keyof typeof OPERATIONS;

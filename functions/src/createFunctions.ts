@@ -5,6 +5,8 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { onInit } from 'firebase-functions/v2/core';
 
 import { createAppleSignInRelay } from './accounts/createAppleSignInRelay';
+import { createCleanupSchedule } from './accounts/resumeCleanups';
+import { createMemberNameTrigger } from './accounts/syncMemberNames';
 import { createActivityTriggers } from './activity/createActivityTriggers';
 import { createStoreNotificationEndpoint } from './billing/storeNotifications';
 import type { Dependencies, ExternalDependencies } from './dependencies';
@@ -38,6 +40,8 @@ export const createFunctions = (
         receiveAppStoreNotification: createStoreNotificationEndpoint(getDependencies, 'apple'),
         receiveGooglePlayNotification: createStoreNotificationEndpoint(getDependencies, 'google'),
         relayAppleSignIn: createAppleSignInRelay(getDependencies),
+        resumeCleanups: createCleanupSchedule(getDependencies),
+        syncMemberNames: createMemberNameTrigger(getDependencies),
         ...createActivityTriggers(getDependencies),
     };
 };

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
+import { forgetDeletedAccount } from '@/api/actions/forgetDeletedAccount';
 import { useQuery } from '@tanstack/react-query';
 
 import { purgeFormerWorkspaces } from '@/api/actions/purgeFormerWorkspaces';
@@ -11,6 +12,7 @@ import { useAuth } from '@/context/auth';
 import { useLiveQueryStore } from '@/context/liveQueries';
 import { useServices } from '@/context/services';
 import type { CurrentWorkspace } from '@/context/workspace';
+import { getErrorCode } from '@/domain/errors/DomainError';
 
 import type { QueryResult } from '../live/types';
 import { useLiveState } from '../live/useLiveState';
@@ -32,6 +34,11 @@ export const useCurrentWorkspaceQuery = (): QueryResult<CurrentWorkspace> => {
         queryFn: () => callOperation(services, 'initializeAccount', { name: newAccountName }),
         enabled: areMembershipsConfirmed && memberships?.length === 0,
     });
+
+    const isAccountDeleted = getErrorCode(initialization.failureReason) === 'account_deleted';
+    useEffect(() => {
+        if (isAccountDeleted) forgetDeletedAccount(services, store).catch(console.warn);
+    }, [isAccountDeleted, services, store]);
 
     useEffect(() => {
         if (!areMembershipsConfirmed || memberships === undefined) return;

@@ -44,7 +44,6 @@ test("a removed member's open app closes its sheet, leaves the workspace and dro
 
     await page.getByRole('button', { name: 'Own loft', exact: true }).click({ trial: true });
     expect(await page.content()).not.toMatch(/Host hotel|Project name/);
-    //STORAGE
 });
 
 test('a member removed from their only workspace gets a new one, and can use it', async () => {

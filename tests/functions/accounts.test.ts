@@ -130,8 +130,6 @@ describe('deleteAccount', () => {
         expect((await getRecord(handlerBackend, 'workspaces', admin.workspaceId)).ownerId).toBe(designer.userId);
     });
 
-    //JOBTEST
-
     test('succeeds when retried', async () => {
         const user = await createAdmin(handlerBackend);
         await deleteAs(user);

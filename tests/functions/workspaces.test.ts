@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { MAX_WORKSPACES_PER_USER } from '@/domain/teams/limits';
-import { resumeCleanups } from '@/functions/src/accounts/resumeCleanups';
-import { getCreditBalance } from '@/functions/src/credits/ledger';
 import { getRecord, listRecords } from '@/functions/src/database/readRecords';
 import { runTransaction } from '@/functions/src/database/writeRecords';
 import { completeMemberRemovals } from '@/functions/src/teams/completeMemberRemovals';
@@ -23,7 +21,8 @@ const createWorkspaceAs = (user, id = randomUUID(), options = {}) =>
 
 const getOwnerId = async (reference) => (await reference.get()).get('ownerId');
 
-const countAdmins = async (user) => Object.values(await getRolesByUserId(user)).filter((role) => role === 'admin').length;
+const countAdmins = async (user) =>
+    Object.values(await getRolesByUserId(user)).filter((role) => role === 'admin').length;
 
 describe('createWorkspace', () => {
     test('makes its creator the owner and only admin, also when retried', async () => {
@@ -145,7 +144,7 @@ describe('removeMember', () => {
         expect(await getOwnerId(reference)).toBe(admin.userId);
     });
 
-    test("passes the workspace from its removed owner", async () => {
+    test('passes the workspace from its removed owner', async () => {
         const { admin, teammate } = await createTeam('admin');
 
         await runOperationAs(teammate, 'removeMember', { memberId: admin.userId });
@@ -161,8 +160,6 @@ describe('removeMember', () => {
 
         expect(await getOwnerId(reference)).toBe(teammate.userId);
     });
-
-    //JOBTEST
 
     test('an interrupted removal passes documents to a remaining admin when the first successor has left', async () => {
         const { admin, teammate } = await createTeam();

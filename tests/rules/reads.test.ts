@@ -10,6 +10,7 @@ const MEMBER_READ_COLLECTIONS = [
     'assets',
     'clients',
     'generationJobs',
+    'jobRequests',
     'memberships',
     'moodboards',
     'opportunities',
@@ -31,6 +32,7 @@ const COLLECTIONS = [
     { name: 'creditLedger', readerIds: ['owner'], filter: ['userId', 'owner'] },
     { name: 'subscriptions', readerIds: ['owner'], filter: ['userId', 'owner'] },
     { name: 'catalogItems', readerIds: SIGNED_IN_IDS },
+    { name: 'catalogRevisions', readerIds: SIGNED_IN_IDS },
     { name: 'featureFlags', readerIds: SIGNED_IN_IDS },
     ...['accountDeletions', 'billingAccounts', 'invitationAttempts', 'memberRemovals', 'storeTransactions'].map(
         (name) => ({ name, readerIds: [], id: 'owner' }),
@@ -54,7 +56,8 @@ describe.each(COLLECTIONS)('$name', ({ name, readerIds, id = 'document', filter 
     }
 
     if (readerIds !== SIGNED_IN_IDS) {
-        test('an admin cannot list without a filter', () => assertFails(getFirestoreAs('admin').collection(name).get()));
+        test('an admin cannot list without a filter', () =>
+            assertFails(getFirestoreAs('admin').collection(name).get()));
     }
 });
 

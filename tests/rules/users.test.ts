@@ -1,6 +1,13 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
-import { buildWriteTag, getFirestoreAs, OTHER_WORKSPACE_ID, seedDocument, USER_IDS, WORKSPACE_ID } from '../support/rules';
+import {
+    buildWriteTag,
+    getFirestoreAs,
+    OTHER_WORKSPACE_ID,
+    seedDocument,
+    USER_IDS,
+    WORKSPACE_ID,
+} from '../support/rules';
 
 const PROFILE = { email: 'maya@example.com', name: 'Maya', unitSystem: 'metric', lastWorkspaceId: 'former-studio' };
 

@@ -2,7 +2,8 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
 import { buildWriteTag, getFirestoreAs, seedDocument, USER_IDS, WORKSPACE_ID } from '../support/rules';
 
-const seedWorkspace = (ownerId) => seedDocument('workspaces', { ownerId, name: 'Norte', currency: 'EUR' }, WORKSPACE_ID);
+const seedWorkspace = (ownerId) =>
+    seedDocument('workspaces', { ownerId, name: 'Norte', currency: 'EUR' }, WORKSPACE_ID);
 
 const updateAs = async (userId, changes = {}, ownerId = 'owner') =>
     getFirestoreAs(userId)
@@ -13,10 +14,13 @@ test.each(['tablet', 'web'])('the owner renames from %s', (deviceClass) =>
     assertSucceeds(updateAs('owner', { deviceClass })),
 );
 
-test.each([{ deviceClass: 'phone' }, { name: '' }, { name: 'a'.repeat(121) }, { currency: 'USD' }, { ownerId: 'admin' }])(
-    'the owner cannot write %j',
-    (changes) => assertFails(updateAs('owner', changes)),
-);
+test.each([
+    { deviceClass: 'phone' },
+    { name: '' },
+    { name: 'a'.repeat(121) },
+    { currency: 'USD' },
+    { ownerId: 'admin' },
+])('the owner cannot write %j', (changes) => assertFails(updateAs('owner', changes)));
 
 test.each(USER_IDS.filter((userId) => userId !== 'owner'))("%s cannot rename another's workspace", (userId) =>
     assertFails(updateAs(userId)),

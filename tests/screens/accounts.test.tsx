@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getStackAddress } from '@/dev/stack/environment';
 import { getCacheDirectory, getUserDirectory } from '@/domain/devicePaths';
@@ -22,7 +22,7 @@ const signOut = async () => {
     await press('More', 'tab');
     await press('Sign out');
     await screen.findByText(/pending scans and drafts stay/);
-    await pressLast('Sign out');
+    fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
     await screen.findByRole('button', { name: 'Sign in' });
 };
 
@@ -62,7 +62,9 @@ describe('sign-in', () => {
 
         await signIn('maya@example.com');
 
-        expect(await screen.findByText(ERROR_MESSAGES.unreachable).finally(() => fetchSpy.mockRestore())).toBeOnTheScreen();
+        expect(
+            await screen.findByText(ERROR_MESSAGES.unreachable).finally(() => fetchSpy.mockRestore()),
+        ).toBeOnTheScreen();
     });
 
     test('a malformed email is refused beside its field', async () => {
@@ -131,7 +133,9 @@ describe('Account', () => {
 
         await press('Imperial', 'radio');
 
-        await waitFor(async () => expect((await getRecord(appBackend, 'users', user.userId)).unitSystem).toBe('imperial'));
+        await waitFor(async () =>
+            expect((await getRecord(appBackend, 'users', user.userId)).unitSystem).toBe('imperial'),
+        );
     });
 
     test('deletion stops at a wrong password', async () => {

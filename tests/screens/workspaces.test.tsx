@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 
-import { writeDeviceFile } from '@/api/deviceFiles';
 import { saveRecords } from '@/dev/seed/seedContext';
 
 import { appBackend } from '../support/backends';

@@ -18,6 +18,8 @@ const MEMBERS = {
     outsider: { workspaceId: OTHER_WORKSPACE_ID, role: 'admin' },
 };
 
+export const USER_IDS = ['signedOut', ...Object.keys(MEMBERS)];
+
 let environment;
 
 /** Writes a document without the rules. Resolves to its path. */

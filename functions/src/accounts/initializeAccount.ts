@@ -2,21 +2,23 @@ import { randomUUID } from 'node:crypto';
 
 import { DomainError } from '@/domain/errors/DomainError';
 import { MAX_NAME_LENGTH } from '@/domain/limits';
-import { getMembershipId } from '@/domain/records/membership';
 import { DEFAULT_CURRENCY } from '@/domain/records/workspace';
 
 import { findRecord, listRecords } from '../database/readRecords';
 import { createRecord, runTransaction } from '../database/writeRecords';
 import type { OperationHandler } from '../operations/types';
+import { addWorkspace } from '../teams/createWorkspace';
+import { assertAccountExists } from './assertAccountExists';
 
 const FIRST_WORKSPACE_NAME = 'My studio';
 
 /** Creates whatever the caller lacks of a profile, a zero balance and a workspace. Repeating it changes nothing. */
-export const initializeAccount: OperationHandler<'initializeAccount'> = async ({ auth, firestore, userId }, input) => {
-    const { email = '', displayName, disabled } = await auth.getUser(userId);
-    if (disabled) throw new DomainError('account_disabled', `user ${userId} is disabled`);
+export const initializeAccount: OperationHandler<'initializeAccount'> = ({ auth, firestore, userId }, input) =>
+    runTransaction(firestore, async (scope) => {
+        await assertAccountExists(scope, userId);
+        const { email = '', displayName, disabled } = await auth.getUser(userId);
+        if (disabled) throw new DomainError('account_disabled', `user ${userId} is disabled`);
 
-    return runTransaction(firestore, async (scope) => {
         const profile = await findRecord(scope, 'users', userId);
         const [firstMembership] = await listRecords(scope, 'memberships', { userId });
         const name = (profile?.name || input.name || displayName || email.split('@')[0] || 'Designer').slice(
@@ -24,7 +26,6 @@ export const initializeAccount: OperationHandler<'initializeAccount'> = async ({
             MAX_NAME_LENGTH,
         );
         const workspaceId = firstMembership?.workspaceId ?? randomUUID();
-        const createdAt = Date.now();
 
         if (profile === null) {
             createRecord(scope, 'users', {
@@ -33,27 +34,18 @@ export const initializeAccount: OperationHandler<'initializeAccount'> = async ({
                 name,
                 unitSystem: 'metric',
                 lastWorkspaceId: workspaceId,
-                createdAt,
+                createdAt: Date.now(),
             });
             createRecord(scope, 'creditBalances', { id: userId, balance: 0 });
         }
         if (firstMembership === undefined) {
-            createRecord(scope, 'workspaces', {
+            addWorkspace(scope, {
                 id: workspaceId,
                 ownerId: userId,
+                ownerName: name,
                 name: FIRST_WORKSPACE_NAME,
                 currency: DEFAULT_CURRENCY,
-                createdAt,
-            });
-            createRecord(scope, 'memberships', {
-                id: getMembershipId({ workspaceId, userId }),
-                workspaceId,
-                userId,
-                memberName: name,
-                role: 'admin',
-                createdAt,
             });
         }
         return null;
     });
-};

@@ -1,9 +1,11 @@
 import type { Dependencies } from '../dependencies';
 import { describeMoodboardChange } from '../moodboards/describeMoodboardChange';
 import { describeProjectChange } from '../projects/describeProjectChange';
+import { describeWorkspaceChange } from '../teams/describeWorkspaceChange';
 import { createActivityTrigger, type ActivityTrigger } from './createActivityTrigger';
 
 export const createActivityTriggers = (getDependencies: () => Dependencies): Record<string, ActivityTrigger> => ({
     recordMoodboardActivity: createActivityTrigger(getDependencies, 'moodboards', describeMoodboardChange),
     recordProjectActivity: createActivityTrigger(getDependencies, 'projects', describeProjectChange),
+    recordWorkspaceActivity: createActivityTrigger(getDependencies, 'workspaces', describeWorkspaceChange),
 });

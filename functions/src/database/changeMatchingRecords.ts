@@ -7,7 +7,8 @@ import { serializeFields } from './writeRecords';
 
 const BATCH_SIZE = 400;
 
-const drainQuery = async (
+/** Writes in batches until `query` matches nothing, so `addWrite` must take the document out of it. */
+export const drainQuery = async (
     query: Query,
     addWrite: (batch: WriteBatch, reference: DocumentReference) => void,
 ): Promise<void> => {

@@ -1,3 +1,4 @@
+import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
 import { HttpsError, onCall, type CallableFunction, type FunctionsErrorCode } from 'firebase-functions/v2/https';
 
 import { DomainError } from '@/domain/errors/DomainError';
@@ -19,9 +20,10 @@ const HTTPS_CODES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
 export const createOperationCallable = (
     getDependencies: () => Dependencies,
 ): CallableFunction<unknown, Promise<unknown>> =>
-    onCall({ memory: '2GiB', concurrency: 16, timeoutSeconds: 540 }, async (request) => {
+    onCall({ memory: '2GiB', concurrency: 16, timeoutSeconds: 540 }, async ({ auth, data }) => {
+        const signedInAt = auth && secondsToMilliseconds(auth.token.auth_time);
         try {
-            return await executeOperation(getDependencies(), { userId: request.auth?.uid, data: request.data });
+            return await executeOperation(getDependencies(), { userId: auth?.uid, signedInAt, data });
         } catch (error) {
             if (!(error instanceof DomainError)) throw error;
             throw new HttpsError(HTTPS_CODES[error.code] ?? 'failed-precondition', error.message, { code: error.code });

@@ -27,14 +27,14 @@ const parseInput = <Output>(schema: z.ZodType<Output>, value: unknown): Output =
 /** The checks that every operation shares: authentication, input, role and device class. */
 export const executeOperation = async (
     dependencies: Dependencies,
-    { userId, data }: { userId: string | undefined; data: unknown },
+    { userId, signedInAt, data }: { userId: string | undefined; signedInAt?: number; data: unknown },
 ): Promise<unknown> => {
     if (userId === undefined) throw new DomainError('unauthenticated', 'request has no authenticated user');
 
     const { operation, deviceClass, input } = parseInput(requestSchema, data);
     const definition = OPERATIONS[operation] as OperationDefinition;
     const handleOperation = HANDLERS[operation] as UntypedHandler;
-    const context = { ...dependencies, userId, deviceClass };
+    const context = { ...dependencies, userId, signedInAt, deviceClass };
 
     if (definition.permission === null) return handleOperation(context, parseInput(definition.input, input));
 

@@ -7,6 +7,7 @@ import { MEDIA_HANDLERS } from '../media/handlers';
 import { MOODBOARD_HANDLERS } from '../moodboards/handlers';
 import { PROJECT_HANDLERS } from '../projects/handlers';
 import { SCAN_HANDLERS } from '../scans/handlers';
+import { TEAM_HANDLERS } from '../teams/handlers';
 import type { OperationHandlers } from './types';
 
 export const HANDLERS: OperationHandlers<typeof OPERATIONS> = {
@@ -17,4 +18,5 @@ export const HANDLERS: OperationHandlers<typeof OPERATIONS> = {
     ...MOODBOARD_HANDLERS,
     ...PROJECT_HANDLERS,
     ...SCAN_HANDLERS,
+    ...TEAM_HANDLERS,
 };

@@ -3,7 +3,12 @@ import type { DeviceClass } from '@/domain/permissions';
 
 import type { Dependencies } from '../dependencies';
 
-export type OperationContext = Dependencies & { userId: string; deviceClass: DeviceClass };
+export type OperationContext = Dependencies & {
+    userId: string;
+    deviceClass: DeviceClass;
+    /** When the user last presented a credential, from the verified ID token. */
+    signedInAt?: number;
+};
 
 /** Runs after authentication, input validation and the role and device checks. */
 export type OperationHandler<Name extends OperationName> = (

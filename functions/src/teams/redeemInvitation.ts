@@ -20,7 +20,11 @@ const findInvitationByCode = async (
     const attempts =
         storedAttempts !== null && storedAttempts.windowEndsAt > Date.now()
             ? storedAttempts
-            : { id: userId, failureCount: 0, windowEndsAt: addMinutes(Date.now(), REDEMPTION_WINDOW_MINUTES).getTime() };
+            : {
+                  id: userId,
+                  failureCount: 0,
+                  windowEndsAt: addMinutes(Date.now(), REDEMPTION_WINDOW_MINUTES).getTime(),
+              };
     if (attempts.failureCount >= MAX_FAILED_REDEMPTIONS) {
         throw new DomainError('invitation_rate_limited', `user ${userId} has ${attempts.failureCount} failed attempts`);
     }

@@ -2,7 +2,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { drainQuery } from '../database/changeMatchingRecords';
 
-/** A job's `ownerId` names who paid and who consented, so `generationJobs` never changes owner. */
+/** A job's `ownerId` names who paid and who consented, so jobs and their requests never change owner. */
 const TRANSFERABLE_COLLECTIONS = [
     'activityEvents',
     'assets',
@@ -16,7 +16,13 @@ const TRANSFERABLE_COLLECTIONS = [
     'versions',
 ];
 
-const WORKSPACE_COLLECTIONS = [...TRANSFERABLE_COLLECTIONS, 'generationJobs', 'invitations', 'memberRemovals'];
+const WORKSPACE_COLLECTIONS = [
+    ...TRANSFERABLE_COLLECTIONS,
+    'generationJobs',
+    'jobRequests',
+    'invitations',
+    'memberRemovals',
+];
 
 /** `successorId` must differ from `userId`. */
 export const transferDocuments = async (
@@ -26,7 +32,10 @@ export const transferDocuments = async (
     await Promise.all(
         TRANSFERABLE_COLLECTIONS.map((collectionName) =>
             drainQuery(
-                firestore.collection(collectionName).where('workspaceId', '==', workspaceId).where('ownerId', '==', userId),
+                firestore
+                    .collection(collectionName)
+                    .where('workspaceId', '==', workspaceId)
+                    .where('ownerId', '==', userId),
                 (batch, reference) => batch.update(reference, { ownerId: successorId }),
             ),
         ),
@@ -36,8 +45,9 @@ export const transferDocuments = async (
 export const deleteWorkspaceDocuments = async (firestore: Firestore, workspaceId: string): Promise<void> => {
     await Promise.all(
         WORKSPACE_COLLECTIONS.map((collectionName) =>
-            drainQuery(firestore.collection(collectionName).where('workspaceId', '==', workspaceId), (batch, reference) =>
-                batch.delete(reference),
+            drainQuery(
+                firestore.collection(collectionName).where('workspaceId', '==', workspaceId),
+                (batch, reference) => batch.delete(reference),
             ),
         ),
     );

@@ -6,7 +6,10 @@ import { createAdmin, createTeammate, TEST_PASSWORD } from '../../support/fixtur
 import { runOperationAs } from '../../support/runOperationAs';
 import { DEVICES, TABLETS } from '../scene';
 
-const LONG_NAME = '🏡 <b>Atelier</b> استوديو التصميم الداخلي & Partners for Architecture, Interiors, Lighting '.padEnd(120, 'x');
+const LONG_NAME = '🏡 <b>Atelier</b> استوديو التصميم الداخلي & Partners for Architecture, Interiors, Lighting '.padEnd(
+    120,
+    'x',
+);
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
