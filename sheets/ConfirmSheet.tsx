@@ -5,12 +5,20 @@ import { useOpenSheet, type CloseSheet } from '@/context/sheets';
 import SheetActions from './SheetActions';
 import SheetLayout from './SheetLayout';
 
-type Confirmation = { title: string; text: string; confirmLabel: string; cancelLabel?: string; isDanger?: boolean };
+type Confirmation = {
+    title: string;
+    text: string;
+    notice?: ReactNode;
+    confirmLabel: string;
+    cancelLabel?: string;
+    isDanger?: boolean;
+};
 
 type ConfirmSheetProps = Confirmation & { onClose: CloseSheet<boolean> };
 
-const ConfirmSheet = ({ title, text, isDanger = true, onClose, ...labels }: ConfirmSheetProps): ReactNode => (
+const ConfirmSheet = ({ title, text, notice, isDanger = true, onClose, ...labels }: ConfirmSheetProps): ReactNode => (
     <SheetLayout title={title} text={text}>
+        {notice}
         <SheetActions {...labels} isDanger={isDanger} onConfirm={() => onClose(true)} onCancel={() => onClose(false)} />
     </SheetLayout>
 );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import Archive from 'lucide-react-native/icons/archive';
 import Users from 'lucide-react-native/icons/users';
 
+import PendingScansWarning from '@/components/capture/PendingScansWarning';
 import ActionButton from '@/components/primitives/ActionButton';
 import ErrorNotice from '@/components/primitives/ErrorNotice';
 import InlineNotice from '@/components/primitives/InlineNotice';
@@ -43,6 +44,10 @@ const DeleteProjectSheet = ({ project, onClose }: DeleteProjectSheetProps): Reac
                     text={`Teammates added ${counts.teammateItemCount} of its ${formatCount(counts.itemCount, 'item')}. Their work is deleted too.`}
                 />
             )}
+            <PendingScansWarning
+                projectId={project.id}
+                consequence="Pending scans stay on this device, to move to another project or export."
+            />
             <ErrorNotice error={deletion.error ?? countError} />
             {countError !== null && <ActionButton label="Retry" variant="secondary" onPress={refetch} />}
             {project.status === 'active' && (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import LogOut from 'lucide-react-native/icons/log-out';
 
+import PendingScansWarning from '@/components/capture/PendingScansWarning';
 import ListRow from '@/components/primitives/ListRow';
 import { useSignOut } from '@/hooks/mutations/useSignOut';
 import { useConfirm } from '@/sheets/ConfirmSheet';
@@ -14,6 +15,7 @@ const SignOutRow = (): ReactNode => {
         const isConfirmed = await confirm({
             title: 'Sign out?',
             text: 'Downloaded projects and images are removed from this device. Your pending scans and drafts stay, and are here when you sign in again.',
+            notice: <PendingScansWarning consequence="Only your account on this device can upload pending scans." />,
             confirmLabel: 'Sign out',
         });
         if (isConfirmed) signOut.mutate();

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import Plus from 'lucide-react-native/icons/plus';
 
+import PendingScansNotice from '@/components/capture/PendingScansNotice';
 import ActionButton from '@/components/primitives/ActionButton';
 import OptionPicker from '@/components/primitives/OptionPicker';
 import SearchField from '@/components/primitives/SearchField';
@@ -54,16 +55,19 @@ const ProjectsScreen = (): ReactNode => {
             renderItem={(project) => <ProjectTile project={project} clientName={clientNames.get(project.clientId)} />}
             empty={<ProjectsEmptyView isSearching={isSearching} status={status} createButton={createButton} />}
             header={
-                <PageHeading title="Projects">
-                    <SearchField
-                        label="Search projects or clients"
-                        value={searchText}
-                        onChangeText={setSearchText}
-                        style={isWide && styles.wideSearch}
-                    />
-                    <OptionPicker label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
-                    {!isCreateInEmptyView && createButton}
-                </PageHeading>
+                <>
+                    <PageHeading title="Projects">
+                        <SearchField
+                            label="Search projects or clients"
+                            value={searchText}
+                            onChangeText={setSearchText}
+                            style={isWide && styles.wideSearch}
+                        />
+                        <OptionPicker label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+                        {!isCreateInEmptyView && createButton}
+                    </PageHeading>
+                    <PendingScansNotice />
+                </>
             }
         />
     );

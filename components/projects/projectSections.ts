@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import ScanButton from '@/components/capture/ScanButton';
+import ScansTab from '@/components/capture/ScansTab';
 import VersionsTab from '@/components/versions/VersionsTab';
 import type { Permission } from '@/domain/permissions';
 import type { Project } from '@/domain/records/project';
@@ -17,7 +19,11 @@ export const PROJECT_TABS: ProjectTab[] = [
     { key: 'images', title: 'Images', Content: ImagesTab },
     { key: 'renders', title: 'Renders', Content: RendersTab },
     { key: 'versions', title: 'Versions', Content: VersionsTab },
+    { key: 'scans', title: 'Scans', Content: ScansTab },
 ];
 
 /** The buttons beside the project's name. Each renders nothing where it does not apply. */
-export const PROJECT_ACTIONS: { key: string; Action: ProjectSection }[] = [{ key: 'addPhoto', Action: AddPhotoButton }];
+export const PROJECT_ACTIONS: { key: string; Action: ProjectSection }[] = [
+    { key: 'addPhoto', Action: AddPhotoButton },
+    { key: 'scan', Action: ScanButton },
+];

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { isErrorCode, type ErrorCode } from '../errors/errorMessages';
 import { idSchema, timestampSchema } from '../records/fields';
 import type { Project } from '../records/project';
+import { nameRooms } from '../scans/measureScan';
 import type { RoomData } from '../scans/roomData';
 
 export const MANIFEST_FORMAT_VERSION = 1;
@@ -64,6 +65,6 @@ export const getPendingScanState = (scan: PendingScan): PendingScanState => {
 
 export const getPendingScanName = ({ name, roomData }: PendingScan): string => {
     if (name !== null) return name;
-    const roomCount = roomData?.rooms.length ?? 0;
-    return roomCount > 1 ? `${roomCount} rooms` : 'Room scan';
+    const rooms = roomData === null ? [] : nameRooms(roomData);
+    return rooms.length > 1 ? `${rooms.length} rooms` : (rooms[0]?.name ?? 'Room scan');
 };

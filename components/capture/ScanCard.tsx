@@ -1,0 +1,101 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
+
+import AppText from '@/components/primitives/AppText';
+import PressableSurface from '@/components/primitives/PressableSurface';
+import ScanPlanThumbnail from '@/components/scans/ScanPlanThumbnail';
+import { useCurrentWorkspace } from '@/context/workspace';
+import type { RoomData } from '@/domain/scans/roomData';
+import { formatArea } from '@/domain/units';
+import { colors, radii, spacing } from '@/theme/tokens';
+import { formatDay } from '@/util/dates';
+import { joinDetails } from '@/util/text';
+
+const THUMBNAIL_SIZE = { width: 100, height: 76 };
+
+export const SCAN_CARD_MIN_WIDTH = 380;
+export const SCAN_CARD_SKELETON: ViewStyle = { height: THUMBNAIL_SIZE.height + 2 * spacing.sm };
+
+type ScanCardProps = PropsWithChildren<{
+    name: string;
+    projectName?: string;
+    roomData: RoomData | null;
+    capturedAt: number;
+    badge: ReactNode;
+    action?: ReactNode;
+    onPress: () => void;
+}>;
+
+/** A scan in a list. `children` go below its row. */
+const ScanCard = ({
+    name,
+    projectName,
+    roomData,
+    capturedAt,
+    badge,
+    action,
+    onPress,
+    children,
+}: ScanCardProps): ReactNode => {
+    const { unitSystem } = useCurrentWorkspace().profile;
+    const area =
+        roomData && `${roomData.isFloorAreaEstimated ? '~' : ''}${formatArea(roomData.floorAreaM2, unitSystem)}`;
+    const details = joinDetails(area, formatDay(capturedAt));
+
+    return (
+        <View style={styles.card}>
+            <View style={styles.row}>
+                <PressableSurface
+                    label={name}
+                    accessibilityHint={details}
+                    onPress={onPress}
+                    style={[styles.row, styles.fill]}
+                >
+                    <View style={styles.thumbnail}>
+                        {roomData ? (
+                            <ScanPlanThumbnail roomData={roomData} size={THUMBNAIL_SIZE} />
+                        ) : (
+                            <FileQuestionMark size={spacing.xxl} color={colors.textSecondary} />
+                        )}
+                    </View>
+                    <View style={styles.fill}>
+                        <AppText variant="bodyStrong" numberOfLines={2}>
+                            {name}
+                        </AppText>
+                        {projectName !== undefined && (
+                            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+                                {projectName}
+                            </AppText>
+                        )}
+                        <AppText variant="caption" color="textSecondary" isTabular>
+                            {details}
+                        </AppText>
+                        <View style={styles.badge}>{badge}</View>
+                    </View>
+                </PressableSurface>
+                {action}
+            </View>
+            {children && <View style={styles.footer}>{children}</View>}
+        </View>
+    );
+};
+
+export default ScanCard;
+
+const styles = StyleSheet.create({
+    card: { padding: spacing.sm, borderRadius: radii.card, backgroundColor: colors.card },
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    fill: { flex: 1 },
+    thumbnail: {
+        ...THUMBNAIL_SIZE,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radii.control,
+        backgroundColor: colors.page,
+        overflow: 'hidden',
+    },
+    badge: { marginTop: spacing.xs },
+    footer: { padding: spacing.xs, paddingTop: spacing.sm },
+});
