@@ -122,11 +122,39 @@ service cloud.firestore {
     }
 
     match /clients/{id} {
+      function isValidClient() {
+        let client = request.resource.data;
+        return isName(client.name)
+          && (client.contact == null || isText(client.contact, 1, 200))
+          && isText(client.notes, 0, 5000);
+      }
+
       allow read: if canReadWorkspaceDocument();
+      allow create: if canCreate(id, ['name', 'contact', 'notes'], ['tablet', 'web']) && isValidClient();
+      allow update: if canUpdate(['name', 'contact', 'notes'], ['tablet', 'web'])
+        && !resource.data.get('isDeleting', false)
+        && isValidClient();
     }
 
     match /opportunities/{id} {
+      function getOpportunityFields() {
+        return ['title', 'clientId', 'stage', 'valueMinorUnits', 'followUpDate', 'projectId'];
+      }
+
+      function isValidOpportunity() {
+        let opportunity = request.resource.data;
+        let value = opportunity.valueMinorUnits;
+        return isName(opportunity.title)
+          && opportunity.stage in ['lead', 'proposal', 'won', 'lost']
+          && (value == null || (value is int && value >= 0 && value <= 1000000000000))
+          && (opportunity.followUpDate == null || opportunity.followUpDate.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}'))
+          && isValidReference('clientId', 'clients')
+          && isValidReference('projectId', 'projects');
+      }
+
       allow read: if canReadWorkspaceDocument();
+      allow create: if canCreate(id, getOpportunityFields(), ['tablet', 'web']) && isValidOpportunity();
+      allow update: if canUpdate(getOpportunityFields(), ['tablet', 'web']) && isValidOpportunity();
     }
 
     match /sofaConfigs/{id} {

@@ -14,6 +14,7 @@ import { invitationAttemptsSchema, invitationSchema } from './records/invitation
 import { jobRequestSchema } from './records/jobRequest';
 import { membershipSchema } from './records/membership';
 import { moodboardSchema } from './records/moodboard';
+import { opportunitySchema } from './records/opportunity';
 import { projectSchema } from './records/project';
 import { scanSchema } from './records/scan';
 import { shopLookResultSchema } from './records/shopLookResult';
@@ -40,6 +41,7 @@ const SCHEMAS = {
     memberRemovals: memberRemovalSchema,
     memberships: membershipSchema,
     moodboards: moodboardSchema,
+    opportunities: opportunitySchema,
     projects: projectSchema,
     scans: scanSchema,
     shopLookResults: shopLookResultSchema,

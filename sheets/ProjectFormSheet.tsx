@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 
 import ControlledTextField from '@/components/primitives/ControlledTextField';
+import RowGroup from '@/components/primitives/RowGroup';
 import type { CloseSheet } from '@/context/sheets';
 import { projectFormSchema, type ProjectFormValues } from '@/domain/forms/projectForm';
-import { useCreateProject } from '@/hooks/mutations/useCreateProject';
-import { useUpdateProject } from '@/hooks/mutations/useUpdateProject';
+import { useSaveOwnedRecord } from '@/hooks/mutations/useSaveOwnedRecord';
 
-import SheetActions from './SheetActions';
+import ClientPickerRow from './ClientPickerRow';
+import SaveActions from './SaveActions';
 import SheetLayout from './SheetLayout';
 
 const EMPTY_VALUES = { name: '', clientId: null };
@@ -27,15 +28,13 @@ const ProjectFormSheet = ({ projectId, initialValues = EMPTY_VALUES, onClose }: 
         resolver: zodResolver(projectFormSchema),
         defaultValues: initialValues,
     });
-    const createProject = useCreateProject();
-    const updateProject = useUpdateProject();
-    const isSaving = createProject.isPending || updateProject.isPending;
-    const saveLabel = projectId ? 'Save' : 'Create';
+    const { field: clientId } = useController({ control, name: 'clientId' });
+    const saveProject = useSaveOwnedRecord('projects');
 
     const submitForm = handleSubmit((values) => {
-        if (isSaving) return;
-        if (projectId) updateProject.mutate({ ...values, id: projectId }, { onSuccess: () => onClose(projectId) });
-        else createProject.mutate(values, { onSuccess: (createdId) => onClose(createdId) });
+        if (saveProject.isPending) return;
+        const fields = projectId ? { ...values, id: projectId } : { ...values, status: 'active' as const };
+        saveProject.mutate(fields, { onSuccess: (savedId) => onClose(savedId) });
     });
 
     return (
@@ -48,13 +47,10 @@ const ProjectFormSheet = ({ projectId, initialValues = EMPTY_VALUES, onClose }: 
                 autoCapitalize="words"
                 onSubmitEditing={submitForm}
             />
-            <SheetActions
-                confirmLabel={isSaving ? 'Saving…' : saveLabel}
-                cancelLabel={isSaving ? 'Close' : 'Cancel'}
-                isBusy={isSaving}
-                onConfirm={submitForm}
-                onCancel={onClose}
-            />
+            <RowGroup isRaised>
+                <ClientPickerRow clientId={clientId.value} onChange={clientId.onChange} />
+            </RowGroup>
+            <SaveActions isNew={!projectId} isSaving={saveProject.isPending} onSave={submitForm} onClose={onClose} />
         </SheetLayout>
     );
 };

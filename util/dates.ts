@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
+import { parseISO } from 'date-fns/parseISO';
 
 export const formatTime = (time: number): string => format(time, 'HH:mm');
 
@@ -15,3 +16,8 @@ export const formatDay = (time: number): string => {
 };
 
 export const formatDayAndTime = (time: number): string => `${formatDay(time)}, ${formatTime(time)}`;
+
+/** The local calendar day of `date`, such as "2027-01-14". */
+export const formatIsoDate = (date: Date): string => format(date, 'yyyy-MM-dd');
+
+export const formatCalendarDate = (isoDate: string): string => formatDay(parseISO(isoDate).getTime());

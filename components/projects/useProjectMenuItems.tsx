@@ -11,7 +11,7 @@ import { useOpenSheet } from '@/context/sheets';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { canChangeRecord } from '@/domain/permissions';
 import type { Project, ProjectStatus } from '@/domain/records/project';
-import { useUpdateProject } from '@/hooks/mutations/useUpdateProject';
+import { useSaveOwnedRecord } from '@/hooks/mutations/useSaveOwnedRecord';
 import { useIsShopTheLookEnabled } from '@/hooks/queries/useIsShopTheLookEnabled';
 import { useGoBack } from '@/hooks/useGoBack';
 import CoverSheet from '@/sheets/CoverSheet';
@@ -25,7 +25,7 @@ const STATUS_TOASTS = { archived: 'Project archived', active: 'Project restored'
 export const useProjectMenuItems = (project: Project): MenuItem[] => {
     const canChange = canChangeRecord(useCurrentWorkspace(), project);
     const openSheet = useOpenSheet();
-    const updateProject = useUpdateProject();
+    const updateProject = useSaveOwnedRecord('projects');
     const goBack = useGoBack();
     const router = useRouter();
     const isShopTheLookEnabled = useIsShopTheLookEnabled();

@@ -3,6 +3,7 @@ import { connectAdmin } from '../stack/connectAdmin';
 import { runWithoutTriggers } from '../stack/runWithoutTriggers';
 import { seedCatalog } from './seedCatalog';
 import { seedMoodboards } from './seedMoodboards';
+import { seedOpportunities } from './seedOpportunities';
 import { seedProjects } from './seedProjects';
 import { seedScans } from './seedScans';
 import { seedSecondWorkspace } from './seedSecondWorkspace';
@@ -16,6 +17,7 @@ export const seedEmulators = (): Promise<void> =>
         await seedTeam(context);
         await seedCatalog(context);
         await seedProjects(context);
+        await seedOpportunities(context);
         await seedScans(context);
         await seedMoodboards(context);
         await seedSecondWorkspace(context);

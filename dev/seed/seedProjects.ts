@@ -54,7 +54,7 @@ const seedProject = async (context: SeedContext, project: SeedProject): Promise<
     };
 
     await runTransaction(context.firestore, async (scope) => {
-        setRecord(scope, 'clients', { ...client, ...ownedFields, updatedAt: createdAt });
+        setRecord(scope, 'clients', { ...client, ...ownedFields, isDeleting: false, updatedAt: createdAt });
         setRecord(scope, 'projects', {
             ...ownedFields,
             id: projectId,

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import { ACCOUNT_OPERATIONS } from './accountOperations';
 import { BILLING_OPERATIONS } from './billingOperations';
+import { CLIENT_OPERATIONS } from './clientOperations';
 import { JOB_OPERATIONS } from './jobOperations';
 import { MEDIA_OPERATIONS } from './mediaOperations';
 import { MOODBOARD_OPERATIONS } from './moodboardOperations';
@@ -13,6 +14,7 @@ import { TEAM_OPERATIONS } from './teamOperations';
 export const OPERATIONS = {
     ...ACCOUNT_OPERATIONS,
     ...BILLING_OPERATIONS,
+    ...CLIENT_OPERATIONS,
     ...JOB_OPERATIONS,
     ...MEDIA_OPERATIONS,
     ...MOODBOARD_OPERATIONS,

@@ -7,6 +7,8 @@ export const clientSchema = z.object({
     name: z.string(),
     contact: z.string().nullable(),
     notes: z.string(),
+    /** Only the server writes it, while it unlinks the client's projects and opportunities. */
+    isDeleting: z.boolean().default(false),
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
 });

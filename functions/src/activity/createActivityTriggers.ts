@@ -1,3 +1,4 @@
+import { describeClientChange, describeOpportunityChange } from '../clients/describeChanges';
 import type { Dependencies } from '../dependencies';
 import { describeMoodboardChange } from '../moodboards/describeMoodboardChange';
 import { describeProjectChange } from '../projects/describeProjectChange';
@@ -6,6 +7,8 @@ import { createActivityTrigger, type ActivityTrigger } from './createActivityTri
 
 export const createActivityTriggers = (getDependencies: () => Dependencies): Record<string, ActivityTrigger> => ({
     recordMoodboardActivity: createActivityTrigger(getDependencies, 'moodboards', describeMoodboardChange),
+    recordClientActivity: createActivityTrigger(getDependencies, 'clients', describeClientChange),
+    recordOpportunityActivity: createActivityTrigger(getDependencies, 'opportunities', describeOpportunityChange),
     recordProjectActivity: createActivityTrigger(getDependencies, 'projects', describeProjectChange),
     recordWorkspaceActivity: createActivityTrigger(getDependencies, 'workspaces', describeWorkspaceChange),
 });

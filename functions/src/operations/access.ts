@@ -5,7 +5,7 @@ import { getMembershipId, type Membership } from '@/domain/records/membership';
 import type { Project } from '@/domain/records/project';
 import { getUploadPrefix } from '@/domain/storageKeys';
 
-import { findRecord, type Reader } from '../database/readRecords';
+import { findRecord, getRecord, type Reader } from '../database/readRecords';
 import type { OperationContext } from './types';
 
 type WorkspaceCollection = CollectionWith<{ workspaceId: string }>;
@@ -14,6 +14,9 @@ export const findMembership = (
     reader: Reader,
     member: { workspaceId: string; userId: string },
 ): Promise<Membership | null> => findRecord(reader, 'memberships', getMembershipId(member));
+
+export const getMembership = (reader: Reader, member: { workspaceId: string; userId: string }): Promise<Membership> =>
+    getRecord(reader, 'memberships', getMembershipId(member));
 
 export const assertPermission = async (
     context: OperationContext,

@@ -2,6 +2,7 @@ import type { OPERATIONS } from '@/domain/operations/operations';
 
 import { ACCOUNT_HANDLERS } from '../accounts/handlers';
 import { BILLING_HANDLERS } from '../billing/handlers';
+import { CLIENT_HANDLERS } from '../clients/handlers';
 import { JOB_HANDLERS } from '../jobs/handlers';
 import { MEDIA_HANDLERS } from '../media/handlers';
 import { MOODBOARD_HANDLERS } from '../moodboards/handlers';
@@ -13,6 +14,7 @@ import type { OperationHandlers } from './types';
 export const HANDLERS: OperationHandlers<typeof OPERATIONS> = {
     ...ACCOUNT_HANDLERS,
     ...BILLING_HANDLERS,
+    ...CLIENT_HANDLERS,
     ...JOB_HANDLERS,
     ...MEDIA_HANDLERS,
     ...MOODBOARD_HANDLERS,

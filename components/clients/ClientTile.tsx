@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useRouter } from 'expo-router';
+
+import AppText from '@/components/primitives/AppText';
+import InitialsAvatar from '@/components/primitives/InitialsAvatar';
+import PressableSurface from '@/components/primitives/PressableSurface';
+import type { LiveRecord } from '@/hooks/live/types';
+import { colors, radii, spacing } from '@/theme/tokens';
+
+import OwnerBadge from './OwnerBadge';
+
+const ClientTile = ({ client }: { client: LiveRecord<'clients'> }): ReactNode => {
+    const router = useRouter();
+    return (
+        <PressableSurface label={client.name} onPress={() => router.push(`/clients/${client.id}`)} style={styles.tile}>
+            <InitialsAvatar name={client.name} isLarge />
+            <View style={styles.text}>
+                <AppText variant="headline" numberOfLines={1}>
+                    {client.name}
+                </AppText>
+                <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+                    {client.isSaving ? 'Saving…' : (client.contact ?? 'No contact')}
+                </AppText>
+            </View>
+            <View style={styles.owner}>
+                <OwnerBadge ownerId={client.ownerId} />
+            </View>
+        </PressableSurface>
+    );
+};
+
+export default ClientTile;
+
+const styles = StyleSheet.create({
+    tile: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.md,
+        padding: spacing.md,
+        borderRadius: radii.card,
+        backgroundColor: colors.card,
+    },
+    text: { flex: 1 },
+    owner: { maxWidth: '35%' },
+});

@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import SkeletonBlock from '@/components/primitives/SkeletonBlock';
+import { useScreenInsets } from '@/context/screenInsets';
+import { STAGE_LABELS, STAGES } from '@/domain/clients/stages';
+import { useCurrency } from '@/hooks/queries/useCurrency';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { radii, shadows, spacing } from '@/theme/tokens';
+
+import OpportunityTile from './OpportunityTile';
+import StageColumn, { COLUMN_PADDING } from './StageColumn';
+import { useBoardDrag } from './useBoardDrag';
+
+const COLUMN_GAP = spacing.md;
+const MIN_COLUMN_WIDTH = 170;
+
+const OpportunityBoard = ({ header }: { header: ReactElement }): ReactNode => {
+    const insets = useScreenInsets();
+    const currency = useCurrency();
+    const { width, margin } = useWindowLayout();
+    const columnWidth = Math.max(MIN_COLUMN_WIDTH, (width - 2 * margin + COLUMN_GAP) / STAGES.length - COLUMN_GAP);
+    const drag = useBoardDrag(columnWidth + COLUMN_GAP);
+    const { active, position } = drag;
+    const draggedStyle = useAnimatedStyle(() => ({
+        transform: [{ translateX: position.get().x }, { translateY: position.get().y }],
+    }));
+
+    return (
+        <View
+            style={[styles.screen, { paddingTop: insets.top + spacing.md, paddingBottom: insets.bottom + spacing.md }]}
+        >
+            <View style={{ paddingHorizontal: margin }}>{header}</View>
+            <ScrollView horizontal contentContainerStyle={{ gap: COLUMN_GAP, paddingHorizontal: margin }}>
+                {STAGES.map((stage) =>
+                    currency === undefined ? (
+                        <SkeletonBlock key={stage} style={{ width: columnWidth }} />
+                    ) : (
+                        <StageColumn key={stage} stage={stage} currency={currency} width={columnWidth} drag={drag} />
+                    ),
+                )}
+            </ScrollView>
+            {active && currency && (
+                <Animated.View
+                    aria-hidden
+                    style={[styles.dragged, { width: columnWidth - 2 * COLUMN_PADDING }, draggedStyle]}
+                >
+                    <OpportunityTile
+                        opportunity={active.opportunity}
+                        subtitle={STAGE_LABELS[active.targetStage]}
+                        currency={currency}
+                    />
+                </Animated.View>
+            )}
+        </View>
+    );
+};
+
+export default OpportunityBoard;
+
+const styles = StyleSheet.create({
+    screen: { flex: 1, gap: spacing.md },
+    dragged: {
+        position: 'absolute',
+        top: 0,
+        left: 0,
+        borderRadius: radii.card,
+        boxShadow: shadows.focus,
+        pointerEvents: 'none',
+    },
+});

@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+
+import type { Client } from '@/domain/records/client';
+
+import type { LiveRecord, QueryResult } from '../live/types';
+import { useSearch } from '../useSearch';
+import { useClientsQuery } from './useClientsQuery';
+
+const getSearchText = ({ name, contact }: Client): string => `${name} ${contact ?? ''}`;
+
+/** The clients whose name or contact matches, in name order. */
+export const useClientSearch = (searchText: string): QueryResult<LiveRecord<'clients'>[]> => {
+    const result = useClientsQuery();
+    const sortedClients = useMemo(
+        () => result.data && [...result.data].sort((first, second) => first.name.localeCompare(second.name)),
+        [result.data],
+    );
+    return { ...result, data: useSearch(sortedClients, searchText, getSearchText) };
+};
