@@ -2,7 +2,7 @@
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
-const ESM_PACKAGES = ['@peculiar', 'jose', 'thumbhash', 'three'];
+const ESM_PACKAGES = ['@peculiar', 'asn1js', 'jose', 'thumbhash', 'three'];
 const REACT_NATIVE_PACKAGES = [
     '(jest-)?react-native',
     '@react-native',
