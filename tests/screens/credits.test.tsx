@@ -65,7 +65,7 @@ test('an unfinished purchase is redeemed and finished at the next start', async 
     expect(await storeClient.getUnfinishedPurchases()).toEqual([]);
 });
 
-test("an unfinished purchase goes to its buyer when someone else signs in on the device", async () => {
+test('an unfinished purchase goes to its buyer when someone else signs in on the device', async () => {
     const earlierBuyer = await createBuyer(appBackend);
     await storeClient.purchase('credits_60', false, earlierBuyer.accountToken);
 
@@ -96,7 +96,7 @@ test('Restore purchases redeems a subscription that the server never heard of', 
     expect(await screen.findByRole('heading', { name: '100 credits' })).toBeOnTheScreen();
 });
 
-test("does not sell a plan that the store account has under another Lintel account", async () => {
+test('does not sell a plan that the store account has under another Lintel account', async () => {
     await storeClient.purchase('practice_plan', true, (await createBuyer(appBackend)).accountToken);
 
     await expect(device.billing.purchase('practice_plan')).rejects.toMatchObject({ code: 'already_subscribed' });
