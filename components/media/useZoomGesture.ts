@@ -21,13 +21,15 @@ export type ZoomGesture = {
     /** For the content view, which is centered in the viewport. */
     zoomStyle: AnimatedStyle<ViewStyle>;
     pinch: PinchGesture;
-    /** Accepts one pointer. A caller that draws with one pointer restricts it with `minPointers`. */
     pan: PanGesture;
     doubleTap: TapGesture;
 };
 
-/** Zoom and pan on the UI thread. The caller composes the gestures and attaches them to the viewport view. */
-export const useZoomGesture = (bounds: ZoomBounds): ZoomGesture => {
+/**
+ * Zoom and pan on the UI thread. The caller composes the gestures and attaches them to the viewport view. Pinch and
+ * pan do nothing while `isLocked` is true.
+ */
+export const useZoomGesture = (bounds: ZoomBounds, isLocked?: SharedValue<boolean>): ZoomGesture => {
     const transform = useSharedValue(IDENTITY_ZOOM);
 
     // After a rotation the offsets belong to another layout.
@@ -35,12 +37,13 @@ export const useZoomGesture = (bounds: ZoomBounds): ZoomGesture => {
 
     const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY, numberOfPointers }) => {
         // The focal point jumps when the first finger lifts.
-        if (numberOfPointers < 2) return;
+        if (numberOfPointers < 2 || isLocked?.get()) return;
         transform.set(applyZoom(transform.get(), { factor: scaleChange, focus: { x: focalX, y: focalY } }, bounds));
     });
     const pan = Gesture.Pan()
         .averageTouches(true)
         .onChange(({ changeX, changeY }) => {
+            if (isLocked?.get()) return;
             transform.set(applyPan(transform.get(), { x: changeX, y: changeY }, bounds));
         });
     const doubleTap = Gesture.Tap()

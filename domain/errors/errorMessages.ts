@@ -6,6 +6,7 @@ import { GENERAL_ERROR_MESSAGES } from './generalErrors';
 import { JOB_ERROR_MESSAGES } from './jobErrors';
 import { MOODBOARD_ERROR_MESSAGES } from './moodboardErrors';
 import { PROJECT_ERROR_MESSAGES } from './projectErrors';
+import { STUDIO_ERROR_MESSAGES } from './studioErrors';
 import { TEAM_ERROR_MESSAGES } from './teamErrors';
 
 /** Every error code, with the text that users see for it. */
@@ -18,6 +19,7 @@ export const ERROR_MESSAGES = {
     ...JOB_ERROR_MESSAGES,
     ...MOODBOARD_ERROR_MESSAGES,
     ...PROJECT_ERROR_MESSAGES,
+    ...STUDIO_ERROR_MESSAGES,
     ...TEAM_ERROR_MESSAGES,
 } as const;
 

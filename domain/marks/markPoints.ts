@@ -1,5 +1,6 @@
 import { chunk } from 'es-toolkit';
 
+import type { CropRectangle } from './aspectRatio';
 import type { Mark } from './mark';
 
 export type MarkPoint = { x: number; y: number };
@@ -19,3 +20,15 @@ export const getMarkBounds = (mark: Mark): MarkBounds =>
         }),
         { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity },
     );
+
+/** Compares bounding boxes, so a mark that passes just outside a corner also counts. */
+export const isMarkOverlapping = (mark: Mark, { left, top, width, height }: CropRectangle): boolean => {
+    const bounds = getMarkBounds(mark);
+    const radius = mark.width / 2;
+    return (
+        bounds.right + radius > left &&
+        bounds.left - radius < left + width &&
+        bounds.bottom + radius > top &&
+        bounds.top - radius < top + height
+    );
+};

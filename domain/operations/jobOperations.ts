@@ -8,12 +8,13 @@ import {
     MIN_VIDEO_RENDER_COUNT,
     MIN_VIDEO_SECONDS,
 } from '../jobs/limits';
-import { MAX_NOTE_LENGTH, MAX_PROMPT_LENGTH } from '../limits';
+import { MAX_PROMPT_LENGTH } from '../limits';
 import { aspectRatioSchema } from '../marks/aspectRatio';
 import { marksSchema } from '../marks/mark';
 import { useTypeSchema } from '../records/consent';
 import { idSchema } from '../records/fields';
 import { referenceIdSchema } from '../records/jobRequest';
+import { versionNoteSchema } from '../records/version';
 import type { OperationDefinitions } from './definition';
 
 const jobFields = { workspaceId: idSchema, jobId: idSchema };
@@ -52,7 +53,7 @@ export const JOB_OPERATIONS = {
     retryJob: { permission: 'editContent', input: z.object(jobFields), output: z.object({ jobId: idSchema }) },
     saveRender: {
         permission: 'editContent',
-        input: z.object({ ...jobFields, note: z.string().trim().max(MAX_NOTE_LENGTH) }),
+        input: z.object({ ...jobFields, note: versionNoteSchema }),
         output: z.object({ versionId: idSchema, versionNumber: z.int() }),
     },
     reportResult: { permission: 'view', input: z.object(jobFields), output: z.null() },

@@ -10,7 +10,7 @@ export const referenceIdSchema = z.discriminatedUnion('type', [
     z.object({ type: z.literal('moodboardItem'), moodboardId: idSchema, itemId: idSchema }),
 ]);
 
-export const referenceSchema = z.object({ name: z.string(), image: storedImageSchema });
+export const referenceSchema = z.object({ id: referenceIdSchema, name: z.string(), image: storedImageSchema });
 
 /** The large part of an image request. It is kept apart from the jobs, so that listing them stays light. */
 export const jobRequestSchema = z.object({

@@ -11,12 +11,12 @@ export const resolveReference = async (
 ): Promise<Reference> => {
     if (referenceId.type === 'catalogItem') {
         const { name, images } = await getRecord(reader, 'catalogItems', referenceId.catalogItemId);
-        if (images[0] !== undefined) return { name, image: images[0] };
+        if (images[0] !== undefined) return { id: referenceId, name, image: images[0] };
     } else {
         const { items } = await getWorkspaceRecord(reader, 'moodboards', { workspaceId, id: referenceId.moodboardId });
         const item = items.find(({ id }) => id === referenceId.itemId);
         if (item !== undefined && item.type !== 'color' && item.image !== null) {
-            return { name: item.label, image: item.image };
+            return { id: referenceId, name: item.label, image: item.image };
         }
     }
     throw new DomainError('not_found', `reference ${JSON.stringify(referenceId)} has no image`);

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+
+import AppText from '@/components/primitives/AppText';
+import ProgressBar from '@/components/primitives/ProgressBar';
+import { isJobActive, type GenerationJob, type JobStatus } from '@/domain/records/generationJob';
+import { MAX_BAR_FONT_SCALE } from '@/theme/tokens';
+
+import FilmstripTile from './FilmstripTile';
+
+const STATUS_LABELS: Record<JobStatus, string> = {
+    queued: 'Queued',
+    running: 'Generating',
+    succeeded: 'Ready',
+    failed: 'Failed',
+    canceled: 'Canceled',
+};
+
+type JobTileProps = { job: GenerationJob; name: string; badge: string; isSelected?: boolean; onPress: () => void };
+
+/** A job's result, or its state while it has none. */
+const JobTile = ({ job, name, badge, ...tileProps }: JobTileProps): ReactNode => {
+    const statusLabel = STATUS_LABELS[job.status];
+    const label = `${name}, ${statusLabel.toLowerCase()}`;
+    if (job.resultImage) return <FilmstripTile {...tileProps} label={label} image={job.resultImage} badge={badge} />;
+
+    return (
+        <FilmstripTile {...tileProps} label={label}>
+            <AppText
+                variant="caption"
+                color={job.status === 'failed' ? 'danger' : 'textSecondary'}
+                isCentered={!isJobActive(job)}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
+                {statusLabel}
+            </AppText>
+            {isJobActive(job) && <ProgressBar label={`${name} progress`} fraction={job.progress} />}
+        </FilmstripTile>
+    );
+};
+
+export default JobTile;

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import Check from 'lucide-react-native/icons/check';
+
+import AppText from '@/components/primitives/AppText';
+import PillButton from '@/components/primitives/PillButton';
+import TextField from '@/components/primitives/TextField';
+import { MAX_PROMPT_LENGTH } from '@/domain/limits';
+import { canTogglePreset, hasPreset, LIGHTING_PRESETS, STYLE_PRESETS, togglePreset } from '@/domain/studio/presets';
+import { spacing, typography } from '@/theme/tokens';
+import { formatNumber } from '@/util/text';
+
+const PRESET_ROWS = [
+    { label: 'Style presets', presets: STYLE_PRESETS },
+    { label: 'Lighting presets', presets: LIGHTING_PRESETS },
+];
+
+type PromptFieldProps = { prompt: string; errorText: string | undefined; onChange: (prompt: string) => void };
+
+/** Has no `maxLength`, which would cut pasted text without a word. The counter and `errorText` report the excess. */
+const PromptField = ({ prompt, errorText, onChange }: PromptFieldProps): ReactNode => (
+    <View style={styles.field}>
+        <View>
+            <TextField
+                label="What should change?"
+                placeholder="Circle the sofa, then describe the new one."
+                multiline
+                value={prompt}
+                errorText={errorText}
+                onChangeText={onChange}
+                style={styles.input}
+            />
+            <AppText
+                variant="caption"
+                color={prompt.length > MAX_PROMPT_LENGTH ? 'danger' : 'textSecondary'}
+                isTabular
+                style={styles.counter}
+            >
+                {formatNumber(prompt.length)} / {formatNumber(MAX_PROMPT_LENGTH)}
+            </AppText>
+        </View>
+        <View>
+            {PRESET_ROWS.map(({ label, presets }) => (
+                <ScrollView
+                    key={label}
+                    aria-label={label}
+                    horizontal
+                    showsHorizontalScrollIndicator={false}
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={styles.presets}
+                >
+                    {presets.map((preset) => (
+                        <PillButton
+                            key={preset.label}
+                            label={preset.label}
+                            icon={hasPreset(prompt, preset) ? Check : undefined}
+                            isDisabled={!canTogglePreset(prompt, preset)}
+                            onPress={() => onChange(togglePreset(prompt, preset))}
+                        />
+                    ))}
+                </ScrollView>
+            ))}
+        </View>
+    </View>
+);
+
+export default PromptField;
+
+const styles = StyleSheet.create({
+    field: { gap: spacing.sm },
+    input: { ...typography.body, maxHeight: 200, paddingHorizontal: spacing.md },
+    counter: { position: 'absolute', top: 0, right: 0 },
+    presets: { gap: spacing.sm },
+});
