@@ -2,6 +2,7 @@ import { createFakeDependencies } from '../functions/createFakeDependencies';
 import { connectAdmin } from '../stack/connectAdmin';
 import { runWithoutTriggers } from '../stack/runWithoutTriggers';
 import { seedCatalog } from './seedCatalog';
+import { seedJobs } from './seedJobs';
 import { seedMoodboards } from './seedMoodboards';
 import { seedOpportunities } from './seedOpportunities';
 import { seedProjects } from './seedProjects';
@@ -17,6 +18,7 @@ export const seedEmulators = (): Promise<void> =>
         await seedTeam(context);
         await seedCatalog(context);
         await seedProjects(context);
+        await seedJobs(context);
         await seedOpportunities(context);
         await seedScans(context);
         await seedMoodboards(context);

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+
+import AppText from '@/components/primitives/AppText';
+import PressableSurface from '@/components/primitives/PressableSurface';
+import ProgressBar from '@/components/primitives/ProgressBar';
+import { ERROR_MESSAGES } from '@/domain/errors/errorMessages';
+import type { GenerationJob } from '@/domain/records/generationJob';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { colors, radii, sizes, spacing } from '@/theme/tokens';
+
+import JobActionButton from './JobActionButton';
+import JobSummary from './JobSummary';
+import { describeRequest } from './jobText';
+
+const JobItem = ({ job }: { job: GenerationJob }): ReactNode => {
+    const { isWide } = useWindowLayout();
+
+    if (job.status === 'succeeded') {
+        return (
+            <PressableSurface
+                label={`Open result: ${describeRequest(job)}`}
+                onPress={() =>
+                    router.push(job.type === 'video' ? `/videos/${job.resultAssetId}` : `/results/${job.id}`)
+                }
+                style={[styles.card, styles.row]}
+            >
+                <JobSummary job={job} />
+                <ChevronRight size={sizes.icon} color={colors.textSecondary} />
+            </PressableSurface>
+        );
+    }
+
+    return (
+        <View style={styles.card}>
+            <View style={styles.row}>
+                <JobSummary job={job} />
+                {isWide && <JobActionButton job={job} />}
+            </View>
+            {job.status === 'running' && <ProgressBar label="Progress" fraction={job.progress} />}
+            {job.errorCode !== null && (
+                <AppText variant="caption" color={job.status === 'failed' ? 'danger' : 'textSecondary'}>
+                    {ERROR_MESSAGES[job.errorCode]}
+                </AppText>
+            )}
+            {!isWide && <JobActionButton job={job} />}
+        </View>
+    );
+};
+
+export default JobItem;
+
+const styles = StyleSheet.create({
+    card: { gap: spacing.md, padding: spacing.md, borderRadius: radii.card, backgroundColor: colors.card },
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,20 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { appBackend } from '../support/backends';
+import { createJobOwner, getJob, getLedgerDeltas, queueImageJob } from '../support/fixtures/jobs';
+import { createTestDevice } from '../support/native/createTestDevice';
+import { press, renderApp } from '../support/native/renderApp';
+
+test('check 9: withdrawing image consent under Privacy and AI cancels the queued job and refunds its credit', async () => {
+    const { owner, photo } = await createJobOwner(appBackend, { creditBalance: 3 });
+    const jobId = await queueImageJob(owner, photo);
+    renderApp(await createTestDevice({ deviceClass: 'tablet', user: owner }), '/account');
+
+    await press('Privacy and AI');
+    fireEvent(await screen.findByRole('switch', { name: 'Image generation', checked: true }), 'valueChange', false);
+    await press('Withdraw');
+
+    expect(await screen.findByRole('switch', { name: 'Image generation', checked: false })).toBeOnTheScreen();
+    await waitFor(async () => expect((await getJob(owner, jobId)).status).toBe('canceled'));
+    expect(await getLedgerDeltas(owner)).toEqual([3, -1, 1]);
+});

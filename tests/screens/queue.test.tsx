@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+
+import { ERROR_MESSAGES } from '@/domain/errors/errorMessages';
+
+import { appBackend } from '../support/backends';
+import { createTeammate } from '../support/fixtures/accounts';
+import {
+    createJobOwner,
+    failRequest,
+    getBalance,
+    listJobs,
+    queueImageJob,
+    runJob,
+    withdrawConsent,
+} from '../support/fixtures/jobs';
+import { createTestDevice } from '../support/native/createTestDevice';
+import { press, renderApp } from '../support/native/renderApp';
+
+const openQueue = async (user, deviceClass = 'tablet') =>
+    renderApp(await createTestDevice({ deviceClass, user }), '/queue');
+
+/** An owner of 3 credits with one failed job and one queued job. */
+const createOwnerWithJobs = async () => {
+    const { owner, photo } = await createJobOwner(appBackend, { creditBalance: 3 });
+    await runJob(owner, await queueImageJob(owner, photo), { editImage: failRequest });
+    await queueImageJob(owner, photo);
+    return owner;
+};
+
+test('Cancel ends a queued job and returns its credit', async () => {
+    const owner = await createOwnerWithJobs();
+    await openQueue(owner);
+
+    await press('Cancel');
+
+    expect(await screen.findByText('Canceled')).toBeOnTheScreen();
+    expect(await getBalance(owner)).toBe(3);
+});
+
+test('Retry asks for a withdrawn consent again, and the task queue runs the new job', async () => {
+    const owner = await createOwnerWithJobs();
+    await withdrawConsent(owner);
+    await openQueue(owner);
+
+    await press('Retry');
+    await screen.findByText(appBackend.aiProcessor.name);
+    await press('Accept');
+
+    expect(await screen.findByText('Ready')).toBeOnTheScreen();
+    expect(await listJobs(owner)).toHaveLength(3);
+});
+
+test.each([
+    ['the owner on a phone', 'phone', (owner) => owner],
+    ['a teammate on a tablet', 'tablet', createTeammate],
+])('%s sees the reason for a failure, without Cancel or Retry', async (_description, deviceClass, getUser) => {
+    await openQueue(await getUser(await createOwnerWithJobs()), deviceClass);
+
+    expect(await screen.findByText(ERROR_MESSAGES.processor_unavailable)).toBeOnTheScreen();
+    expect(screen.getByText('Queued')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Cancel|Retry/ })).toBeNull();
+});
