@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { Stack } from 'expo-router';
 
-import SheetHost from '@/components/shell/SheetHost';
 import WorkspaceGate from '@/components/shell/WorkspaceGate';
 import { useAuth } from '@/context/auth';
 import { ConnectionProvider } from '@/context/connection';
@@ -27,9 +26,7 @@ const SignedInLayout = (): ReactNode => {
         <LiveQueryProvider key={userId} userId={userId}>
             <ConnectionProvider>
                 <WorkspaceGate>
-                    <SheetHost>
-                        <WorkspaceStack />
-                    </SheetHost>
+                    <WorkspaceStack />
                 </WorkspaceGate>
             </ConnectionProvider>
         </LiveQueryProvider>

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
@@ -12,15 +12,21 @@ const MAX_HEIGHT_FRACTION = 0.88;
 type ModalSheetProps = {
     renderSheet: (close: CloseSheet<unknown>) => ReactNode;
     onDismissed: (result: unknown) => void;
+    /** Removes the content at once and dismisses the sheet. */
+    isStale: boolean;
 };
 
 /** One native sheet: presented on mount, as tall as its content, and centered on a tablet. */
-const ModalSheet = ({ renderSheet, onDismissed }: ModalSheetProps): ReactNode => {
+const ModalSheet = ({ renderSheet, onDismissed, isStale }: ModalSheetProps): ReactNode => {
     const sheetRef = useRef<TrueSheet>(null);
     const scrollRef = useRef<ScrollView>(null);
     const resultRef = useRef<unknown>(undefined);
     const [isDismissible, setIsDismissible] = useState(true);
     const { height } = useWindowDimensions();
+
+    useEffect(() => {
+        if (isStale) void sheetRef.current?.dismiss();
+    }, [isStale]);
 
     const closeSheet = (result?: unknown): void => {
         resultRef.current = result;
@@ -46,7 +52,7 @@ const ModalSheet = ({ renderSheet, onDismissed }: ModalSheetProps): ReactNode =>
             <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
                 <GestureHandlerRootView style={styles.content}>
                     <SheetDismissibleContext value={setIsDismissible}>
-                        <SheetContent renderSheet={renderSheet} onClose={closeSheet} />
+                        {!isStale && <SheetContent renderSheet={renderSheet} onClose={closeSheet} />}
                     </SheetDismissibleContext>
                 </GestureHandlerRootView>
             </ScrollView>

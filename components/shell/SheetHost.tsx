@@ -4,10 +4,13 @@ import { OpenSheetContext, type CloseSheet } from '@/context/sheets';
 
 import ModalSheet from './ModalSheet';
 
-type SheetEntry = ComponentProps<typeof ModalSheet> & { id: number };
+type SheetEntry = Omit<ComponentProps<typeof ModalSheet>, 'isStale'> & { id: number; workspaceId: string | undefined };
+
+/** A sheet closes when the workspace that it was opened in is no longer `workspaceId`. */
+type SheetHostProps = PropsWithChildren<{ workspaceId: string | undefined }>;
 
 /** Stacks the open sheets. A sheet stays mounted until it has left the screen; unmounting earlier blocks touches. */
-const SheetHost = ({ children }: PropsWithChildren): ReactNode => {
+const SheetHost = ({ workspaceId, children }: SheetHostProps): ReactNode => {
     const [entries, setEntries] = useState<SheetEntry[]>([]);
     const nextIdRef = useRef(0);
 
@@ -19,16 +22,16 @@ const SheetHost = ({ children }: PropsWithChildren): ReactNode => {
                     setEntries((openEntries) => openEntries.filter((entry) => entry.id !== id));
                     resolve(result as Result | undefined);
                 };
-                setEntries((openEntries) => [...openEntries, { id, renderSheet, onDismissed }]);
+                setEntries((openEntries) => [...openEntries, { id, workspaceId, renderSheet, onDismissed }]);
             }),
-        [],
+        [workspaceId],
     );
 
     return (
         <OpenSheetContext value={openSheet}>
             {children}
-            {entries.map(({ id, ...sheetProps }) => (
-                <ModalSheet key={id} {...sheetProps} />
+            {entries.map(({ id, workspaceId: sheetWorkspaceId, ...sheetProps }) => (
+                <ModalSheet key={id} {...sheetProps} isStale={sheetWorkspaceId !== workspaceId} />
             ))}
         </OpenSheetContext>
     );

@@ -3,20 +3,20 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import ActionButton from '@/components/primitives/ActionButton';
 import { useIsOffline } from '@/context/connection';
-import { WorkspaceContext } from '@/context/workspace';
+import { WorkspaceContext, type CurrentWorkspace } from '@/context/workspace';
+import type { QueryResult } from '@/hooks/live/types';
 import { useSignOut } from '@/hooks/mutations/useSignOut';
 import { useCurrentWorkspaceQuery } from '@/hooks/queries/useCurrentWorkspaceQuery';
+import { useResetOnWorkspaceChange } from '@/hooks/useResetOnWorkspaceChange';
 import { colors, spacing } from '@/theme/tokens';
 
 import LintelLogo from './LintelLogo';
 import QueryStateView from './QueryStateView';
+import SheetHost from './SheetHost';
 
-/** Renders `children` once a workspace is open. */
-const WorkspaceGate = ({ children }: PropsWithChildren): ReactNode => {
-    const result = useCurrentWorkspaceQuery();
+const NoWorkspaceView = ({ result }: { result: QueryResult<CurrentWorkspace> }): ReactNode => {
     const isOffline = useIsOffline();
     const signOut = useSignOut();
-    if (result.data !== undefined) return <WorkspaceContext value={result.data}>{children}</WorkspaceContext>;
 
     return (
         <View style={styles.screen}>
@@ -33,6 +33,21 @@ const WorkspaceGate = ({ children }: PropsWithChildren): ReactNode => {
                 <ActionButton label="Sign out" variant="link" onPress={signOut.mutate} />
             )}
         </View>
+    );
+};
+
+/** Renders `children` while a workspace is open. When it changes, its sheets close and the app returns to Projects. */
+const WorkspaceGate = ({ children }: PropsWithChildren): ReactNode => {
+    const result = useCurrentWorkspaceQuery();
+    const workspaceId = result.data?.workspaceId;
+    useResetOnWorkspaceChange(workspaceId);
+
+    return (
+        <WorkspaceContext value={result.data}>
+            <SheetHost workspaceId={workspaceId}>
+                {result.data ? children : <NoWorkspaceView result={result} />}
+            </SheetHost>
+        </WorkspaceContext>
     );
 };
 

@@ -3,6 +3,7 @@ import { clickButton, openDevice } from '../support/browser/devices';
 import { addMembership, createAdmin, createTeammate } from '../support/fixtures/accounts';
 import { createProject } from '../support/fixtures/projects';
 import { runOperationAs } from '../support/runOperationAs';
+import { waitUntil } from '../support/waitUntil';
 
 const createUserInTwoWorkspaces = async () => {
     const user = await createAdmin(appBackend, { workspaceName: 'Own studio' });
@@ -17,6 +18,14 @@ const switchToHostWorkspace = async (page) => {
     await clickButton(page, 'Host studio');
     await page.getByRole('button', { name: 'Host hotel', exact: true }).waitFor();
 };
+
+const countDeviceFiles = (page, pathPart) =>
+    page.evaluate(async (text) => {
+        const getResult = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+        const database = await getResult(indexedDB.open('lintel-files'));
+        const paths = await getResult(database.transaction('files').objectStore('files').getAllKeys());
+        return paths.filter((path) => path.includes(text)).length;
+    }, pathPart);
 
 const getPathname = (page) => new URL(page.url()).pathname;
 
@@ -37,6 +46,7 @@ test("a removed member's open app closes its sheet, leaves the workspace and dro
     const { user, host } = await createUserInTwoWorkspaces();
     const page = await openDevice({ deviceClass: 'tablet', user });
     await switchToHostWorkspace(page);
+    await waitUntil(() => countDeviceFiles(page, host.workspaceId));
     await clickButton(page, 'New project');
     await page.getByRole('textbox', { name: 'Project name' }).fill('Unsaved');
 
@@ -44,6 +54,7 @@ test("a removed member's open app closes its sheet, leaves the workspace and dro
 
     await page.getByRole('button', { name: 'Own loft', exact: true }).click({ trial: true });
     expect(await page.content()).not.toMatch(/Host hotel|Project name/);
+    await waitUntil(async () => (await countDeviceFiles(page, host.workspaceId)) === 0);
 });
 
 test('a member removed from their only workspace gets a new one, and can use it', async () => {

@@ -3,12 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 
+import { writeDeviceFile } from '@/api/deviceFiles';
 import { saveRecords } from '@/dev/seed/seedContext';
+import { SHOP_THE_LOOK_FLAG_ID } from '@/domain/records/featureFlag';
 
 import { appBackend } from '../support/backends';
 import { createAdmin } from '../support/fixtures/accounts';
 import { createProject } from '../support/fixtures/projects';
-import { buildActivityEvent } from '../support/fixtures/teams';
+import { buildActivityEvent, getCachedFlagFile } from '../support/fixtures/teams';
 import { createTestDevice } from '../support/native/createTestDevice';
 import { press, renderApp, typeInto } from '../support/native/renderApp';
 import { runOperationAs } from '../support/runOperationAs';
@@ -61,4 +63,22 @@ test('an event opens its target', async () => {
     await press('Maya created the project Loft');
 
     expect(await screen.findByRole('heading', { name: 'Loft' })).toBeOnTheScreen();
+});
+
+// All tests share the server's flag, so this one turns it on in an offline device's cache.
+test('with shop the look on, a project links to its saved results', async () => {
+    const admin = await createAdmin(appBackend);
+    await createProject(admin, { name: 'Loft' });
+    const phone = await createTestDevice({ deviceClass: 'phone', user: admin });
+    renderApp(phone);
+    await screen.findByText('Loft');
+    phone.connectivity.setConnected(false);
+    const records = [{ id: SHOP_THE_LOOK_FLAG_ID, isEnabled: true }];
+    await writeDeviceFile(phone.deviceStorage, getCachedFlagFile(admin), { records, isComplete: true });
+
+    await press('Loft');
+    await press('Project options');
+    await press('Shop the look');
+
+    expect(await screen.findByRole('heading', { name: 'Saved looks' })).toBeOnTheScreen();
 });
