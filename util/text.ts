@@ -10,10 +10,9 @@ export const formatCount = (count: number, singular: string, plural = `${singula
 export const joinDetails = (...parts: (string | null | undefined | false)[]): string =>
     parts.filter(Boolean).join(' · ');
 
+/** The first letters of the first two words: "FS" for "Ferrer & Sons". */
 export const getInitials = (name: string): string =>
-    name
-        .trim()
-        .split(/\s+/)
+    (name.match(/[\p{L}\p{N}]\S*/gu) ?? [name])
         .slice(0, 2)
         .map((word) => [...word][0])
         .join('')

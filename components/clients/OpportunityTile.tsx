@@ -17,7 +17,12 @@ import { formatCalendarDate, formatIsoDate } from '@/util/dates';
 import OwnerBadge from './OwnerBadge';
 import { useOpportunityMenu } from './useOpportunityMenu';
 
-type OpportunityTileProps = { opportunity: LiveRecord<'opportunities'>; subtitle: string; currency: string };
+type OpportunityTileProps = {
+    opportunity: LiveRecord<'opportunities'>;
+    subtitle: string;
+    currency: string;
+    isDisabled?: boolean;
+};
 
 const FollowUpBadge = ({ opportunity }: Pick<OpportunityTileProps, 'opportunity'>): ReactNode => {
     if (opportunity.followUpDate === null) return null;
@@ -26,7 +31,7 @@ const FollowUpBadge = ({ opportunity }: Pick<OpportunityTileProps, 'opportunity'
     return <StatusBadge label={formatCalendarDate(opportunity.followUpDate)} icon={Calendar} />;
 };
 
-const OpportunityTile = ({ opportunity, subtitle, currency }: OpportunityTileProps): ReactNode => {
+const OpportunityTile = ({ opportunity, subtitle, currency, isDisabled }: OpportunityTileProps): ReactNode => {
     const { title, valueMinorUnits, ownerId, isSaving } = opportunity;
     const project = useProjectQuery(opportunity.projectId).data;
     const openMenu = useOpportunityMenu({ opportunity, project, currency });
@@ -36,6 +41,7 @@ const OpportunityTile = ({ opportunity, subtitle, currency }: OpportunityTilePro
         <PressableSurface
             label={title}
             accessibilityHint={`${subtitle}, ${valueText}`}
+            isDisabled={isDisabled}
             onPress={openMenu}
             style={styles.tile}
         >

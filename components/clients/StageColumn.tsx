@@ -12,7 +12,7 @@ import { STAGE_LABELS } from '@/domain/clients/stages';
 import type { Stage } from '@/domain/records/opportunity';
 import { useClientNames } from '@/hooks/queries/useClientNames';
 import { useStageQuery } from '@/hooks/queries/useStageQuery';
-import { colors, opacities, radii, spacing } from '@/theme/tokens';
+import { colors, radii, spacing } from '@/theme/tokens';
 import { formatNumber } from '@/util/text';
 
 import OpportunityTile from './OpportunityTile';
@@ -60,9 +60,10 @@ const StageColumn = ({ stage, currency, width, drag }: StageColumnProps): ReactN
                 maintainVisibleContentPosition={{ disabled: true }}
                 renderItem={({ item }) => (
                     <GestureDetector gesture={drag.createGesture(item)} touchAction="pan-y">
-                        <View style={[styles.cell, drag.active?.opportunity.id === item.id && styles.dragged]}>
+                        <View style={styles.cell}>
                             <OpportunityTile
                                 opportunity={item}
+                                isDisabled={drag.active?.opportunity.id === item.id}
                                 subtitle={clientNames.get(item.clientId) ?? 'No client'}
                                 currency={currency}
                             />
@@ -101,7 +102,6 @@ const styles = StyleSheet.create({
     dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
     count: { flexGrow: 1 },
     cell: { paddingBottom: spacing.sm },
-    dragged: { opacity: opacities.disabled },
     skeleton: { height: EMPTY_SLOT_HEIGHT, backgroundColor: colors.input },
     emptySlot: {
         height: EMPTY_SLOT_HEIGHT,

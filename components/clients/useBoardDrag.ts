@@ -35,7 +35,8 @@ export const useBoardDrag = (columnStride: number): BoardDrag => {
         };
         const endDrag = (columnOffset: number): void => {
             const stage = getDropStage(opportunity.stage, columnOffset);
-            setActive(null);
+            // The card stays disabled for one more frame, so that releasing it does not count as a press.
+            requestAnimationFrame(() => setActive(null));
             if (stage !== opportunity.stage) saveOpportunity.mutate({ id: opportunity.id, stage });
         };
 
