@@ -15,9 +15,11 @@ import TwoColumnPage from '@/components/shell/TwoColumnPage';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { useDeleteAccount } from '@/hooks/mutations/useDeleteAccount';
 import { useActiveSubscription } from '@/hooks/queries/useActiveSubscription';
+import { useReauthenticationProvider } from '@/hooks/queries/useReauthenticationProvider';
 import { useConfirm } from '@/sheets/ConfirmSheet';
 
 import PasswordConfirmationForm from './PasswordConfirmationForm';
+import ProviderConfirmationForm from './ProviderConfirmationForm';
 
 const CONSEQUENCES = [
     {
@@ -47,14 +49,20 @@ const DeleteAccountScreen = (): ReactNode => {
     const subscription = useActiveSubscription();
     const deletion = useDeleteAccount();
     const confirm = useConfirm();
+    const provider = useReauthenticationProvider();
+    const formProps = {
+        submitLabel: deletion.isPending ? 'Deleting…' : 'Delete my account',
+        isBusy: deletion.isPending,
+    };
 
-    const confirmDeletion = async (): Promise<void> => {
-        const isConfirmed = await confirm({
+    const confirmDeletion = (): Promise<boolean> =>
+        confirm({
             title: 'Delete your account?',
             text: `The account of ${profile.email} is deleted for good. This can't be undone.`,
             confirmLabel: 'Delete forever',
         });
-        if (isConfirmed) deletion.mutate();
+    const deleteIfConfirmed = async (): Promise<void> => {
+        if (await confirmDeletion()) deletion.mutate();
     };
 
     return (
@@ -80,11 +88,17 @@ const DeleteAccountScreen = (): ReactNode => {
                 secondColumn={
                     <>
                         <AppText variant="heading">Sign in again</AppText>
-                        <PasswordConfirmationForm
-                            submitLabel={deletion.isPending ? 'Deleting…' : 'Delete my account'}
-                            isBusy={deletion.isPending}
-                            onReauthenticated={confirmDeletion}
-                        />
+                        {provider === null && (
+                            <PasswordConfirmationForm {...formProps} onReauthenticated={deleteIfConfirmed} />
+                        )}
+                        {provider && (
+                            <ProviderConfirmationForm
+                                {...formProps}
+                                provider={provider}
+                                confirmDeletion={confirmDeletion}
+                                onReauthenticated={deletion.mutate}
+                            />
+                        )}
                     </>
                 }
             />

@@ -11,6 +11,7 @@ import SkeletonBlock from '@/components/primitives/SkeletonBlock';
 import { useIsOffline } from '@/context/connection';
 import { getSavingPercent, type Offer } from '@/domain/billing/offers';
 import { usePurchase } from '@/hooks/mutations/usePurchase';
+import { useRestorePurchases } from '@/hooks/mutations/useRestorePurchases';
 import { useOffersQuery } from '@/hooks/queries/useOffersQuery';
 import type { Billing } from '@/services/billing/types';
 import { spacing } from '@/theme/tokens';
@@ -18,7 +19,7 @@ import { spacing } from '@/theme/tokens';
 import PackCard from './PackCard';
 import PlanCard from './PlanCard';
 import PurchaseNotice from './PurchaseNotice';
-import RestorePurchases from './RestorePurchases';
+import RestoreNotice from './RestoreNotice';
 
 const SKELETON_HEIGHT = 160;
 
@@ -26,14 +27,23 @@ const CreditShop = ({ billing, canSubscribe }: { billing: Billing; canSubscribe:
     const isOffline = useIsOffline();
     const { data: offers, error, refetch } = useOffersQuery(billing);
     const purchase = usePurchase(billing);
+    const restore = useRestorePurchases(billing);
+    const isDisabled = isOffline || purchase.isPending || restore.isPending;
     const packs = offers?.filter((offer) => offer.kind === 'pack') ?? [];
     const plans = offers?.filter((offer) => offer.kind === 'subscription') ?? [];
 
     const getButtonProps = (offer: Offer): { isBusy: boolean; isDisabled: boolean; onPress: () => void } => ({
         isBusy: purchase.isPending && purchase.variables.productId === offer.productId,
-        isDisabled: isOffline || purchase.isPending,
-        onPress: () => purchase.mutate(offer),
+        isDisabled,
+        onPress: () => {
+            restore.reset();
+            purchase.mutate(offer);
+        },
     });
+    const restorePurchases = (): void => {
+        purchase.reset();
+        restore.mutate();
+    };
     // The outcome appears beside the button that was pressed, so it is on screen however far the page is scrolled.
     const renderOutcome = (kind: Offer['kind']): ReactNode =>
         purchase.variables?.kind === kind && (
@@ -72,7 +82,15 @@ const CreditShop = ({ billing, canSubscribe }: { billing: Billing; canSubscribe:
                     <PlanCard key={plan.productId} plan={plan} store={billing.store} {...getButtonProps(plan)} />
                 ))}
             {renderOutcome('subscription')}
-            <RestorePurchases billing={billing} isDisabled={isOffline || purchase.isPending} />
+            {restore.data && <RestoreNotice redemptions={restore.data} />}
+            <ErrorNotice error={restore.error} />
+            <ActionButton
+                label="Restore purchases"
+                variant="link"
+                isBusy={restore.isPending}
+                isDisabled={isDisabled}
+                onPress={restorePurchases}
+            />
         </View>
     );
 };

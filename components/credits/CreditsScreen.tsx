@@ -5,8 +5,11 @@ import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 
 import InlineNotice from '@/components/primitives/InlineNotice';
 import DetailScreen from '@/components/shell/DetailScreen';
+import ScrollPage from '@/components/shell/ScrollPage';
+import { ListPaneContext } from '@/context/listPane';
 import { useServices } from '@/context/services';
 import { useActiveSubscription } from '@/hooks/queries/useActiveSubscription';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { spacing } from '@/theme/tokens';
 
 import BalanceCard from './BalanceCard';
@@ -18,23 +21,43 @@ const WEB_TEXT = 'Buy credits and plans in the Lintel app on your phone or table
 const CreditsScreen = (): ReactNode => {
     const { billing } = useServices();
     const subscription = useActiveSubscription();
+    const { isWide, width } = useWindowLayout();
+
+    const overview = (
+        <View style={styles.overview}>
+            <BalanceCard subscription={subscription} />
+            {billing === null ? (
+                <InlineNotice icon={TabletSmartphone} text={WEB_TEXT} />
+            ) : (
+                <CreditShop billing={billing} canSubscribe={subscription === null} />
+            )}
+        </View>
+    );
 
     return (
         <DetailScreen title="Credits and plan">
-            <CreditLedgerList>
-                <View style={styles.sections}>
-                    <BalanceCard subscription={subscription} />
-                    {billing === null ? (
-                        <InlineNotice icon={TabletSmartphone} text={WEB_TEXT} />
-                    ) : (
-                        <CreditShop billing={billing} canSubscribe={subscription === null} />
-                    )}
+            {isWide ? (
+                <View style={styles.panes}>
+                    <View style={styles.pane}>
+                        <ScrollPage>{overview}</ScrollPage>
+                    </View>
+                    <View style={styles.pane}>
+                        <ListPaneContext value={{ width: width / 2 }}>
+                            <CreditLedgerList />
+                        </ListPaneContext>
+                    </View>
                 </View>
-            </CreditLedgerList>
+            ) : (
+                <CreditLedgerList>{overview}</CreditLedgerList>
+            )}
         </DetailScreen>
     );
 };
 
 export default CreditsScreen;
 
-const styles = StyleSheet.create({ sections: { gap: spacing.xl } });
+const styles = StyleSheet.create({
+    overview: { gap: spacing.xl },
+    panes: { flex: 1, flexDirection: 'row' },
+    pane: { flex: 1 },
+});

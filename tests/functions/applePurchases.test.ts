@@ -3,13 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { handleStoreNotification } from '@/functions/src/billing/storeNotifications';
 
 import { handlerBackend } from '../support/backends';
-import {
-    buildFakeReceipt,
-    createBuyer,
-    getActiveSubscription,
-    getBalance,
-    getLedgerDeltas,
-} from '../support/fixtures/billing';
+import { buildFakeReceipt, createBuyer, getActiveSubscription } from '../support/fixtures/billing';
+import { getBalance, getLedgerDeltas } from '../support/fixtures/jobs';
 import { runOperationAs } from '../support/runOperationAs';
 import { buildAppleTransaction, createAppStore } from '../support/stores/createAppStore';
 

@@ -2,7 +2,8 @@ import { deleteBillingData } from '@/functions/src/billing/deleteBillingData';
 import { listRecords } from '@/functions/src/database/readRecords';
 
 import { handlerBackend } from '../support/backends';
-import { buyProduct, createBuyer, getBalance } from '../support/fixtures/billing';
+import { buyProduct, createBuyer } from '../support/fixtures/billing';
+import { getBalance } from '../support/fixtures/jobs';
 import { runOperationAs } from '../support/runOperationAs';
 
 test('gives an account the same token every time', async () => {

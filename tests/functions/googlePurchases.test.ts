@@ -5,13 +5,8 @@ import { handleStoreNotification } from '@/functions/src/billing/storeNotificati
 import { listRecords } from '@/functions/src/database/readRecords';
 
 import { handlerBackend } from '../support/backends';
-import {
-    buildFakeReceipt,
-    createBuyer,
-    getActiveSubscription,
-    getBalance,
-    getLedgerDeltas,
-} from '../support/fixtures/billing';
+import { buildFakeReceipt, createBuyer, getActiveSubscription } from '../support/fixtures/billing';
+import { getBalance, getLedgerDeltas } from '../support/fixtures/jobs';
 import { runOperationAs } from '../support/runOperationAs';
 import { startGooglePlay } from '../support/stores/startGooglePlay';
 

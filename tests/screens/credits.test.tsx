@@ -5,7 +5,8 @@ import { createFakeStoreClient } from '@/dev/billing/createFakeStoreClient';
 import { createStoreBilling } from '@/services/billing/createStoreBilling';
 
 import { appBackend } from '../support/backends';
-import { createBuyer, getBalance } from '../support/fixtures/billing';
+import { createBuyer } from '../support/fixtures/billing';
+import { getBalance } from '../support/fixtures/jobs';
 import { createTestDevice } from '../support/native/createTestDevice';
 import { press, renderApp } from '../support/native/renderApp';
 

@@ -95,4 +95,16 @@ export const scenes = [
             await capture('conflict');
         },
     },
+    {
+        name: 'platform-account',
+        sizes: ['phone', 'tablet'],
+        createUser: () => null,
+        run: async ({ page, capture, goTo }) => {
+            await clickButton(page, 'Apple');
+            await page.getByRole('tab', { name: 'Projects' }).waitFor();
+            await goTo('/account/delete');
+            await page.getByRole('button', { name: 'Delete my account' }).waitFor();
+            await capture('delete');
+        },
+    },
 ];
