@@ -1,3 +1,4 @@
+import { MODEL_CONTENT_TYPE } from '@/domain/pendingScans/files';
 import { createScanCsv } from '@/domain/scans/export/createScanCsv';
 import { createScanDxf } from '@/domain/scans/export/createScanDxf';
 import { createScanPdf } from '@/domain/scans/export/createScanPdf';
@@ -20,6 +21,6 @@ export const exportScan = async (services: Services, scan: ScanExport, target: S
         case 'csv':
             return fileExporter.shareText({ fileName, contentType: 'text/csv', text: createScanCsv(scan) });
         case 'usdz':
-            return fileExporter.shareFile({ fileName, contentType: 'model/vnd.usdz+zip', uri: target.modelUri });
+            return fileExporter.shareFile({ fileName, contentType: MODEL_CONTENT_TYPE, uri: target.modelUri });
     }
 };

@@ -6,6 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 
+import PendingScansWarning from '@/components/capture/PendingScansWarning';
 import AppText from '@/components/primitives/AppText';
 import InlineNotice from '@/components/primitives/InlineNotice';
 import ListRow from '@/components/primitives/ListRow';
@@ -76,6 +77,7 @@ const DeleteAccountScreen = (): ReactNode => {
                                 <ListRow key={consequence.label} {...consequence} />
                             ))}
                         </RowGroup>
+                        <PendingScansWarning consequence="Upload or export pending scans first, or they are lost." />
                         {subscription && (
                             <InlineNotice
                                 tone="warning"
