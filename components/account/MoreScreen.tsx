@@ -3,17 +3,16 @@ import type { ReactNode } from 'react';
 import Activity from 'lucide-react-native/icons/activity';
 import Building from 'lucide-react-native/icons/building';
 import Download from 'lucide-react-native/icons/download';
-import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import User from 'lucide-react-native/icons/user';
 
+import QueueLinkRow from '@/components/activity/QueueLinkRow';
 import RecentActivity from '@/components/activity/RecentActivity';
 import LinkRow from '@/components/primitives/LinkRow';
 import RowGroup from '@/components/primitives/RowGroup';
 import PageHeading from '@/components/shell/PageHeading';
 import TwoColumnPage from '@/components/shell/TwoColumnPage';
 import { useCurrentWorkspace } from '@/context/workspace';
-import { useActiveJobsQuery } from '@/hooks/queries/useActiveJobsQuery';
 import { useWorkspaceQuery } from '@/hooks/queries/useWorkspaceQuery';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
@@ -22,7 +21,6 @@ import SignOutRow from './SignOutRow';
 
 const MoreScreen = (): ReactNode => {
     const workspaceName = useWorkspaceQuery(useCurrentWorkspace().workspaceId).data?.name;
-    const activeJobCount = useActiveJobsQuery().data?.length;
     const { isWide } = useWindowLayout();
 
     return (
@@ -34,12 +32,7 @@ const MoreScreen = (): ReactNode => {
                     <RowGroup>
                         <LinkRow label="Workspaces" icon={Building} value={workspaceName} href="/workspaces" />
                         <LinkRow label="Activity" icon={Activity} href="/activity" />
-                        <LinkRow
-                            label="Queue"
-                            icon={ListOrdered}
-                            value={activeJobCount ? `${activeJobCount} in progress` : undefined}
-                            href="/queue"
-                        />
+                        <QueueLinkRow />
                     </RowGroup>
                     <RowGroup>
                         <LinkRow label="Account" icon={User} href="/account" />

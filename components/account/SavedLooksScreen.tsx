@@ -11,14 +11,12 @@ import { sizes } from '@/theme/tokens';
 
 import SavedLookCard from './SavedLookCard';
 
-const CARD_MIN_WIDTH = sizes.wideWindow / 2;
-
 /** With a null `projectId`, lists the saved results of the whole workspace. */
 const SavedLooksScreen = ({ projectId }: { projectId: string | null }): ReactNode => (
     <DetailScreen title="Saved looks" subtitle="Products and prices as they were saved">
         <RecordList
             result={useShopLookResultsQuery(projectId)}
-            minColumnWidth={CARD_MIN_WIDTH}
+            minColumnWidth={sizes.readableWidth}
             skeletonStyle={styles.skeleton}
             renderItem={(look) => <SavedLookCard look={look} />}
             empty={
@@ -34,4 +32,4 @@ const SavedLooksScreen = ({ projectId }: { projectId: string | null }): ReactNod
 
 export default SavedLooksScreen;
 
-const styles = StyleSheet.create({ skeleton: { aspectRatio: 0.9 } });
+const styles = StyleSheet.create({ skeleton: { height: sizes.formWidth } });

@@ -1,60 +1,38 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { isSameDay } from 'date-fns/isSameDay';
-import { useRouter } from 'expo-router';
-import ListOrdered from 'lucide-react-native/icons/list-ordered';
-
-import ActionButton from '@/components/primitives/ActionButton';
-import RowGroup from '@/components/primitives/RowGroup';
-import PageHeading from '@/components/shell/PageHeading';
-import RecordList from '@/components/shell/RecordList';
-import type { ActivityEvent } from '@/domain/records/activityEvent';
-import { useActivityQuery } from '@/hooks/queries/useActivityQuery';
+import { ListPaneContext } from '@/context/listPane';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { sizes } from '@/theme/tokens';
-import { formatDay, formatTime } from '@/util/dates';
+import { sizes, spacing } from '@/theme/tokens';
 
-import ActivityEmptyView from './ActivityEmptyView';
-import ActivityEventItem from './ActivityEventItem';
+import ActivityList from './ActivityList';
+import ActivitySidePanel from './ActivitySidePanel';
+
+const MIN_PANEL_WIDTH = 340;
 
 const ActivityScreen = (): ReactNode => {
-    const router = useRouter();
-    const result = useActivityQuery();
-    const { isWide } = useWindowLayout();
+    const { width, margin, isWide } = useWindowLayout();
+    if (!isWide) return <ActivityList />;
 
-    const renderEvent = (event: ActivityEvent, index: number): ReactNode => {
-        const newerEvent = result.data?.[index - 1];
-        const isFirstOfDay = newerEvent === undefined || !isSameDay(newerEvent.createdAt, event.createdAt);
-        return (
-            <RowGroup title={isFirstOfDay ? formatDay(event.createdAt) : undefined}>
-                <ActivityEventItem event={event} timeText={formatTime(event.createdAt)} />
-            </RowGroup>
-        );
-    };
-
+    const listWidth = Math.min(width - MIN_PANEL_WIDTH, sizes.readableWidth + 2 * margin);
     return (
-        <RecordList
-            result={result}
-            skeletonStyle={styles.skeleton}
-            renderItem={renderEvent}
-            empty={<ActivityEmptyView />}
-            header={
-                <PageHeading title="Activity">
-                    {isWide && (
-                        <ActionButton
-                            label="Queue"
-                            variant="secondary"
-                            icon={ListOrdered}
-                            onPress={() => router.push('/queue')}
-                        />
-                    )}
-                </PageHeading>
-            }
-        />
+        <View style={styles.screen}>
+            <View style={{ width: listWidth }}>
+                <ListPaneContext value={{ width: listWidth }}>
+                    <ActivityList />
+                </ListPaneContext>
+            </View>
+            <View style={[styles.panel, { marginLeft: -margin }]}>
+                <ActivitySidePanel />
+            </View>
+        </View>
     );
 };
 
 export default ActivityScreen;
 
-const styles = StyleSheet.create({ skeleton: { height: sizes.tabBar } });
+const styles = StyleSheet.create({
+    screen: { flex: 1, flexDirection: 'row' },
+    // The top padding matches the list's heading, so both columns start level.
+    panel: { flex: 1, paddingTop: sizes.touchTarget + spacing.md },
+});

@@ -54,9 +54,9 @@ const WorkspaceSettings = ({ workspace, members }: { workspace: Workspace; membe
                     label="Leave workspace"
                     description={isOnlyAdmin ? 'Make someone else an admin first.' : undefined}
                     icon={DoorOpen}
-                    isDanger
-                    isDisabled={isOnlyAdmin || leaveWorkspace.isPending}
-                    onPress={confirmLeaving}
+                    isDanger={!isOnlyAdmin}
+                    isDisabled={leaveWorkspace.isPending}
+                    onPress={isOnlyAdmin ? undefined : confirmLeaving}
                 />
             )}
         </RowGroup>

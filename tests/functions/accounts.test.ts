@@ -9,6 +9,7 @@ import { findRecord, getRecord, listRecords } from '@/functions/src/database/rea
 
 import { handlerBackend } from '../support/backends';
 import { createAdmin, createTeammate } from '../support/fixtures/accounts';
+import { createJobOwner, queueImageJob, updateJob } from '../support/fixtures/jobs';
 import { createPhoto, createProject } from '../support/fixtures/projects';
 import { getRolesByUserId } from '../support/fixtures/teams';
 import { runOperationAs } from '../support/runOperationAs';
@@ -128,6 +129,24 @@ describe('deleteAccount', () => {
 
         expect(await getRolesByUserId(admin)).toEqual({ [viewer.userId]: 'viewer', [designer.userId]: 'admin' });
         expect((await getRecord(handlerBackend, 'workspaces', admin.workspaceId)).ownerId).toBe(designer.userId);
+    });
+
+    test('leaves no consent, and no refund of a queued job', async () => {
+        const { owner, photo } = await createJobOwner(handlerBackend);
+        await queueImageJob(owner, photo);
+
+        await deleteAs(owner);
+
+        expect(await listRecords(handlerBackend, 'consents', { userId: owner.userId })).toEqual([]);
+        expect(await listRecords(handlerBackend, 'creditLedger', { userId: owner.userId })).toEqual([]);
+    });
+
+    test('changes nothing while a job of the user runs', async () => {
+        const { owner, photo } = await createJobOwner(handlerBackend);
+        await updateJob(owner, await queueImageJob(owner, photo), { status: 'running' });
+
+        await expect(deleteAs(owner)).rejects.toMatchObject({ code: 'account_has_running_job' });
+        expect(await listMemberships(owner)).toHaveLength(1);
     });
 
     test('succeeds when retried', async () => {

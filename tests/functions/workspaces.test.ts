@@ -8,6 +8,8 @@ import { endMembership } from '@/functions/src/teams/endMembership';
 
 import { handlerBackend } from '../support/backends';
 import { addMembership, createAdmin, createTeammate } from '../support/fixtures/accounts';
+import { getBalance } from '../support/fixtures/billing';
+import { createJobOwner, getJob, queueImageJob } from '../support/fixtures/jobs';
 import { addOwnedDocument, getRolesByUserId, listActivityEvents } from '../support/fixtures/teams';
 import { runOperationAs } from '../support/runOperationAs';
 
@@ -159,6 +161,17 @@ describe('removeMember', () => {
         await runOperationAs(admin, 'removeMember', { memberId: teammate.userId });
 
         expect(await getOwnerId(reference)).toBe(teammate.userId);
+    });
+
+    test("cancels and refunds the member's queued job, which keeps its owner", async () => {
+        const { owner, photo } = await createJobOwner(handlerBackend, { creditBalance: 3 });
+        const admin = await createTeammate(owner, { role: 'admin' });
+        const jobId = await queueImageJob(owner, photo);
+
+        await runOperationAs(admin, 'removeMember', { memberId: owner.userId });
+
+        expect(await getJob(owner, jobId)).toMatchObject({ status: 'canceled', ownerId: owner.userId });
+        expect(await getBalance(owner)).toBe(3);
     });
 
     test('an interrupted removal passes documents to a remaining admin when the first successor has left', async () => {

@@ -1,5 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { inMemoryPersistence } from 'firebase/auth';
+
+import { createEmulatorFirebase } from '@/dev/services/createEmulatorFirebase';
 import { getStackAddress } from '@/dev/stack/environment';
 import { getCacheDirectory, getUserDirectory } from '@/domain/devicePaths';
 import { ERROR_MESSAGES } from '@/domain/errors/errorMessages';
@@ -57,14 +62,15 @@ describe('sign-in', () => {
     });
 
     test('an unreachable service shows an inline error', async () => {
-        await openPhone(null);
-        const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+        const server = createServer((socket) => socket.destroy()).unref();
+        await once(server.listen(0, '127.0.0.1'), 'listening');
+        const address = { host: '127.0.0.1', ports: { ...getStackAddress().ports, auth: server.address().port } };
+        const firebase = createEmulatorFirebase(address, { persistence: inMemoryPersistence }, 'unreachable');
+        renderApp(await createTestDevice({ deviceClass: 'phone', firebase }));
 
         await signIn('maya@example.com');
 
-        expect(
-            await screen.findByText(ERROR_MESSAGES.unreachable).finally(() => fetchSpy.mockRestore()),
-        ).toBeOnTheScreen();
+        expect(await screen.findByText(ERROR_MESSAGES.unreachable)).toBeOnTheScreen();
     });
 
     test('a malformed email is refused beside its field', async () => {
