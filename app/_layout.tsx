@@ -5,6 +5,7 @@ import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 
+import LinkResumer from '@/components/shell/LinkResumer';
 import ToastHost from '@/components/shell/ToastHost';
 import { useAuth } from '@/context/auth';
 import { FONT_SOURCES } from '@/theme/fonts';
@@ -39,6 +40,7 @@ const RootLayout = (): ReactNode => {
                     <Stack.Screen name="reset-password" />
                 </Stack.Protected>
             </Stack>
+            <LinkResumer />
             <ToastHost />
         </ThemeProvider>
     );

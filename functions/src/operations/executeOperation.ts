@@ -4,6 +4,7 @@ import { DomainError } from '@/domain/errors/DomainError';
 import type { OperationDefinition } from '@/domain/operations/definition';
 import { OPERATIONS, type OperationName } from '@/domain/operations/operations';
 import { deviceClassSchema } from '@/domain/permissions';
+import { idSchema } from '@/domain/records/fields';
 
 import type { Dependencies } from '../dependencies';
 import { assertPermission } from './access';
@@ -17,6 +18,8 @@ const requestSchema = z.object({
     deviceClass: deviceClassSchema,
     input: z.unknown(),
 });
+
+const workspaceInputSchema = z.object({ workspaceId: idSchema });
 
 const parseInput = <Output>(schema: z.ZodType<Output>, value: unknown): Output => {
     const result = schema.safeParse(value);
@@ -36,9 +39,9 @@ export const executeOperation = async (
     const handleOperation = HANDLERS[operation] as UntypedHandler;
     const context = { ...dependencies, userId, signedInAt, deviceClass };
 
-    if (definition.permission === null) return handleOperation(context, parseInput(definition.input, input));
-
-    const workspaceInput = parseInput(definition.input, input);
-    await assertPermission(context, { workspaceId: workspaceInput.workspaceId, permission: definition.permission });
-    return handleOperation(context, workspaceInput);
+    if (definition.permission !== null) {
+        const { workspaceId } = parseInput(workspaceInputSchema, input);
+        await assertPermission(context, { workspaceId, permission: definition.permission });
+    }
+    return handleOperation(context, parseInput<unknown>(definition.input, input));
 };
