@@ -33,20 +33,19 @@ const ProjectHero = ({ project, isBeside, isCollapsed, collapseProgress }: Proje
                     <StoredImageView image={project.cover} variant="preview" style={StyleSheet.absoluteFill} />
                 )}
                 <LinearGradient colors={[colors.scrim, colors.pageClear]} style={{ height: top * 2 }} />
-                <LinearGradient
-                    colors={[colors.pageClear, colors.scrim, colors.page]}
-                    locations={[0, 0.5, 1]}
-                    style={[
-                        styles.heading,
-                        {
+                <View style={styles.heading}>
+                    <LinearGradient colors={[colors.pageClear, colors.scrim]} style={styles.fade} />
+                    <LinearGradient
+                        colors={[colors.scrim, colors.page]}
+                        style={{
                             paddingLeft: left + margin,
                             paddingRight: margin,
                             paddingBottom: isBeside ? bottom + margin : spacing.sm,
-                        },
-                    ]}
-                >
-                    <ProjectHeading project={project} isStacked={isBeside} />
-                </LinearGradient>
+                        }}
+                    >
+                        <ProjectHeading project={project} isStacked={isBeside} />
+                    </LinearGradient>
+                </View>
             </Animated.View>
             <View style={{ paddingTop: top, paddingLeft: left }}>
                 <ProjectToolbar project={project} hasTitle={isCollapsed} />
@@ -61,5 +60,6 @@ const styles = StyleSheet.create({
     hero: { flex: 1, overflow: 'hidden' },
     cover: { position: 'absolute', inset: 0, backgroundColor: colors.tinted },
     inert: { pointerEvents: 'none' },
-    heading: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingTop: spacing.xxl * 3 },
+    heading: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+    fade: { height: spacing.xxl * 3 },
 });

@@ -12,7 +12,7 @@ import { useWorkspaceQuery } from '../queries/useWorkspaceQuery';
 import type { Mutation } from './useOnlineMutation';
 
 /** Works offline when the images are on the device. The caller shows `error`. */
-export const useShareClientPdf = (project: Project): Mutation<Pick<ClientPdfContent, 'versions'>> => {
+export const useShareClientPdf = (project: Project): Mutation<Pick<ClientPdfContent, 'versions' | 'scans'>> => {
     const services = useServices();
     const { userId, workspaceId, profile } = useCurrentWorkspace();
     const studioName = useWorkspaceQuery(workspaceId).data?.name ?? profile.name;
@@ -25,6 +25,7 @@ export const useShareClientPdf = (project: Project): Mutation<Pick<ClientPdfCont
                 studioName,
                 clientName,
                 projectName: project.name,
+                unitSystem: profile.unitSystem,
                 cover: project.cover,
                 dateText: formatFullDate(Date.now()),
             };

@@ -3,6 +3,7 @@ import { compact, uniq } from 'es-toolkit';
 import { markup, type Markup } from '../../print/markup';
 import { A4_LANDSCAPE, type PrintDocument } from '../../print/printDocument';
 import { renderPairPage } from './renderPairPage';
+import { renderPlanPages } from './renderPlanPages';
 import { CLIENT_PDF_STYLES } from './styles';
 import type { ClientPdfContent, ImageUris } from './types';
 
@@ -37,7 +38,10 @@ const renderPage = ({ studioName, projectName }: ClientPdfContent, body: Markup,
 </footer></section>`;
 
 export const createClientPdf = (content: ClientPdfContent, imageUris: ImageUris): PrintDocument => {
-    const bodies = content.versions.map((version, index) => renderPairPage(version, index, imageUris));
+    const bodies = [
+        ...content.versions.map((version, index) => renderPairPage(version, index, imageUris)),
+        ...content.scans.flatMap((scan) => renderPlanPages(scan, content.unitSystem)),
+    ];
     return {
         title: content.projectName,
         pageSize: A4_LANDSCAPE,

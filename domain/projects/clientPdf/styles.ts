@@ -24,6 +24,7 @@ h1, h2, .client, .note { unicode-bidi: plaintext; }
 .aside h2 { margin-bottom: 8pt; font-size: 17pt; }
 .aside h2.long { font-size: 11pt; line-height: 1.3; }
 .note { margin-bottom: 8pt; font-size: 9pt; }
+.area { font: 26pt/1.5 Heading, sans-serif; }
 figcaption { padding-top: 7pt; }
 
 footer { position: absolute; left: 36pt; right: 36pt; bottom: 24pt; display: flex; gap: 24pt; padding-top: 8pt; border-top: 0.5pt solid ${PRINT_COLORS.rule}; font-size: 7.5pt; color: ${PRINT_COLORS.muted}; }

@@ -11,7 +11,7 @@ import { findRecord, getRecord } from '../database/readRecords';
 import { createRecord, runTransaction, updateRecord } from '../database/writeRecords';
 import { deleteObjectsUnder } from '../media/deleteObjects';
 import { storeUploadedImage } from '../media/storeUploadedImage';
-import { assertOwnUpload, getOpenProject } from '../operations/access';
+import { assertOwnUpload, getOpenProject, getWorkspaceRecord } from '../operations/access';
 import type { OperationContext, OperationHandler } from '../operations/types';
 
 type AddPhotoInput = OperationInput<'addPhoto'>;
@@ -45,6 +45,9 @@ const commitPhoto = (
 
 const importPhoto = async (context: OperationContext, input: AddPhotoInput): Promise<void> => {
     await getOpenProject(context, input);
+    const { workspaceId, sourceScanId } = input;
+    if (sourceScanId !== null) await getWorkspaceRecord(context, 'scans', { workspaceId, id: sourceScanId });
+
     // The server names the directory, so that an `assetId` from a device can never overwrite stored files.
     const keyPrefix = `${getProjectPrefix(input)}assets/${randomUUID()}/`;
     try {

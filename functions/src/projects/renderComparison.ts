@@ -9,8 +9,9 @@ import type { ObjectStore } from '../media/ObjectStore';
 
 const PANEL_SIDE_PX = 1600;
 const MARGIN_PX = 40;
-const CAPTION_HEIGHT_PX = 110;
-const CAPTION_TOP_PX = 28;
+const CAPTION_HEIGHT_PX = 120;
+/** From the top of a caption down to its image. */
+const CAPTION_OFFSET_PX = 58;
 const CAPTION_FONT = 'Dela Gothic One 44';
 const CAPTION_FONT_MODULE = '@expo-google-fonts/dela-gothic-one/400Regular/DelaGothicOne_400Regular.ttf';
 
@@ -27,7 +28,7 @@ export const renderComparison = async (
 
     const renderPanel = async (previewKey: string, label: string, index: number): Promise<OverlayOptions[]> => {
         const left = MARGIN_PX + index * step.x;
-        const top = MARGIN_PX + index * step.y;
+        const top = CAPTION_HEIGHT_PX + index * step.y;
         const pixels = await sharp(await objectStore.read(previewKey))
             .resize(width, height, { fit: 'cover' })
             .removeAlpha()
@@ -41,7 +42,7 @@ export const renderComparison = async (
         };
         return [
             { input: pixels, raw: { width, height, channels: 3 }, left, top },
-            { input: { text }, left, top: top + height + CAPTION_TOP_PX },
+            { input: { text }, left, top: top - CAPTION_OFFSET_PX },
         ];
     };
 

@@ -11,6 +11,9 @@ jest.mock('expo-crypto', () => ({
 }));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true, null] }));
 
+// Fixtures store images with the server's code, and this preset leaves its `import()` for a bundler to resolve.
+jest.mock('@/functions/src/media/loadSharp', () => ({ loadSharp: async () => jest.requireActual('sharp') }));
+
 // The library's mock never reports a dismissal, which the sheet host waits for.
 jest.mock('@lodev09/react-native-true-sheet', () => {
     const libraryMock = jest.requireActual('@lodev09/react-native-true-sheet/mock');
