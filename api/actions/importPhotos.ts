@@ -35,7 +35,8 @@ export const importPhotos = async (
         try {
             onProgress(0);
             const file = await photo.prepare();
-            if (!options.signal.aborted) await uploadPhoto(services, { ...options, assetId, file, onProgress });
+            if (options.signal.aborted) return;
+            await uploadPhoto(services, { ...options, assetId, file, onProgress });
             onStateChange(assetId, { status: 'added' });
         } catch (error) {
             onStateChange(assetId, { status: 'failed', errorCode: getErrorCode(error) });

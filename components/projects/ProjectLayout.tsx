@@ -26,7 +26,11 @@ const ProjectLayout = ({ project, tabKey }: ProjectLayoutProps): ReactNode => {
     const { top, bottom, right } = useSafeAreaInsets();
     const barHeight = top + sizes.touchTarget + 2 * spacing.sm;
     const collapseDistance = height * TOP_HERO_HEIGHT_FRACTION - barHeight;
-    const { isCollapsed, progress, handleScroll } = useCollapseOnScroll({ collapseDistance, isEnabled: !isLandscape });
+    const { isCollapsed, progress, handleScroll } = useCollapseOnScroll({
+        listKey: tabKey ?? '',
+        collapseDistance,
+        isEnabled: !isLandscape,
+    });
 
     const heroWidth = isLandscape ? width * SIDE_HERO_WIDTH_FRACTION : width;
     const paneWidth = isLandscape ? width - heroWidth - right : width;

@@ -7,6 +7,13 @@ import { MOTION_DURATION_MS, spacing } from '@/theme/tokens';
 
 const COLLAPSE_OFFSET = spacing.xl;
 
+type CollapseOptions = {
+    /** Identifies the list in view. Another list starts with the header expanded, since it may be too short to scroll. */
+    listKey: string;
+    collapseDistance: number;
+    isEnabled: boolean;
+};
+
 type CollapseState = {
     isCollapsed: boolean;
     /** Animates from 0 to 1 as the header collapses. */
@@ -15,15 +22,9 @@ type CollapseState = {
 };
 
 /** Collapses a header above a list when the list scrolls down, and expands it when the list is back at its top. */
-export const useCollapseOnScroll = ({
-    collapseDistance,
-    isEnabled,
-}: {
-    collapseDistance: number;
-    isEnabled: boolean;
-}): CollapseState => {
-    const [isScrolled, setIsScrolled] = useState(false);
-    const isCollapsed = isEnabled && isScrolled;
+export const useCollapseOnScroll = ({ listKey, collapseDistance, isEnabled }: CollapseOptions): CollapseState => {
+    const [scrolledListKey, setScrolledListKey] = useState<string | null>(null);
+    const isCollapsed = isEnabled && scrolledListKey === listKey;
     const progress = useDerivedValue<number>(() =>
         withTiming(isCollapsed ? 1 : 0, { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) }),
     );
@@ -34,10 +35,10 @@ export const useCollapseOnScroll = ({
         }: NativeSyntheticEvent<NativeScrollEvent>) => {
             // A list that fitted under the collapsed header would jump to its top and expand the header again.
             const staysScrollable = contentSize.height - layoutMeasurement.height > collapseDistance + COLLAPSE_OFFSET;
-            if (contentOffset.y <= 0) setIsScrolled(false);
-            else if (contentOffset.y > COLLAPSE_OFFSET && staysScrollable) setIsScrolled(true);
+            if (contentOffset.y <= 0) setScrolledListKey(null);
+            else if (contentOffset.y > COLLAPSE_OFFSET && staysScrollable) setScrolledListKey(listKey);
         },
-        [collapseDistance],
+        [listKey, collapseDistance],
     );
     return { isCollapsed, progress, handleScroll };
 };

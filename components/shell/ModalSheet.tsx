@@ -22,7 +22,7 @@ const ModalSheet = ({ renderSheet, onDismissed, isStale }: ModalSheetProps): Rea
     const scrollRef = useRef<ScrollView>(null);
     const resultRef = useRef<unknown>(undefined);
     const [isDismissible, setIsDismissible] = useState(true);
-    const { height } = useWindowDimensions();
+    const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
 
     useEffect(() => {
         if (isStale) void sheetRef.current?.dismiss();
@@ -40,7 +40,7 @@ const ModalSheet = ({ renderSheet, onDismissed, isStale }: ModalSheetProps): Rea
             detents={['auto']}
             initialDetentIndex={0}
             presentation="form"
-            maxContentHeight={height * MAX_HEIGHT_FRACTION}
+            maxContentHeight={maxHeight}
             dismissible={isDismissible}
             grabber={false}
             dimOpacity={opacities.pressed}
@@ -49,7 +49,7 @@ const ModalSheet = ({ renderSheet, onDismissed, isStale }: ModalSheetProps): Rea
             backgroundStyle={styles.background}
             onDidDismiss={() => onDismissed(resultRef.current)}
         >
-            <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+            <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" style={{ maxHeight }}>
                 <GestureHandlerRootView style={styles.content}>
                     <SheetDismissibleContext value={setIsDismissible}>
                         {!isStale && <SheetContent renderSheet={renderSheet} onClose={closeSheet} />}

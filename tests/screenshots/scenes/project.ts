@@ -78,6 +78,7 @@ export const scenes = [
             await page.mouse.wheel(0, 200);
             await capture('scrolled');
             await openTab(page, 'Versions');
+            await capture('versions');
             await clickButton(page, 'Version 1');
             await capture('version');
             if (deviceClass === 'phone') return;
