@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useRouter } from 'expo-router';
 import Palette from 'lucide-react-native/icons/palette';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,11 +11,17 @@ import MessageView from '@/components/primitives/MessageView';
 import DetailScreen from '@/components/shell/DetailScreen';
 import QueryStateView from '@/components/shell/QueryStateView';
 import ScrollPage from '@/components/shell/ScrollPage';
+import { useCurrentWorkspace } from '@/context/workspace';
+import { canChangeRecord, hasPermission } from '@/domain/permissions';
 import type { Moodboard } from '@/domain/records/moodboard';
+import type { LiveRecord } from '@/hooks/live/types';
+import { useMoodboardEditorStore } from '@/hooks/queries/useMoodboardEditorStore';
 import { useMoodboardQuery } from '@/hooks/queries/useMoodboardQuery';
 import { useProjectQuery } from '@/hooks/queries/useProjectQuery';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
+import SaveProblemNotice from './editor/SaveProblemNotice';
+import MoodboardMenuButton from './MoodboardMenuButton';
 import MoodboardSections from './MoodboardSections';
 import OpenItemFrame from './OpenItemFrame';
 import PresentationSection from './PresentationSection';
@@ -39,17 +46,40 @@ const MoodboardPage = ({ moodboard }: { moodboard: Moodboard }): ReactNode => {
     );
 };
 
+/** Opening the store also sends a draft that the owner left on this device. */
+const OwnerNotice = ({ moodboard }: { moodboard: LiveRecord<'moodboards'> }): ReactNode => {
+    const store = useMoodboardEditorStore(moodboard).data;
+    return store && <SaveProblemNotice store={store} />;
+};
+
 const MoodboardScreen = ({ moodboardId }: { moodboardId: string }): ReactNode => {
     const router = useRouter();
+    const actor = useCurrentWorkspace();
     const result = useMoodboardQuery(moodboardId);
     const moodboard = result.data;
     const project = useProjectQuery(moodboard?.projectId ?? null).data;
+    const canEdit = !!moodboard && canChangeRecord(actor, moodboard, 'editMoodboards');
+    const path = `/moodboards/${moodboardId}` as const;
 
-    const actions = moodboard && moodboard.slides.length > 0 && (
-        <ActionButton label="Present" icon={Play} onPress={() => router.push(`/moodboards/${moodboardId}/present`)} />
+    const actions = moodboard && (
+        <>
+            {hasPermission(actor, 'editMoodboards') && <MoodboardMenuButton moodboard={moodboard} />}
+            {canEdit && (
+                <ActionButton
+                    label="Edit"
+                    variant="secondary"
+                    icon={Pencil}
+                    onPress={() => router.push(`${path}/edit`)}
+                />
+            )}
+            {moodboard.slides.length > 0 && (
+                <ActionButton label="Present" icon={Play} onPress={() => router.push(`${path}/present`)} />
+            )}
+        </>
     );
     return (
         <DetailScreen title={moodboard?.title ?? 'Moodboard'} subtitle={project?.name} actions={actions}>
+            {canEdit && <OwnerNotice moodboard={moodboard} />}
             <QueryStateView result={result}>{(record) => <MoodboardPage moodboard={record} />}</QueryStateView>
         </DetailScreen>
     );

@@ -20,6 +20,8 @@ export const groupItems = (items: MoodboardItem[]): ItemGroups => ({
     productItems: items.filter((item) => item.type === 'product'),
 });
 
+export const getSectionName = (item: MoodboardItem): string => (isCollageItem(item) ? 'collage' : item.type);
+
 export const getItemImage = (item: MoodboardItem): StoredImage | null => (item.type === 'color' ? null : item.image);
 
 /** The label, or a substitute for an item without one. */

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+
+import { noop } from 'es-toolkit';
+import { useRouter } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileDown from 'lucide-react-native/icons/file-down';
+import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+
+import IconButton from '@/components/primitives/IconButton';
+import { useOpenSheet } from '@/context/sheets';
+import { useCurrentWorkspace } from '@/context/workspace';
+import { canChangeRecord } from '@/domain/permissions';
+import type { Moodboard } from '@/domain/records/moodboard';
+import { useDeleteMoodboard } from '@/hooks/mutations/useDeleteMoodboard';
+import { useDuplicateMoodboard } from '@/hooks/mutations/useDuplicateMoodboard';
+import { useExportMoodboard } from '@/hooks/mutations/useExportMoodboard';
+import { useConfirm } from '@/sheets/ConfirmSheet';
+import { useOpenMenu } from '@/sheets/MenuSheet';
+import MoodboardFormSheet from '@/sheets/MoodboardFormSheet';
+import { formatCount } from '@/util/text';
+import { showSuccessToast } from '@/util/toasts';
+
+type MoodboardMenuButtonProps = {
+    moodboard: Moodboard;
+    /** False while the board has unsaved changes, which a copy made on the server would lack. */
+    canDuplicate?: boolean;
+};
+
+/** For users who may edit moodboards. A teammate's board can be duplicated, but not renamed or deleted. */
+const MoodboardMenuButton = ({ moodboard, canDuplicate = true }: MoodboardMenuButtonProps): ReactNode => {
+    const router = useRouter();
+    const openSheet = useOpenSheet();
+    const openMenu = useOpenMenu();
+    const confirm = useConfirm();
+    const duplicateMoodboard = useDuplicateMoodboard();
+    const deleteMoodboard = useDeleteMoodboard();
+    const exportMoodboard = useExportMoodboard();
+    const isOwner = canChangeRecord(useCurrentWorkspace(), moodboard, 'editMoodboards');
+    const { id, title, items, slides } = moodboard;
+
+    const editDetails = (): void =>
+        void openSheet<string>((close) => <MoodboardFormSheet moodboard={moodboard} onClose={close} />);
+
+    const openCopy = (copyId: string): void => {
+        showSuccessToast('Moodboard duplicated');
+        router.push(`/moodboards/${copyId}/edit`);
+    };
+
+    const leaveDeletedBoard = (): void => {
+        showSuccessToast('Moodboard deleted');
+        router.dismissTo('/moodboards');
+    };
+
+    const confirmDeletion = async (): Promise<void> => {
+        const contents = `${formatCount(items.length, 'item')} and ${formatCount(slides.length, 'slide')}`;
+        const text = `Its ${contents} go for everyone in the workspace. Project images stay in their projects.`;
+        if (!(await confirm({ title: `Delete “${title}”?`, text, confirmLabel: 'Delete' }))) return;
+        // This button unmounts with the record, and then a callback passed to `mutate` would not run.
+        // The mutation reports its own failure.
+        await deleteMoodboard.mutateAsync(id).then(leaveDeletedBoard, noop);
+    };
+
+    const showMenu = (): Promise<void> =>
+        openMenu({
+            title,
+            items: [
+                isOwner && { label: 'Rename or link a project', icon: TextCursorInput, onSelect: editDetails },
+                slides.length > 0 && {
+                    label: 'Export PDF',
+                    icon: FileDown,
+                    onSelect: () => exportMoodboard.mutate(moodboard),
+                },
+                canDuplicate && {
+                    label: 'Duplicate',
+                    icon: Copy,
+                    onSelect: () => duplicateMoodboard.mutate(moodboard, { onSuccess: openCopy }),
+                },
+                isOwner && { label: 'Delete', icon: Trash2, isDanger: true, onSelect: confirmDeletion },
+            ],
+        });
+
+    const isBusy = duplicateMoodboard.isPending || deleteMoodboard.isPending || exportMoodboard.isPending;
+    return <IconButton label="Board actions" icon={Ellipsis} isBusy={isBusy} onPress={showMenu} />;
+};
+
+export default MoodboardMenuButton;
