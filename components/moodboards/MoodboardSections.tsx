@@ -26,7 +26,7 @@ type MoodboardSectionsProps = PropsWithChildren<{
 const MoodboardSections = ({ items, width, ItemFrame, children }: MoodboardSectionsProps): ReactNode => {
     const { collageItems, colorItems, productItems } = groupItems(items);
     const hasCollage = collageItems.length > 0;
-    const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH && hasCollage && collageItems.length < items.length;
+    const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH && hasCollage;
     const collageWidth = width * COLLAGE_WIDTH_FRACTION;
     const columnWidth = isSideBySide ? width - collageWidth - spacing.xl : Math.min(width, MIN_SIDE_BY_SIDE_WIDTH);
     const countColumns = (minCellWidth: number): number => Math.max(2, Math.floor(columnWidth / minCellWidth));

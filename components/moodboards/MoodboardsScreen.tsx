@@ -16,7 +16,7 @@ import MoodboardFormSheet from '@/sheets/MoodboardFormSheet';
 
 import MoodboardTile from './MoodboardTile';
 
-const MIN_TILE_WIDTH = 340;
+const MIN_TILE_WIDTH = 370;
 
 const MoodboardsScreen = (): ReactNode => {
     const result = useMoodboardsQuery();

@@ -41,7 +41,7 @@ const SlidePager = ({ items, slides, index, onIndexChange }: SlidePagerProps): R
 
     return (
         <GestureDetector gesture={swipe}>
-            <View collapsable={false} onLayout={measureSize} style={styles.pager}>
+            <View collapsable={false} testID="slide-pager" onLayout={measureSize} style={styles.pager}>
                 <Animated.View style={[StyleSheet.absoluteFill, trackStyle]}>
                     {slides.map(
                         (slide, slideIndex) =>

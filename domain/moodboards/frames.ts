@@ -1,5 +1,7 @@
 import { clamp, minBy, range } from 'es-toolkit';
 
+const UNEVEN_ROW_PENALTY = 0.3;
+
 export type Frame = { x: number; y: number; width: number; height: number };
 
 export const insetFrame = ({ x, y, width, height }: Frame, inset: number): Frame => ({
@@ -21,22 +23,30 @@ export const splitHorizontally = (frame: Frame, leftWidth: number): [Frame, Fram
     { ...frame, x: frame.x + leftWidth, width: frame.width - leftWidth },
 ];
 
-type GridOptions = { cellCount: number; cellAspectRatio: number; gap: number };
+/** Rows that `minCellAspectRatio` keeps from filling the height are centered together. */
+export type GridShape = { cellAspectRatio: number; minCellAspectRatio?: number };
+
+type GridOptions = GridShape & { cellCount: number; gap: number };
 
 /** Fills `frame` with the number of rows whose cells come closest to `cellAspectRatio`. Each row spans the width. */
-export const splitIntoGrid = (frame: Frame, { cellCount, cellAspectRatio, gap }: GridOptions): Frame[] => {
+export const splitIntoGrid = (
+    frame: Frame,
+    { cellCount, cellAspectRatio, minCellAspectRatio = 0, gap }: GridOptions,
+): Frame[] => {
     const getDistortion = (rowCount: number): number => {
         const aspectRatio = frame.width / Math.ceil(cellCount / rowCount) / (frame.height / rowCount);
-        const unevenRowPenalty = cellCount % rowCount === 0 ? 0 : 0.3;
+        const unevenRowPenalty = cellCount % rowCount === 0 ? 0 : UNEVEN_ROW_PENALTY;
         return Math.abs(Math.log(aspectRatio / cellAspectRatio)) + unevenRowPenalty;
     };
     const rowCount = minBy(range(1, cellCount + 1), getDistortion) ?? 0;
-    const height = (frame.height + gap) / rowCount - gap;
+    const maxHeight = frame.width / Math.ceil(cellCount / rowCount) / minCellAspectRatio;
+    const height = Math.min(maxHeight, (frame.height + gap) / rowCount - gap);
+    const top = frame.y + (frame.height + gap - rowCount * (height + gap)) / 2;
 
     return range(rowCount).flatMap((row) => {
         const columnCount = Math.floor((cellCount + row) / rowCount);
         const width = (frame.width + gap) / columnCount - gap;
-        const y = frame.y + row * (height + gap);
+        const y = top + row * (height + gap);
         return range(columnCount).map((column) => ({ x: frame.x + column * (width + gap), y, width, height }));
     });
 };

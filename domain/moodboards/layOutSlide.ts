@@ -1,7 +1,15 @@
 import { sumBy, zip } from 'es-toolkit';
 
 import type { MoodboardItem, Slide, SlideLayout } from '../records/moodboard';
-import { insetFrame, limitCrop, splitHorizontally, splitIntoGrid, splitVertically, type Frame } from './frames';
+import {
+    insetFrame,
+    limitCrop,
+    splitHorizontally,
+    splitIntoGrid,
+    splitVertically,
+    type Frame,
+    type GridShape,
+} from './frames';
 import { getItemImage } from './items';
 import { getSlideItems } from './slides';
 
@@ -30,16 +38,20 @@ const GAP = 16;
 const LABEL_GAP = 8;
 const TITLE_TEXT_FRACTION = 0.44;
 const MAX_SHORT_TITLE_LENGTH = 36;
-const MAX_PHOTO_CROP = 1.4;
+/** A longer word does not fit on one line beside the image in the display style. */
+const MAX_SHORT_WORD_LENGTH = 10;
+const MAX_FULL_IMAGE_CROP = 1.8;
 /** A generous estimate of a character's width, as a fraction of the font size. */
 const CHARACTER_WIDTH = { heading: 0.75, body: 0.55 };
 
 /** `maxCrop` is null where every cell is filled, whatever that crops. */
-const CELL_SHAPES: Record<Exclude<SlideLayout, 'title' | 'image'>, { aspectRatio: number; maxCrop: number | null }> = {
-    pair: { aspectRatio: 1.2, maxCrop: MAX_PHOTO_CROP },
-    grid: { aspectRatio: 1, maxCrop: null },
-    palette: { aspectRatio: 0.5, maxCrop: null },
-    products: { aspectRatio: 0.7, maxCrop: 1.15 },
+type CellShape = GridShape & { maxCrop: number | null };
+
+const CELL_SHAPES: Record<Exclude<SlideLayout, 'title' | 'image'>, CellShape> = {
+    pair: { cellAspectRatio: 1.2, maxCrop: 1.3 },
+    grid: { cellAspectRatio: 1, maxCrop: null },
+    palette: { cellAspectRatio: 0.5, maxCrop: null },
+    products: { cellAspectRatio: 0.7, minCellAspectRatio: 0.7, maxCrop: 1.15 },
 };
 
 const createParagraph = (text: string, styleName: SlideParagraph['styleName'], width: number): SlideParagraph[] => {
@@ -67,8 +79,14 @@ const fitItem = (item: MoodboardItem, frame: Frame, maxCrop: number | null): Fra
     return maxCrop === null ? frame : limitCrop(frame, image ? image.width / image.height : 1, maxCrop);
 };
 
+const isLandscape = ({ width, height }: { width: number; height: number }): boolean => width > height;
+
+/** An image with the orientation of `area` is cropped to fill it. Any other is shown whole. */
+const fitFullImage = (item: MoodboardItem, area: Frame): Frame =>
+    fitItem(item, area, isLandscape(getItemImage(item) ?? area) === isLandscape(area) ? MAX_FULL_IMAGE_CROP : 1);
+
 const splitTitleCanvas = (canvas: Frame): { textFrame: Frame; imageFrame: Frame } => {
-    if (canvas.width > canvas.height) {
+    if (isLandscape(canvas)) {
         const [textFrame, imageFrame] = splitHorizontally(canvas, canvas.width * TITLE_TEXT_FRACTION);
         return { textFrame, imageFrame };
     }
@@ -78,7 +96,8 @@ const splitTitleCanvas = (canvas: Frame): { textFrame: Frame; imageFrame: Frame 
 
 const layOutTitle = ({ title, caption }: Slide, item: MoodboardItem | undefined, canvas: Frame): SlideElement[] => {
     const { textFrame, imageFrame } = splitTitleCanvas(canvas);
-    const titleStyleName = title.length > MAX_SHORT_TITLE_LENGTH ? 'longDisplay' : 'display';
+    const hasLongWord = title.split(/\s/).some((word) => word.length > MAX_SHORT_WORD_LENGTH);
+    const titleStyleName = hasLongWord || title.length > MAX_SHORT_TITLE_LENGTH ? 'longDisplay' : 'display';
     const paragraphs: SlideParagraph[] = [
         { text: title, styleName: titleStyleName, maxLineCount: 7 },
         { text: caption, styleName: 'caption', maxLineCount: 7 },
@@ -92,15 +111,15 @@ const layOutFullImage = (slide: Slide, item: MoodboardItem | undefined, canvas: 
     const paragraphs = createHeading(slide, canvas.width - 2 * MARGIN);
     const footerHeight = paragraphs.length === 0 ? 0 : getTextHeight(paragraphs) + 2 * GAP;
     const [imageArea] = splitVertically(canvas, canvas.height - footerHeight);
-    const frame = item ? fitItem(item, imageArea, MAX_PHOTO_CROP) : imageArea;
+    const frame = item ? fitFullImage(item, imageArea) : imageArea;
     const footer = { x: MARGIN, y: frame.y + frame.height, width: canvas.width - 2 * MARGIN, height: footerHeight };
     const text = { kind: 'text', frame: footer, paragraphs, isCentered: true } as const;
     return item ? [{ kind: 'item', frame, item, isRounded: false }, text] : [text];
 };
 
 const layOutCells = (layout: keyof typeof CELL_SHAPES, items: MoodboardItem[], area: Frame): SlideElement[] => {
-    const { aspectRatio, maxCrop } = CELL_SHAPES[layout];
-    const cells = splitIntoGrid(area, { cellCount: items.length, cellAspectRatio: aspectRatio, gap: GAP });
+    const { maxCrop, ...gridShape } = CELL_SHAPES[layout];
+    const cells = splitIntoGrid(area, { ...gridShape, cellCount: items.length, gap: GAP });
     const labelHeight = Math.max(0, ...items.map((item) => getTextHeight(createItemLabel(item))));
     const labelSpace = labelHeight === 0 ? 0 : labelHeight + LABEL_GAP;
 

@@ -8,7 +8,7 @@ export const hexColorSchema = z.string().regex(/^#[0-9A-F]{6}$/);
 
 const itemFields = { id: idSchema, label: z.string() };
 
-/** The board's own copy of an image, and its main colors, most frequent first. */
+/** The board's own copy of an image, and its main colors. */
 export const moodboardImageSchema = z.object({ image: storedImageSchema, palette: z.array(hexColorSchema) });
 
 const collageItemSchema = moodboardImageSchema.extend({

@@ -15,6 +15,7 @@ import BoardOverview from './BoardOverview';
 import EditableItemFrame from './EditableItemFrame';
 import { useEditor } from './editorContext';
 import EditorPanes from './EditorPanes';
+import EmptySections from './EmptySections';
 import ImportNotices from './ImportNotices';
 import ItemInspector from './ItemInspector';
 import ReorderScope from './ReorderScope';
@@ -50,7 +51,9 @@ const BoardCanvas = (): ReactNode => {
                         items={content.items}
                         width={Math.max(0, size.width - 2 * CANVAS_PADDING)}
                         ItemFrame={EditableItemFrame}
-                    />
+                    >
+                        <EmptySections />
+                    </MoodboardSections>
                 </ReorderScope>
             </Pressable>
         </ScrollView>

@@ -137,6 +137,7 @@ export const scenes = [
             await capture('import-failed');
             await clickButton(page, 'Dismiss');
             await clickButton(page, 'Add a color');
+            await capture('color-empty');
             await page.getByRole('textbox', { name: 'Color code' }).fill('rust');
             await clickButton(page, 'Add');
             await capture('color-invalid');
@@ -198,7 +199,7 @@ export const scenes = [
             await page.getByRole('heading', { name: 'Warm minimal copy' }).waitFor();
             await clickButton(page, 'Board actions');
             await clickButton(page, 'Delete');
-            await page.getByText('go for everyone').waitFor();
+            await page.getByText('go for everyone').last().waitFor();
             await capture('delete');
             await clickButton(page, 'Delete');
             await getButton(page, 'New moodboard').waitFor();
