@@ -14,6 +14,9 @@ import { colors, sizes, spacing } from '@/theme/tokens';
 
 import { getActivityPath } from './getActivityPath';
 
+/** Unicode isolates keep a right-to-left name from reordering the sentence around it. */
+const isolateDirection = (name: string): string => `\u2068${name}\u2069`;
+
 const ActivityEventItem = ({ event, timeText }: { event: ActivityEvent; timeText: string }): ReactNode => {
     const router = useRouter();
     const path = getActivityPath(event, useCurrentWorkspace().deviceClass);
@@ -24,8 +27,8 @@ const ActivityEventItem = ({ event, timeText }: { event: ActivityEvent; timeText
             <InitialsAvatar name={event.actorName} />
             <View style={styles.text}>
                 <AppText color="textSecondary">
-                    <AppText variant="bodyStrong">{event.actorName}</AppText> {action}{' '}
-                    <AppText variant="bodyStrong">{subject}</AppText>
+                    <AppText variant="bodyStrong">{isolateDirection(event.actorName)}</AppText> {action}{' '}
+                    <AppText variant="bodyStrong">{isolateDirection(subject)}</AppText>
                     {suffix}
                 </AppText>
                 <AppText variant="caption" color="textSecondary" isTabular>

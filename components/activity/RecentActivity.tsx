@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import RowGroup from '@/components/primitives/RowGroup';
+import RowGroupSkeleton from '@/components/primitives/RowGroupSkeleton';
 import QueryStateView from '@/components/shell/QueryStateView';
 import { useActivityQuery } from '@/hooks/queries/useActivityQuery';
 import { formatDayAndTime } from '@/util/dates';
@@ -11,7 +12,7 @@ import ActivityEventItem from './ActivityEventItem';
 const RECENT_EVENT_COUNT = 7;
 
 const RecentActivity = (): ReactNode => (
-    <QueryStateView result={useActivityQuery()}>
+    <QueryStateView result={useActivityQuery()} skeleton={<RowGroupSkeleton rowCount={RECENT_EVENT_COUNT} />}>
         {(events) => (
             <RowGroup>
                 {events.length === 0 && <ActivityEmptyView />}

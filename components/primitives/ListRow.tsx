@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.lg,
         paddingVertical: spacing.md,
     },
-    text: { flex: 1, minWidth: '32%' },
-    value: { flexShrink: 1, maxWidth: '55%' },
+    text: { flex: 1 },
+    value: { maxWidth: '45%' },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import RowGroup from '@/components/primitives/RowGroup';
+import RowGroupSkeleton from '@/components/primitives/RowGroupSkeleton';
 import QueryStateView from '@/components/shell/QueryStateView';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { isLastAdmin, sortMembers } from '@/domain/teams/roles';
@@ -18,7 +19,7 @@ const TeamPanel = (): ReactNode => {
     const canManageTeam = usePermission('manageTeam');
 
     return (
-        <QueryStateView result={useMembersQuery()}>
+        <QueryStateView result={useMembersQuery()} skeleton={<RowGroupSkeleton rowCount={4} />}>
             {(members) => (
                 <>
                     <RowGroup title={workspace ? `Team of ${workspace.name}` : 'Team'}>

@@ -5,6 +5,7 @@ import { clickButton } from '../../support/browser/devices';
 import { createAdmin, createTeammate, TEST_PASSWORD } from '../../support/fixtures/accounts';
 import { buyProduct, createBuyer } from '../../support/fixtures/billing';
 import { runOperationAs } from '../../support/runOperationAs';
+import { waitUntil } from '../../support/waitUntil';
 import { DEVICES, TABLETS } from '../scene';
 
 const LONG_NAME = '🏡 <b>Atelier</b> استوديو التصميم الداخلي & Partners for Architecture, Interiors, Lighting '.padEnd(
@@ -13,6 +14,8 @@ const LONG_NAME = '🏡 <b>Atelier</b> استوديو التصميم الداخ�
 );
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+const openWorkspaces = (page) => page.getByRole('button', { name: /^Switch workspace/ }).click();
 
 const createLongNamedTeam = async () => {
     const admin = await createAdmin(appBackend, { name: LONG_NAME, workspaceName: LONG_NAME, creditBalance: 1200 });
@@ -35,6 +38,12 @@ export const scenes = [
             await clickButton(page, 'Activity');
             await page.getByRole('heading', { name: 'Yesterday' }).waitFor();
             await capture('activity');
+            await page.getByRole('heading', { name: 'Yesterday' }).hover();
+            await waitUntil(async () => {
+                await page.mouse.wheel(0, 2000);
+                return page.getByRole('button', { name: /joined the workspace/ }).count();
+            });
+            await capture('activity-oldest');
             await openTab(page, 'More');
             await clickButton(page, 'Workspaces');
             await page.getByText('Vidal Hospitality').waitFor();
@@ -63,7 +72,7 @@ export const scenes = [
             await openTab(page, 'More');
             await clickButton(page, 'Activity');
             await capture('activity-empty');
-            await page.getByRole('button', { name: /^Switch workspace/ }).click();
+            await openWorkspaces(page);
             await clickButton(page, 'Join with a code');
             await page.getByRole('textbox', { name: 'Invitation code' }).fill('0000-0000-0000');
             await clickButton(page, 'Join');
@@ -99,7 +108,7 @@ export const scenes = [
             return admin;
         },
         run: async ({ page, capture }) => {
-            await page.getByRole('button', { name: /^Switch workspace/ }).click();
+            await openWorkspaces(page);
             await clickButton(page, 'Invite a teammate');
             await capture('invite');
             await clickButton(page, 'Create code');
@@ -110,7 +119,15 @@ export const scenes = [
             await capture('member');
             await clickButton(page, 'Remove from workspace');
             await capture('remove');
-            await clickButton(page, 'Cancel');
+            await clickButton(page, 'Remove');
+            await clickButton(page, 'Revoke');
+            await capture('revoke');
+            await clickButton(page, 'Revoke code');
+            await clickButton(page, 'Rename workspace');
+            await page.getByRole('textbox', { name: 'Workspace name' }).fill('Sato Studio');
+            await clickButton(page, 'Save');
+            await page.getByText('Team of Sato Studio').waitFor();
+            await capture('changed');
             await clickButton(page, 'New workspace');
             await page.getByRole('textbox', { name: 'Workspace name' }).fill('Sato Hospitality');
             await capture('new-workspace');
@@ -127,7 +144,7 @@ export const scenes = [
             await openTab(page, 'More');
             await clickButton(page, 'Activity');
             await capture('activity');
-            await page.getByRole('button', { name: /^Switch workspace/ }).click();
+            await openWorkspaces(page);
             await capture('workspaces');
         },
     },
@@ -140,7 +157,7 @@ export const scenes = [
             await capture('more');
             await clickButton(page, 'Activity');
             await capture('activity');
-            await page.getByRole('button', { name: /^Switch workspace/ }).click();
+            await openWorkspaces(page);
             await capture('workspaces');
         },
     },
