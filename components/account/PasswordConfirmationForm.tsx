@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { CURRENT_PASSWORD_INPUT_PROPS } from '@/components/auth/passwordInputProps';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
@@ -34,9 +35,7 @@ const PasswordConfirmationForm = ({
                 control={control}
                 name="password"
                 label="Password"
-                secureTextEntry
-                autoCapitalize="none"
-                autoComplete="current-password"
+                {...CURRENT_PASSWORD_INPUT_PROPS}
                 onSubmitEditing={submitForm}
             />
             <ErrorNotice error={reauthentication.error} />

@@ -13,6 +13,7 @@ import { usePasswordSignIn } from '@/hooks/mutations/usePasswordSignIn';
 
 import AuthScreen from './AuthScreen';
 import { EMAIL_INPUT_PROPS } from './emailInputProps';
+import { CURRENT_PASSWORD_INPUT_PROPS } from './passwordInputProps';
 import PlatformSignInButtons from './PlatformSignInButtons';
 
 const SignInScreen = (): ReactNode => {
@@ -38,9 +39,7 @@ const SignInScreen = (): ReactNode => {
                 control={control}
                 name="password"
                 label="Password"
-                secureTextEntry
-                autoCapitalize="none"
-                autoComplete="current-password"
+                {...CURRENT_PASSWORD_INPUT_PROPS}
                 onSubmitEditing={submitForm}
             />
             <ErrorNotice error={signIn.error} />

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { MAX_WORKSPACES_PER_USER } from '@/domain/teams/limits';
+import { getCreditBalance } from '@/functions/src/credits/ledger';
 import { getRecord, listRecords } from '@/functions/src/database/readRecords';
 import { runTransaction } from '@/functions/src/database/writeRecords';
 import { completeMemberRemovals } from '@/functions/src/teams/completeMemberRemovals';
@@ -8,7 +9,6 @@ import { endMembership } from '@/functions/src/teams/endMembership';
 
 import { handlerBackend } from '../support/backends';
 import { addMembership, createAdmin, createTeammate } from '../support/fixtures/accounts';
-import { getBalance } from '../support/fixtures/billing';
 import { createJobOwner, getJob, queueImageJob } from '../support/fixtures/jobs';
 import { addOwnedDocument, getRolesByUserId, listActivityEvents } from '../support/fixtures/teams';
 import { runOperationAs } from '../support/runOperationAs';
@@ -171,7 +171,7 @@ describe('removeMember', () => {
         await runOperationAs(admin, 'removeMember', { memberId: owner.userId });
 
         expect(await getJob(owner, jobId)).toMatchObject({ status: 'canceled', ownerId: owner.userId });
-        expect(await getBalance(owner)).toBe(3);
+        expect(await getCreditBalance(handlerBackend, owner.userId)).toBe(3);
     });
 
     test('an interrupted removal passes documents to a remaining admin when the first successor has left', async () => {
