@@ -16,7 +16,7 @@ import { formatDay } from '@/util/dates';
 import { IMAGE_KIND_NAMES, type ImageKind } from './imageKinds';
 
 const NARROW_TILE_MIN_WIDTH = 150;
-const WIDE_TILE_MIN_WIDTH = 260;
+const WIDE_TILE_MIN_WIDTH = 240;
 
 type AssetGridProps = { project: Project; kind: ImageKind; empty: ReactNode };
 

@@ -10,6 +10,7 @@ import type { LiveRecord } from '@/hooks/live/types';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { colors, spacing } from '@/theme/tokens';
 
+import BlankCover from './BlankCover';
 import ProjectHeading from './ProjectHeading';
 import ProjectToolbar from './ProjectToolbar';
 
@@ -29,8 +30,10 @@ const ProjectHero = ({ project, isBeside, isCollapsed, collapseProgress }: Proje
     return (
         <View style={styles.hero}>
             <Animated.View aria-hidden={isCollapsed} style={[styles.cover, isCollapsed && styles.inert, fadeStyle]}>
-                {project.cover && (
+                {project.cover ? (
                     <StoredImageView image={project.cover} variant="preview" style={StyleSheet.absoluteFill} />
+                ) : (
+                    <BlankCover />
                 )}
                 <LinearGradient colors={[colors.scrim, colors.pageClear]} style={{ height: top * 2 }} />
                 <View style={styles.heading}>
@@ -58,7 +61,7 @@ export default ProjectHero;
 
 const styles = StyleSheet.create({
     hero: { flex: 1, overflow: 'hidden' },
-    cover: { position: 'absolute', inset: 0, backgroundColor: colors.tinted },
+    cover: { position: 'absolute', inset: 0 },
     inert: { pointerEvents: 'none' },
     heading: { position: 'absolute', left: 0, right: 0, bottom: 0 },
     fade: { height: spacing.xxl * 3 },

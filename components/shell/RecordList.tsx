@@ -43,10 +43,11 @@ const RecordList = <Item extends { id: string }>({
     const [isRefreshing, setIsRefreshing] = useState(false);
     const insets = useScreenInsets();
     const { width: windowWidth, margin } = useWindowLayout();
-    const { width = windowWidth, onScroll } = useListPane();
+    const { width: paneWidth, onScroll } = useListPane();
     useScrollToTop(listRef);
 
-    const sideMargin = minColumnWidth ? margin : Math.max(margin, (width - sizes.readableWidth) / 2);
+    const width = paneWidth ?? windowWidth;
+    const sideMargin = minColumnWidth || paneWidth ? margin : Math.max(margin, (width - sizes.readableWidth) / 2);
     const columnCount = minColumnWidth
         ? Math.max(1, Math.floor((width - 2 * margin + GAP) / (minColumnWidth + GAP)))
         : 1;

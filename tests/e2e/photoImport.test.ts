@@ -20,7 +20,7 @@ test('a browser imports the good photos of a batch upright, and names the cause 
         'notes.jpg': Buffer.from('Not an image'),
         'rotated.png': await createJpeg({ width: 6000, height: 3000, orientation: 8 }),
     });
-    await page.getByText('3 files not added').waitFor();
+    await page.getByRole('heading', { name: '3 files not added' }).waitFor();
 
     expect(await page.getByRole('dialog').getByRole('alert').allTextContents()).toEqual([
         'This file is damaged and could not be opened.',

@@ -73,6 +73,7 @@ export const scenes = [
         createUser: createOwnerOfBusyProject,
         run: async ({ page, deviceClass, capture }) => {
             await clickButton(page, LONG_NAME);
+            await page.getByRole('button', { name: 'Photo 1', exact: true }).waitFor();
             await capture('images');
             await page.getByRole('button', { name: 'Photo 1', exact: true }).hover();
             await page.mouse.wheel(0, 200);
@@ -131,7 +132,7 @@ export const scenes = [
             });
             await capture('progress');
             await heldRoutes[0].continue();
-            await page.getByText('3 files not added').waitFor();
+            await page.getByRole('heading', { name: '3 files not added' }).waitFor();
             await capture('failures');
             await clickButton(page, 'Close');
             await clickButton(page, 'Photo 1');
