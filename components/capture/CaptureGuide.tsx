@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { noop } from 'es-toolkit';
 import { useRouter } from 'expo-router';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -48,7 +49,8 @@ const CaptureGuide = ({ project, roomScanner }: { project: Project; roomScanner:
         if (otherDrafts.length === 0) router.push(`/pending-scans/${firstDraft.id}`);
         else showSuccessToast("The rooms couldn't be joined, so each is kept as its own scan");
     };
-    const startCapture = (): void => capture.mutate(getScanDestination(project), { onSuccess: openReview });
+    // If the project is deleted during the capture, this component unmounts and `mutate` callbacks would not run.
+    const startCapture = (): Promise<void> => capture.mutateAsync(getScanDestination(project)).then(openReview, noop);
 
     return (
         <>

@@ -24,9 +24,10 @@ const PendingScanStatus = ({ scan }: { scan: PendingScan }): ReactNode => {
     const { deviceClass } = useCurrentWorkspace();
 
     if (scan.uploadFraction === null) {
+        const subject = scan.roomData === null ? 'Its files are kept' : 'This scan is safe';
         return (
             <AppText variant="caption" color="textSecondary">
-                {`${describeReason(scan, isOffline)} This scan is safe on your ${deviceClass}.`}
+                {`${describeReason(scan, isOffline)} ${subject} on your ${deviceClass}.`}
             </AppText>
         );
     }

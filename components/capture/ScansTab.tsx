@@ -20,7 +20,7 @@ const ScansTab = ({ project }: { project: Project }): ReactNode => {
     const canScan = usePermission('captureScan') && hasSensor;
 
     const emptyText = canScan
-        ? 'Tap Scan to measure a room in about a minute. It works without a signal.'
+        ? 'Tap Scan to measure a room. It works without a signal.'
         : 'Rooms scanned with an iPhone Pro or iPad Pro appear here, with their plans and measurements.';
 
     return (

@@ -100,6 +100,18 @@ describe('capture', () => {
         expect(await screen.findAllByText('To review')).toHaveLength(2);
     });
 
+    test('opens Review although its project was deleted meanwhile', async () => {
+        const captureRooms = async (outputDirectory) => {
+            await runOperationAs(user, 'deleteProject', { projectId: project.id });
+            await screen.findByText('No longer here');
+            await phone.roomScanner.captureRooms(outputDirectory);
+        };
+
+        await startCapture({ ...phone, roomScanner: { ...phone.roomScanner, captureRooms } });
+
+        expect(await screen.findByText('Review scan')).toBeOnTheScreen();
+    });
+
     test('is discarded only after a confirmation', async () => {
         await startCapture();
         await press('Discard');

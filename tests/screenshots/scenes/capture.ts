@@ -26,7 +26,7 @@ const captureRoom = async (page) => {
 const createScene = (name, run, query = '') => ({ name, sizes: DEVICES, createUser: createSurveyor, query, run });
 
 export const scenes = [
-    createScene('capture-offline', async ({ page, user, capture, goTo }) => {
+    createScene('capture-offline', async ({ page, user, deviceClass, capture, goTo }) => {
         await goTo(getScansPath(user));
         await page.getByText('No scans yet').waitFor();
         await capture('empty');
@@ -49,6 +49,13 @@ export const scenes = [
         await goTo('/more');
         await clickButton(page, 'Sign out');
         await capture('sign-out');
+        await goTo('/account/delete');
+        await capture('delete-account');
+        if (deviceClass === 'phone') return;
+        await goTo(getScansPath(user));
+        await clickButton(page, 'Project options');
+        await clickButton(page, 'Delete project');
+        await capture('delete-project');
     }),
     createScene('capture-upload', async ({ page, user, capture, goTo }) => {
         await goTo(getScansPath(user));
