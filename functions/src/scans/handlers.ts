@@ -1,10 +1,9 @@
 import type { SCAN_OPERATIONS } from '@/domain/operations/scanOperations';
-import { getMembershipId, type Membership } from '@/domain/records/membership';
+import type { Membership } from '@/domain/records/membership';
 import type { Scan } from '@/domain/records/scan';
 
-import { getRecord } from '../database/readRecords';
 import { deleteRecord, runTransaction, updateRecord, type TransactionScope } from '../database/writeRecords';
-import { assertOwner, getWorkspaceRecord } from '../operations/access';
+import { assertOwner, getMembership, getWorkspaceRecord } from '../operations/access';
 import type { OperationHandler, OperationHandlers } from '../operations/types';
 import { recordScanActivity } from './recordScanActivity';
 import { saveScan } from './saveScan';
@@ -16,7 +15,7 @@ const getOwnScan = async (
 ): Promise<{ scan: Scan; actor: Membership }> => {
     const scan = await getWorkspaceRecord(scope, 'scans', { workspaceId, id: scanId });
     assertOwner(scan, userId);
-    return { scan, actor: await getRecord(scope, 'memberships', getMembershipId({ workspaceId, userId })) };
+    return { scan, actor: await getMembership(scope, { workspaceId, userId }) };
 };
 
 const renameScan: OperationHandler<'renameScan'> = ({ firestore, userId }, { name, ...reference }) =>

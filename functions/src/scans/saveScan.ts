@@ -4,11 +4,10 @@ import { compact } from 'es-toolkit';
 
 import { getErrorCode } from '@/domain/errors/DomainError';
 import { isRoleAllowed } from '@/domain/permissions';
-import { getMembershipId } from '@/domain/records/membership';
 import type { Scan } from '@/domain/records/scan';
 import { getProjectPrefix } from '@/domain/storageKeys';
 
-import { findRecord, getRecord, listRecords } from '../database/readRecords';
+import { findRecord, listRecords } from '../database/readRecords';
 import {
     createRecord,
     deleteRecord,
@@ -17,7 +16,7 @@ import {
     type TransactionScope,
 } from '../database/writeRecords';
 import { deleteObjects } from '../media/deleteObjects';
-import { assertOwnUpload, getOpenProject } from '../operations/access';
+import { assertOwnUpload, getMembership, getOpenProject } from '../operations/access';
 import type { OperationHandler } from '../operations/types';
 import { recordScanActivity } from './recordScanActivity';
 import { deleteScanFiles, storeScanFiles } from './scanFiles';
@@ -46,7 +45,7 @@ const listSupersededScans = async (scope: TransactionScope, { ownerId, localId }
 const commitScan = async (scope: TransactionScope, scan: Scan): Promise<Scan[]> => {
     await getOpenProject(scope, scan);
     if ((await findRecord(scope, 'scans', scan.id)) !== null) return [];
-    const actor = await getRecord(scope, 'memberships', getMembershipId({ ...scan, userId: scan.ownerId }));
+    const actor = await getMembership(scope, { workspaceId: scan.workspaceId, userId: scan.ownerId });
     const supersededScans = await listSupersededScans(scope, scan);
 
     supersededScans.forEach(({ id }) => deleteRecord(scope, 'scans', id));
