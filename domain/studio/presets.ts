@@ -3,20 +3,16 @@ import { MAX_PROMPT_LENGTH } from '../limits';
 export type Preset = { label: string; text: string };
 
 /** Styles, then lighting. A preset only adds its sentence to the prompt, so nothing hidden is sent. */
-export const STYLE_PRESETS: Preset[] = [
+export const PRESETS: Preset[] = [
     { label: 'Japandi', text: 'Japandi style: pale oak, linen, low furniture, few objects.' },
     { label: 'Mid-century', text: 'Mid-century style: walnut, tapered legs, brass details.' },
     { label: 'Scandinavian', text: 'Scandinavian style: white walls, light wood, wool textiles.' },
     { label: 'Mediterranean', text: 'Mediterranean style: limewash, terracotta, woven fibers.' },
     { label: 'Industrial', text: 'Industrial style: blackened steel, concrete, aged leather.' },
     { label: 'Art Deco', text: 'Art Deco style: velvet, marble, fluted and geometric details.' },
-];
-
-export const LIGHTING_PRESETS: Preset[] = [
     { label: 'Daylight', text: 'Bright, even daylight.' },
     { label: 'Evening', text: 'Evening light, with warm lamps switched on.' },
     { label: 'Golden hour', text: 'Low golden sunlight with long shadows.' },
-    { label: 'Overcast', text: 'Soft overcast light without hard shadows.' },
 ];
 
 const appendText = (prompt: string, text: string): string => {

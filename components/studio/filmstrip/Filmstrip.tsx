@@ -35,7 +35,7 @@ const Filmstrip = ({ source }: { source: Asset }): ReactNode => {
     });
 
     return (
-        <ScrollView ref={scrollRef} horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
+        <ScrollView ref={scrollRef} horizontal indicatorStyle="white" style={styles.strip}>
             {root?.kind === 'photo' && (
                 <FilmstripTile {...getSourceProps(root.id)} label="Photo" badge="Photo" image={root} />
             )}

@@ -12,7 +12,7 @@ import RecordList from '@/components/shell/RecordList';
 import { useRecentDraftsQuery } from '@/hooks/queries/useRecentDraftsQuery';
 import { useRecentPhotosQuery } from '@/hooks/queries/useRecentPhotosQuery';
 import { spacing } from '@/theme/tokens';
-import { formatDay } from '@/util/dates';
+import { formatDayAndTime } from '@/util/dates';
 
 import StudioStatusPills from '../StudioStatusPills';
 import DraftCard from './DraftCard';
@@ -33,7 +33,7 @@ const StudioHomeScreen = (): ReactNode => {
                     <AppText variant="headline" role="heading">
                         Continue a draft
                     </AppText>
-                    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
+                    <ScrollView horizontal indicatorStyle="white" contentContainerStyle={styles.row}>
                         {drafts.map((savedDraft) => (
                             <DraftCard key={savedDraft.assetId} {...savedDraft} />
                         ))}
@@ -55,7 +55,7 @@ const StudioHomeScreen = (): ReactNode => {
             minColumnWidth={SOURCE_CARD_WIDTH}
             skeletonStyle={styles.skeleton}
             renderItem={(photo) => (
-                <SourceCard asset={photo} kindName="Photo" caption={`Added ${formatDay(photo.createdAt)}`} />
+                <SourceCard asset={photo} kindName="Photo" caption={formatDayAndTime(photo.createdAt)} />
             )}
             empty={
                 <MessageView

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Check from 'lucide-react-native/icons/check';
 
@@ -7,14 +7,9 @@ import AppText from '@/components/primitives/AppText';
 import PillButton from '@/components/primitives/PillButton';
 import TextField from '@/components/primitives/TextField';
 import { MAX_PROMPT_LENGTH } from '@/domain/limits';
-import { canTogglePreset, hasPreset, LIGHTING_PRESETS, STYLE_PRESETS, togglePreset } from '@/domain/studio/presets';
+import { canTogglePreset, hasPreset, PRESETS, togglePreset } from '@/domain/studio/presets';
 import { spacing, typography } from '@/theme/tokens';
 import { formatNumber } from '@/util/text';
-
-const PRESET_ROWS = [
-    { label: 'Style presets', presets: STYLE_PRESETS },
-    { label: 'Lighting presets', presets: LIGHTING_PRESETS },
-];
 
 type PromptFieldProps = { prompt: string; errorText: string | undefined; onChange: (prompt: string) => void };
 
@@ -40,27 +35,10 @@ const PromptField = ({ prompt, errorText, onChange }: PromptFieldProps): ReactNo
                 {formatNumber(prompt.length)} / {formatNumber(MAX_PROMPT_LENGTH)}
             </AppText>
         </View>
-        <View>
-            {PRESET_ROWS.map(({ label, presets }) => (
-                <ScrollView
-                    key={label}
-                    aria-label={label}
-                    horizontal
-                    showsHorizontalScrollIndicator={false}
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={styles.presets}
-                >
-                    {presets.map((preset) => (
-                        <PillButton
-                            key={preset.label}
-                            label={preset.label}
-                            icon={hasPreset(prompt, preset) ? Check : undefined}
-                            isDisabled={!canTogglePreset(prompt, preset)}
-                            onPress={() => onChange(togglePreset(prompt, preset))}
-                        />
-                    ))}
-                </ScrollView>
-            ))}
+        <View role="group" aria-label="Style and lighting presets" style={styles.presets}>
+{PRESETS.map((preset) => (
+<PillButton key={preset.label} label={preset.label} icon={hasPreset(prompt, preset) ? Check : undefined} isDisabled={!canTogglePreset(prompt, preset)} onPress={() => onChange(togglePreset(prompt, preset))} />
+))}
         </View>
     </View>
 );
@@ -71,5 +49,5 @@ const styles = StyleSheet.create({
     field: { gap: spacing.sm },
     input: { ...typography.body, maxHeight: 200, paddingHorizontal: spacing.md },
     counter: { position: 'absolute', top: 0, right: 0 },
-    presets: { gap: spacing.sm },
+    presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

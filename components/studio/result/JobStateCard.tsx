@@ -19,7 +19,7 @@ import { colors, radii, spacing } from '@/theme/tokens';
 import { formatCount } from '@/util/text';
 
 const MAX_CARD_WIDTH = 380;
-const BACKGROUND_HINT = 'You can leave this screen. The result will be in the queue.';
+const BACKGROUND_HINT = 'You can leave this screen meanwhile.';
 
 const describeJob = ({
     status,

@@ -1,0 +1,174 @@
+import { readFile } from 'node:fs/promises';
+
+import { runGenerationJob } from '@/functions/src/jobs/runGenerationJob';
+
+import { appBackend } from '../../support/backends';
+import { circleOnPhoto, dragPointer, locateOnPhoto } from '../../support/browser/canvas';
+import { clickButton } from '../../support/browser/devices';
+import { createAdmin } from '../../support/fixtures/accounts';
+import { buildEllipsePoints, buildMark } from '../../support/fixtures/marks';
+import { createStudioUser, queueVariants } from '../../support/fixtures/studio';
+import { runOperationAs } from '../../support/runOperationAs';
+import { DEVICES, PHONES, TABLETS } from '../scene';
+
+const EDITING_SIZES = [...TABLETS, 'web'];
+const SOFA = { x: 0.65, y: 0.66, radiusX: 0.24, radiusY: 0.11 };
+const LONG_NAME = '🏛️ <b>Penthouse</b> & شقة على السطح مع إطلالة على البحر, with a winter garden, library and guest wing on two floors!!';
+
+const typePrompt = (page, text) => page.getByRole('textbox', { name: 'What should change?' }).fill(text);
+
+/** Runs a job with a processor that answers with a seed picture. */
+const finishJob = (jobId, fileName) => {
+    const editImage = () => readFile(`dev/seed/media/rooms/${fileName}`);
+    return runGenerationJob({ ...appBackend, aiProcessor: { ...appBackend.aiProcessor, editImage } }, jobId);
+};
+
+const markJobRunning = (jobId) =>
+    appBackend.firestore.doc(`generationJobs/${jobId}`).update({ status: 'running', progress: 0.6 });
+
+export const scenes = [
+    {
+        name: 'studio-editor',
+        sizes: EDITING_SIZES,
+        run: async ({ page, capture, goTo }) => {
+            await goTo('/studio/canal-street-loft-v2');
+            await page.getByRole('button', { name: 'Version 1' }).waitFor();
+            await capture('blank');
+            await circleOnPhoto(page, SOFA);
+            await typePrompt(page, 'Replace the sofa with the curved one in moss velvet.');
+            await clickButton(page, 'Add reference');
+            await capture('reference-menu');
+            await clickButton(page, 'Catalog item');
+            await page.getByRole('searchbox').fill('sofa');
+            await capture('reference-catalog');
+            await page.getByRole('dialog').getByRole('button', { name: /sofa/i }).first().click();
+            await clickButton(page, 'Add reference');
+            await clickButton(page, 'Moodboard material');
+            await capture('reference-materials');
+            await clickButton(page, 'Linen');
+            await page.getByRole('radio', { name: '2', exact: true }).click();
+            await capture('marked');
+
+            await clickButton(page, 'Eraser');
+            await dragPointer(page, await locateOnPhoto(page, [0.5, 0.65, 0.8].map((y) => ({ x: 0.62, y }))));
+            await clickButton(page, 'Arrow');
+            await dragPointer(page, await locateOnPhoto(page, [{ x: 0.7, y: 0.15 }, { x: 0.53, y: 0.17 }]));
+            await clickButton(page, 'Japandi');
+            await page.getByRole('radio', { name: '1:1' }).click();
+            await capture('cropped');
+            await clickButton(page, 'Zoom in');
+            await capture('zoomed');
+            await page.context().setOffline(true);
+            await capture('offline');
+            await page.context().setOffline(false);
+            await goTo('/studio');
+            await page.getByText('Continue a draft').waitFor();
+            await capture('tab');
+            await clickButton(page, 'Discard draft');
+            await capture('discard-draft');
+        },
+    },
+    {
+        name: 'studio-refusals',
+        sizes: TABLETS,
+        createUser: () => createStudioUser({ creditBalance: 5, projectName: LONG_NAME }),
+        run: async ({ page, user, capture, goTo }) => {
+            const [readyId, runningId, failedId] = await queueVariants(user, { variantCount: 4, prompt: 'Please fail' });
+            await Promise.all([finishJob(readyId, 'loft-proposal-1.jpg'), markJobRunning(runningId), runGenerationJob(appBackend, failedId)]);
+            await goTo(`/studio/${user.photo.id}`);
+            await clickButton(page, 'Generate · 1 credit');
+            await capture('jobs-and-no-prompt');
+            await typePrompt(page, `${LONG_NAME} `.repeat(10));
+            await capture('long-prompt');
+            await typePrompt(page, 'A linen sofa');
+            await page.getByRole('radio', { name: '4', exact: true }).click();
+            await clickButton(page, 'Generate · 4 credits');
+            await page.getByText('Not enough credits').waitFor();
+            await capture('credits');
+            await goTo('/studio/deleted-photo');
+            await page.getByText('No longer here').waitFor();
+            await capture('deleted');
+        },
+    },
+    {
+        name: 'studio-first-use',
+        sizes: TABLETS,
+        createUser: () => createStudioUser({ hasConsent: false }),
+        run: async ({ page, capture }) => {
+            await page.getByRole('tab', { name: 'Studio' }).click();
+            await clickButton(page, 'Photo: Loft');
+            await circleOnPhoto(page, SOFA);
+            await typePrompt(page, 'A curved sofa in moss velvet');
+            await clickButton(page, 'Generate · 1 credit');
+            await page.getByText(appBackend.aiProcessor.name).waitFor();
+            await capture('consent');
+        },
+    },
+    {
+        name: 'studio-new-account',
+        sizes: TABLETS,
+        createUser: () => createAdmin(appBackend),
+        run: async ({ page, capture }) => {
+            await page.getByRole('tab', { name: 'Studio' }).click();
+            await page.getByText('No photos yet').waitFor();
+            await capture('empty');
+        },
+    },
+    {
+        name: 'studio-link',
+        sizes: PHONES,
+        run: async ({ page, capture, goTo }) => {
+            await goTo('/studio/canal-street-loft-photo');
+            await page.getByText('Not available here').waitFor();
+            await capture('unavailable');
+        },
+    },
+    {
+        name: 'studio-result',
+        sizes: [...DEVICES, 'web'],
+        createUser: () => createStudioUser({ creditBalance: 8, projectName: 'Canal Street Loft' }),
+        run: async ({ page, user, deviceClass, capture, goTo }) => {
+            const [firstId, secondId, canceledId] = await queueVariants(user, {
+                variantCount: 3,
+                prompt: 'Linen sofa, two leather chairs, oak floor, limewash walls. Keep the windows.',
+                marks: [buildMark('brush', buildEllipsePoints({ x: 1050, y: 820, radiusX: 380, radiusY: 160 }), 50)],
+                references: [{ type: 'catalogItem', catalogItemId: 'sofa-linen' }],
+            });
+            await goTo(`/results/${firstId}`);
+            await page.getByText('In the queue', { exact: true }).waitFor();
+            await capture('queued');
+            await Promise.all([finishJob(secondId, 'loft-proposal-1.jpg'), markJobRunning(firstId)]);
+            await capture('running');
+            await runOperationAs(user, 'cancelJob', { jobId: canceledId });
+            await clickButton(page, 'Variant 3, canceled');
+            await capture('canceled');
+            await clickButton(page, 'Variant 2, ready');
+            await capture('ready');
+            await clickButton(page, 'Report as offensive');
+            await capture('report');
+            await clickButton(page, 'Cancel');
+
+            if (deviceClass === 'phone') {
+                await runOperationAs(user, 'saveRender', { jobId: secondId, note: 'Warm minimal' });
+            } else {
+                await clickButton(page, 'Refine');
+                await capture('refine');
+                await clickButton(page, 'Close');
+                await clickButton(page, 'Save as render');
+                await page.getByRole('textbox', { name: 'Note' }).fill('Warm minimal');
+                await capture('save');
+                await clickButton(page, 'Save');
+            }
+            await page.getByRole('button', { name: 'Open version 1' }).waitFor();
+            await capture('saved');
+            await clickButton(page, 'Open version 1');
+            await capture('version');
+
+            const [failedId] = await queueVariants(user, { prompt: `Please fail. ${LONG_NAME}`, aspect: '16:9' });
+            await runGenerationJob(appBackend, failedId);
+            await goTo(`/results/${failedId}`);
+            await page.getByText("This didn't work").waitFor();
+            await capture('failed');
+        },
+    },
+];
