@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createStudioUser, listOwnJobs } from '../support/fixtures/studio';
+import { listJobs } from '../support/fixtures/jobs';
+import { createStudioUser } from '../support/fixtures/studio';
 import { createTestDevice } from '../support/native/createTestDevice';
 import { press, renderApp, typeInto } from '../support/native/renderApp';
 
@@ -12,5 +13,5 @@ test('check 3: with a balance of 0, Generate shows "Not enough credits" and crea
     await press('Generate · 1 credit');
 
     expect(await screen.findByText('Not enough credits')).toBeOnTheScreen();
-    expect(await listOwnJobs(user)).toEqual([]);
+    expect(await listJobs(user)).toEqual([]);
 });

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { DISCLOSURES } from '@/domain/jobs/disclosures';
-import { getRecord } from '@/functions/src/database/readRecords';
 
-import { createStudioUser, listOwnJobs } from '../support/fixtures/studio';
+import { getBalance, listJobs } from '../support/fixtures/jobs';
+import { createStudioUser } from '../support/fixtures/studio';
 import { createTestDevice } from '../support/native/createTestDevice';
 import { press, renderApp, typeInto } from '../support/native/renderApp';
 
 test('check 4: without consent, Generate shows the consent sheet, and Decline leaves no job and the balance', async () => {
-    const user = await createStudioUser({ creditBalance: 3, hasConsent: false });
+    const user = await createStudioUser({ creditBalance: 3, useTypes: [] });
     renderApp(await createTestDevice({ deviceClass: 'tablet', user }), `/studio/${user.photo.id}`);
     await typeInto('What should change?', 'A linen sofa');
 
@@ -19,6 +19,6 @@ test('check 4: without consent, Generate shows the consent sheet, and Decline le
     await press('Decline');
 
     await screen.findByRole('button', { name: 'Generate · 1 credit', disabled: false });
-    expect(await listOwnJobs(user)).toEqual([]);
-    expect(await getRecord(user.backend, 'creditBalances', user.userId)).toMatchObject({ balance: 3 });
+    expect(await listJobs(user)).toEqual([]);
+    expect(await getBalance(user)).toBe(3);
 });

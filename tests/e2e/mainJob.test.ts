@@ -14,7 +14,9 @@ test(
     'a site photo becomes version 1 on a tablet, and appears live and read-only on a phone',
     async () => {
         const user = await createAdmin(appBackend, { creditBalance: 3 });
-        const [tablet, phone] = await Promise.all(['tablet', 'phone'].map((deviceClass) => openDevice({ deviceClass, user })));
+        const [tablet, phone] = await Promise.all(
+            ['tablet', 'phone'].map((deviceClass) => openDevice({ deviceClass, user })),
+        );
 
         await clickButton(tablet, 'New project');
         await tablet.getByRole('textbox', { name: 'Project name' }).fill('Loft');
@@ -49,7 +51,7 @@ test(
         await phone.getByRole('tab', { name: 'Versions' }).click();
         await clickButton(phone, 'Version 1');
         await phone.getByRole('slider', { name: 'Compare Before and After' }).waitFor();
-        await phone.getByRole('img', { name: 'Source with marks' }).waitFor();
+        await phone.getByRole('img', { name: 'Source with marks' }).last().waitFor();
         expect(await phone.getByRole('heading', { name: 'Moss velvet' }).isVisible()).toBe(true);
         expect(await phone.getByRole('button', { name: EDIT_CONTROL_NAME }).count()).toBe(0);
         expect(await getSentRequest(user)).toMatchObject({ isRestUnchanged: true, marks: [{ kind: 'brush' }] });

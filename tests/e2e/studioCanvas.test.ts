@@ -3,7 +3,14 @@ import sharp from 'sharp';
 import { getCropRectangle } from '@/domain/marks/aspectRatio';
 import { rasterizeMask } from '@/functions/src/jobs/image/masks';
 
-import { dragPointer, getCanvas, getPhotoBox, locateOnPhoto, openTouchscreen, pinchOpen } from '../support/browser/canvas';
+import {
+    dragPointer,
+    getCanvas,
+    getPhotoBox,
+    locateOnPhoto,
+    openTouchscreen,
+    pinchOpen,
+} from '../support/browser/canvas';
 import { clickButton, getAppUrl, openDevice } from '../support/browser/devices';
 import { buildEllipsePoints } from '../support/fixtures/marks';
 import { createStudioUser, getSentRequest } from '../support/fixtures/studio';
@@ -28,6 +35,11 @@ const sendRequest = async (page, user) => {
     return getSentRequest(user);
 };
 
+const waitUntilStrokeFades = async (page) => {
+    const liveStrokeLayer = await getCanvas(page).locator('div:has(> svg)').last().elementHandle();
+    await page.waitForFunction((layer) => getComputedStyle(layer).opacity === '0', liveStrokeLayer);
+};
+
 /** Returns a function that gives red minus blue at a page point. The blue tint lowers it. */
 const captureWarmth = async (page) => {
     const screenshot = sharp(await page.screenshot({ animations: 'disabled' })).removeAlpha();
@@ -45,10 +57,11 @@ test("the server's mask is the tint of marks drawn and erased while zoomed", asy
 
     await dragPointer(page, buildEllipsePoints({ x: focus.x - 60, y: focus.y, radiusX: 140, radiusY: 90 }));
     await clickButton(page, 'Eraser');
-    await dragPointer(page, [-130, 0, 130].map((offset) => ({ x: focus.x - 60, y: focus.y + offset })));
-    await page.waitForFunction(() => document.getAnimations().length === 0);
-    await clickButton(page, 'Brush');
-    await page.waitForTimeout(500);
+    await dragPointer(
+        page,
+        [-130, 0, 130].map((offset) => ({ x: focus.x - 60, y: focus.y + offset })),
+    );
+    await waitUntilStrokeFades(page);
     const getWarmthAfter = await captureWarmth(page);
     const canvasBox = await getCanvas(page).boundingBox();
     const { marks } = await sendRequest(page, user);
@@ -58,7 +71,9 @@ test("the server's mask is the tint of marks drawn and erased while zoomed", asy
     const samples = [];
     for (let y = Math.ceil(canvasBox.y); y < canvasBox.y + canvasBox.height - 1; y += SAMPLE_SPACING) {
         for (let x = Math.ceil(canvasBox.x); x < canvasBox.x + canvasBox.width - 1; x += SAMPLE_SPACING) {
-            const [column, row] = [x - photoBox.x, y - photoBox.y].map((offset) => Math.floor((offset + 0.5) * pixelsPerPoint));
+            const [column, row] = [x - photoBox.x, y - photoBox.y].map((offset) =>
+                Math.floor((offset + 0.5) * pixelsPerPoint),
+            );
             const isTinted = getWarmthBefore(x, y) - getWarmthAfter(x, y) > MIN_TINT_DIFFERENCE;
             samples.push({ isTinted, isMasked: coverage[row * width + column] > 127 });
         }
@@ -73,7 +88,11 @@ test("the server's mask is the tint of marks drawn and erased while zoomed", asy
 test('once a stylus has touched, only the stylus leaves marks', async () => {
     const { user, page } = await openStudio();
     const touchscreen = await openTouchscreen(page);
-    const buildLine = (y) => locateOnPhoto(page, [0.2, 0.3, 0.4].map((x) => ({ x, y })));
+    const buildLine = (y) =>
+        locateOnPhoto(
+            page,
+            [0.2, 0.3, 0.4].map((x) => ({ x, y })),
+        );
     const [palm] = await locateOnPhoto(page, [{ x: 0.8, y: 0.8 }]);
 
     const restPalm = async () => {
@@ -88,7 +107,7 @@ test('once a stylus has touched, only the stylus leaves marks', async () => {
 
     const { marks } = await sendRequest(page, user);
     const { width, height } = user.photo;
-    expect(marks.map(({ coordinates }) => coordinates.map((value, index) => value / (index % 2 ? height : width)))).toEqual(
-        [0.25, 0.5].map((y) => [0.2, y, 0.3, y, 0.4, y].map((fraction) => expect.closeTo(fraction))),
-    );
+    expect(
+        marks.map(({ coordinates }) => coordinates.map((value, index) => value / (index % 2 ? height : width))),
+    ).toEqual([0.25, 0.5].map((y) => [0.2, y, 0.3, y, 0.4, y].map((fraction) => expect.closeTo(fraction))));
 });

@@ -2,12 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { readDraft, writeDraft } from '@/api/drafts/draftFiles';
 import { EMPTY_DRAFT } from '@/domain/studio/draft';
-import { getRecord } from '@/functions/src/database/readRecords';
-import { runGenerationJob } from '@/functions/src/jobs/runGenerationJob';
 
 import { createTeammate } from '../support/fixtures/accounts';
+import { getJob, listJobs, runJob } from '../support/fixtures/jobs';
 import { createVersion } from '../support/fixtures/projects';
-import { createStudioUser, getSentRequest, listOwnJobs, queueVariants } from '../support/fixtures/studio';
+import { createStudioUser, getSentRequest, queueVariants } from '../support/fixtures/studio';
 import { createTestDevice } from '../support/native/createTestDevice';
 import { press, renderApp, typeInto } from '../support/native/renderApp';
 
@@ -21,7 +20,7 @@ const createTablet = async (user) => {
 
 const createFinishedJob = async (user, fields = {}) => {
     const [jobId] = await queueVariants(user, fields);
-    await runGenerationJob(user.backend, jobId);
+    await runJob(user, jobId);
     return jobId;
 };
 
@@ -35,7 +34,10 @@ describe('the Studio', () => {
         await press('16:9', 'radio');
 
         await waitFor(async () =>
-            expect(await readDraft(draftScope, user.photo.id)).toMatchObject({ prompt: 'A linen sofa', aspect: '16:9' }),
+            expect(await readDraft(draftScope, user.photo.id)).toMatchObject({
+                prompt: 'A linen sofa',
+                aspect: '16:9',
+            }),
         );
     });
 
@@ -74,7 +76,7 @@ describe('the Studio', () => {
         await press('Generate · 1 credit');
 
         expect(await screen.findByText('Describe what should change.')).toBeOnTheScreen();
-        expect(await listOwnJobs(user)).toEqual([]);
+        expect(await listJobs(user)).toEqual([]);
     });
 });
 
@@ -101,7 +103,7 @@ describe('the result screen', () => {
         await press('Report');
 
         await screen.findByRole('button', { name: 'Reported' });
-        expect(await getRecord(user.backend, 'generationJobs', jobId)).toMatchObject({ isReported: true });
+        expect(await getJob(user, jobId)).toMatchObject({ isReported: true });
     });
 
     test("asks before Refine replaces another draft with the job's request", async () => {

@@ -36,9 +36,15 @@ const PromptField = ({ prompt, errorText, onChange }: PromptFieldProps): ReactNo
             </AppText>
         </View>
         <View role="group" aria-label="Style and lighting presets" style={styles.presets}>
-{PRESETS.map((preset) => (
-<PillButton key={preset.label} label={preset.label} icon={hasPreset(prompt, preset) ? Check : undefined} isDisabled={!canTogglePreset(prompt, preset)} onPress={() => onChange(togglePreset(prompt, preset))} />
-))}
+            {PRESETS.map((preset) => (
+                <PillButton
+                    key={preset.label}
+                    label={preset.label}
+                    icon={hasPreset(prompt, preset) ? Check : undefined}
+                    isDisabled={!canTogglePreset(prompt, preset)}
+                    onPress={() => onChange(togglePreset(prompt, preset))}
+                />
+            ))}
         </View>
     </View>
 );

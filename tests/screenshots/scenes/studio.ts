@@ -1,11 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
-import { runGenerationJob } from '@/functions/src/jobs/runGenerationJob';
-
 import { appBackend } from '../../support/backends';
 import { circleOnPhoto, dragPointer, locateOnPhoto } from '../../support/browser/canvas';
 import { clickButton } from '../../support/browser/devices';
 import { createAdmin } from '../../support/fixtures/accounts';
+import { runJob, updateJob } from '../../support/fixtures/jobs';
 import { buildEllipsePoints, buildMark } from '../../support/fixtures/marks';
 import { createStudioUser, queueVariants } from '../../support/fixtures/studio';
 import { runOperationAs } from '../../support/runOperationAs';
@@ -13,18 +12,15 @@ import { DEVICES, PHONES, TABLETS } from '../scene';
 
 const EDITING_SIZES = [...TABLETS, 'web'];
 const SOFA = { x: 0.65, y: 0.66, radiusX: 0.24, radiusY: 0.11 };
-const LONG_NAME = '🏛️ <b>Penthouse</b> & شقة على السطح مع إطلالة على البحر, with a winter garden, library and guest wing on two floors!!';
+const LONG_NAME =
+    '🏛️ <b>Penthouse</b> & شقة على السطح مع إطلالة على البحر, with a winter garden, library and guest wing on two floors!!';
 
 const typePrompt = (page, text) => page.getByRole('textbox', { name: 'What should change?' }).fill(text);
 
-/** Runs a job with a processor that answers with a seed picture. */
-const finishJob = (jobId, fileName) => {
-    const editImage = () => readFile(`dev/seed/media/rooms/${fileName}`);
-    return runGenerationJob({ ...appBackend, aiProcessor: { ...appBackend.aiProcessor, editImage } }, jobId);
-};
+const finishJob = (user, jobId) =>
+    runJob(user, jobId, { editImage: () => readFile('dev/seed/media/rooms/loft-proposal-1.jpg') });
 
-const markJobRunning = (jobId) =>
-    appBackend.firestore.doc(`generationJobs/${jobId}`).update({ status: 'running', progress: 0.6 });
+const markJobRunning = (user, jobId) => updateJob(user, jobId, { status: 'running', progress: 0.6 });
 
 export const scenes = [
     {
@@ -50,9 +46,21 @@ export const scenes = [
             await capture('marked');
 
             await clickButton(page, 'Eraser');
-            await dragPointer(page, await locateOnPhoto(page, [0.5, 0.65, 0.8].map((y) => ({ x: 0.62, y }))));
+            await dragPointer(
+                page,
+                await locateOnPhoto(
+                    page,
+                    [0.5, 0.65, 0.8].map((y) => ({ x: 0.62, y })),
+                ),
+            );
             await clickButton(page, 'Arrow');
-            await dragPointer(page, await locateOnPhoto(page, [{ x: 0.7, y: 0.15 }, { x: 0.53, y: 0.17 }]));
+            await dragPointer(
+                page,
+                await locateOnPhoto(page, [
+                    { x: 0.7, y: 0.15 },
+                    { x: 0.53, y: 0.17 },
+                ]),
+            );
             await clickButton(page, 'Japandi');
             await page.getByRole('radio', { name: '1:1' }).click();
             await capture('cropped');
@@ -73,8 +81,11 @@ export const scenes = [
         sizes: TABLETS,
         createUser: () => createStudioUser({ creditBalance: 5, projectName: LONG_NAME }),
         run: async ({ page, user, capture, goTo }) => {
-            const [readyId, runningId, failedId] = await queueVariants(user, { variantCount: 4, prompt: 'Please fail' });
-            await Promise.all([finishJob(readyId, 'loft-proposal-1.jpg'), markJobRunning(runningId), runGenerationJob(appBackend, failedId)]);
+            const [readyId, runningId, failedId] = await queueVariants(user, {
+                variantCount: 4,
+                prompt: 'Please fail',
+            });
+            await Promise.all([finishJob(user, readyId), markJobRunning(user, runningId), runJob(user, failedId)]);
             await goTo(`/studio/${user.photo.id}`);
             await clickButton(page, 'Generate · 1 credit');
             await capture('jobs-and-no-prompt');
@@ -93,7 +104,7 @@ export const scenes = [
     {
         name: 'studio-first-use',
         sizes: TABLETS,
-        createUser: () => createStudioUser({ hasConsent: false }),
+        createUser: () => createStudioUser({ useTypes: [] }),
         run: async ({ page, capture }) => {
             await page.getByRole('tab', { name: 'Studio' }).click();
             await clickButton(page, 'Photo: Loft');
@@ -137,7 +148,7 @@ export const scenes = [
             await goTo(`/results/${firstId}`);
             await page.getByText('In the queue', { exact: true }).waitFor();
             await capture('queued');
-            await Promise.all([finishJob(secondId, 'loft-proposal-1.jpg'), markJobRunning(firstId)]);
+            await Promise.all([finishJob(user, secondId), markJobRunning(user, firstId)]);
             await capture('running');
             await runOperationAs(user, 'cancelJob', { jobId: canceledId });
             await clickButton(page, 'Variant 3, canceled');
@@ -165,7 +176,7 @@ export const scenes = [
             await capture('version');
 
             const [failedId] = await queueVariants(user, { prompt: `Please fail. ${LONG_NAME}`, aspect: '16:9' });
-            await runGenerationJob(appBackend, failedId);
+            await runJob(user, failedId);
             await goTo(`/results/${failedId}`);
             await page.getByText("This didn't work").waitFor();
             await capture('failed');

@@ -21,7 +21,14 @@ export const locateOnPhoto = async (page, points) => {
 export const dragPointer = async (page, points, { pointerType = 'mouse', onPressed = async () => {} } = {}) => {
     const session = await page.context().newCDPSession(page);
     const sendEvent = (type, point, buttons) =>
-        session.send('Input.dispatchMouseEvent', { type, ...point, pointerType, button: 'left', buttons, clickCount: 1 });
+        session.send('Input.dispatchMouseEvent', {
+            type,
+            ...point,
+            pointerType,
+            button: 'left',
+            buttons,
+            clickCount: 1,
+        });
 
     await sendEvent('mousePressed', points[0], 1);
     await onPressed();
