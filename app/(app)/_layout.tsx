@@ -9,13 +9,16 @@ import { LiveQueryProvider } from '@/context/liveQueries';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { usePurchaseWatcher } from '@/hooks/usePurchaseWatcher';
 
+// iOS 26 swipes back from anywhere by default, which competes with sliders and other sideways drags.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export const unstable_settings = { anchor: '(tabs)' };
 
 /** Keyed by workspace, so that no screen or state survives a switch. */
 const WorkspaceStack = (): ReactNode => {
     const { workspaceId } = useCurrentWorkspace();
     usePurchaseWatcher();
-    return <Stack key={workspaceId} screenOptions={{ headerShown: false }} />;
+    return <Stack key={workspaceId} screenOptions={SCREEN_OPTIONS} />;
 };
 
 const SignedInLayout = (): ReactNode => {
