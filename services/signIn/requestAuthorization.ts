@@ -22,10 +22,9 @@ export const requestAuthorization = async ({
     ...config
 }: AuthorizationOptions): Promise<AuthorizationResponse | null> => {
     const request = new AuthRequest({ ...config, state: randomUUID() });
-    const session = await openAuthSessionAsync(
-        await request.makeAuthUrlAsync({ authorizationEndpoint }),
-        appRedirectUrl,
-    );
+    // Apple expects the spaces between scopes as %20. A literal plus sign is already escaped.
+    const url = (await request.makeAuthUrlAsync({ authorizationEndpoint })).replaceAll('+', '%20');
+    const session = await openAuthSessionAsync(url, appRedirectUrl);
     if (session.type !== 'success') return null;
 
     const result = request.parseReturnUrl(session.url);

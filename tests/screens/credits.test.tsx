@@ -1,14 +1,17 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBilling } from '@/dev/billing/createFakeBilling';
 import { createFakeStoreClient } from '@/dev/billing/createFakeStoreClient';
+import { saveRecords } from '@/dev/seed/seedContext';
 import { createStoreBilling } from '@/services/billing/createStoreBilling';
 
 import { appBackend } from '../support/backends';
 import { createBuyer } from '../support/fixtures/billing';
 import { getBalance } from '../support/fixtures/jobs';
+import { createPhoto, createProject } from '../support/fixtures/projects';
 import { createTestDevice } from '../support/native/createTestDevice';
-import { press, renderApp } from '../support/native/renderApp';
+import { press, renderApp, typeInto } from '../support/native/renderApp';
 
 const PACK_BUTTON = 'Buy 20 credits for $9.99';
 
@@ -108,4 +111,36 @@ test('without a store, the screen points to the app', async () => {
 
     expect(await screen.findByText(/Lintel app on your phone or tablet/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Restore purchases' })).toBeNull();
+});
+
+test('buying from "Not enough credits" returns to the untouched Studio draft', async () => {
+    const photo = await createPhoto(buyer, await createProject(buyer));
+    renderApp(device, `/studio/${photo.id}`);
+    await typeInto('What should change?', 'Oak floor');
+    await press(/^Generate/);
+    await press('Get credits');
+
+    await press(PACK_BUTTON);
+    await screen.findByText('20 credits added');
+    await press('Back');
+
+    expect(await screen.findByLabelText('What should change?')).toHaveDisplayValue('Oak floor');
+});
+
+test('the history loads older entries at the end of the list', async () => {
+    const entries = Array.from({ length: 25 }, (_, index) => ({
+        id: `${buyer.userId}_${index}`,
+        userId: buyer.userId,
+        delta: index + 1,
+        reason: 'purchase',
+        jobId: null,
+        createdAt: Date.now() - index * 1000,
+    }));
+    await saveRecords(appBackend, 'creditLedger', entries);
+    openCredits();
+    await screen.findByText('+1');
+
+    fireEvent(screen.getByText('+1'), 'endReached');
+
+    await waitFor(() => expect(screen.UNSAFE_getAllByType(FlashList).at(-1).props.data).toHaveLength(25));
 });
