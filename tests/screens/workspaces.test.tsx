@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen } from '@testing-library/react-native';
-import { subDays } from 'date-fns/subDays';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { writeDeviceFile } from '@/api/deviceFiles';
 import { saveRecords } from '@/dev/seed/seedContext';
@@ -42,17 +41,35 @@ test("redeeming a code on a phone opens that workspace's projects", async () => 
 
 test('Activity groups events under one heading per day', async () => {
     const admin = await createAdmin(appBackend);
-    const yesterday = subDays(Date.now(), 1).getTime();
     await saveRecords(appBackend, 'activityEvents', [
-        buildActivityEvent(admin),
-        buildActivityEvent(admin, { createdAt: yesterday }),
-        buildActivityEvent(admin, { createdAt: yesterday }),
+        buildActivityEvent(admin, { createdAt: Date.parse('2025-03-04T09:00') }),
+        buildActivityEvent(admin, { createdAt: Date.parse('2025-03-03T17:00') }),
+        buildActivityEvent(admin, { createdAt: Date.parse('2025-03-03T08:00') }),
     ]);
 
     renderApp(await createTestDevice({ deviceClass: 'phone', user: admin }), '/activity');
 
     expect(await screen.findAllByRole('button', { name: /created the project Loft/ })).toHaveLength(3);
-    expect(screen.getAllByRole('heading', { name: /Today|Yesterday/ })).toHaveLength(2);
+    expect(screen.getAllByRole('heading', { name: /Mar 2025/ })).toHaveLength(2);
+});
+
+test('Activity loads events beyond its first page', async () => {
+    const admin = await createAdmin(appBackend);
+    const events = Array.from({ length: 25 }, (_, index) =>
+        buildActivityEvent(admin, { targetName: `Loft ${index}`, createdAt: index }),
+    );
+    await saveRecords(appBackend, 'activityEvents', events);
+    renderApp(await createTestDevice({ deviceClass: 'phone', user: admin }), '/activity');
+
+    fireEvent.scroll(await screen.findByRole('button', { name: /Loft 24$/ }), {
+        nativeEvent: {
+            contentOffset: { x: 0, y: 400 },
+            contentSize: { width: 400, height: 2400 },
+            layoutMeasurement: { width: 400, height: 2000 },
+        },
+    });
+
+    expect(await screen.findByRole('button', { name: /Loft 0$/ })).toBeOnTheScreen();
 });
 
 test('an event opens its target', async () => {

@@ -36,9 +36,12 @@ export const scenes = [
             await capture('sign-out');
             await clickButton(page, 'Cancel');
             await clickButton(page, 'Activity');
-            await page.getByRole('heading', { name: 'Yesterday' }).waitFor();
+            await page
+                .getByRole('heading', { name: /^(Today|Yesterday)$/ })
+                .first()
+                .waitFor();
             await capture('activity');
-            await page.getByRole('heading', { name: 'Yesterday' }).hover();
+            await page.getByRole('heading', { name: 'Activity' }).hover();
             await waitUntil(async () => {
                 await page.mouse.wheel(0, 2000);
                 return page.getByRole('button', { name: /joined the workspace/ }).count();
