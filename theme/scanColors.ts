@@ -4,7 +4,6 @@ import { colors } from './tokens';
 
 export const planColors: PlanPalette = {
     floor: '#1A2030',
-    furniture: '#93C0FF24',
     wall: '#F0F0F0',
     selectedWall: colors.focus,
     door: '#F89915',
@@ -27,4 +26,5 @@ export const modelColors = {
     selectedWall: colors.focus,
     glass: '#3F6BC4',
     furniture: '#B4CDF5',
+    furnitureEdge: '#6C8CC4',
 } as const;

@@ -1,2 +1,2 @@
-/** SVG text does not inherit the app's font. Browsers and Android resolve this name; iOS falls back to the system font. */
-export const SVG_FONT_FAMILY = 'sans-serif';
+/** SVG text does not inherit the app's font. iOS and Android read only the first name; a browser reads the list. */
+export const SVG_FONT_FAMILY = 'System, -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';

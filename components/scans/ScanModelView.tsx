@@ -2,9 +2,11 @@ import { lazy, Suspense, useEffect, useMemo, useState, type ReactNode } from 're
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import Box from 'lucide-react-native/icons/box';
+import Sofa from 'lucide-react-native/icons/sofa';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import ActionButton from '@/components/primitives/ActionButton';
+import IconButton from '@/components/primitives/IconButton';
 import MessageView from '@/components/primitives/MessageView';
 import type { StoryPlan } from '@/domain/scans/plan/storyPlan';
 import { colors, spacing } from '@/theme/tokens';
@@ -23,26 +25,26 @@ export type StudioAction = { isBusy: boolean; onSnapshot: (jpegDataUri: string) 
 
 type ScanModelViewProps = {
     plan: StoryPlan;
-    hasFurniture: boolean;
     selectedWallId: string | null;
     onSelectWall: (wallId: string | null) => void;
     studioAction?: StudioAction;
 };
 
-const ScanModelView = ({ plan, onSelectWall, studioAction, ...sceneOptions }: ScanModelViewProps): ReactNode => {
+const ScanModelView = ({ plan, selectedWallId, onSelectWall, studioAction }: ScanModelViewProps): ReactNode => {
     const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>('loading');
+    const [hasFurniture, setHasFurniture] = useState(true);
     const [snapshotRequestCount, setSnapshotRequestCount] = useState(0);
     const planJson = useMemo(() => JSON.stringify(plan), [plan]);
 
     if (status === 'failed') {
         return <MessageView icon={Box} title="3D isn’t available" text="The plan and all measurements still work." />;
     }
-    const reportFailure = (): void => setStatus('failed');
     return (
         <View style={styles.view}>
             <Suspense>
                 <RoomModelCanvas
-                    {...sceneOptions}
+                    selectedWallId={selectedWallId}
+                    hasFurniture={hasFurniture}
                     planJson={planJson}
                     snapshotRequestCount={snapshotRequestCount}
                     onSnapshot={async (jpegDataUri) => studioAction?.onSnapshot(jpegDataUri)}
@@ -53,12 +55,22 @@ const ScanModelView = ({ plan, onSelectWall, studioAction, ...sceneOptions }: Sc
                         scrollEnabled: false,
                         bounces: false,
                         style: styles.webView,
-                        onError: reportFailure,
+                        onError: () => setStatus('failed'),
                     }}
                 />
             </Suspense>
             {status === 'loading' && (
                 <ActivityIndicator aria-label="Loading 3D model" color={colors.text} style={StyleSheet.absoluteFill} />
+            )}
+            {status === 'ready' && plan.objects.length > 0 && (
+                <View style={styles.furnitureButton}>
+                    <IconButton
+                        label={hasFurniture ? 'Hide furniture' : 'Show furniture'}
+                        icon={Sofa}
+                        isSelected={hasFurniture}
+                        onPress={() => setHasFurniture(!hasFurniture)}
+                    />
+                </View>
             )}
             {status === 'ready' && studioAction && (
                 <ActionButton
@@ -78,5 +90,6 @@ export default ScanModelView;
 const styles = StyleSheet.create({
     view: { flex: 1 },
     webView: { flex: 1, backgroundColor: colors.page },
+    furnitureButton: { position: 'absolute', left: spacing.lg, bottom: spacing.lg },
     studioButton: { position: 'absolute', right: spacing.lg, bottom: spacing.lg },
 });

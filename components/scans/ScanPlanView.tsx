@@ -1,14 +1,14 @@
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { useZoomGesture } from '@/components/media/useZoomGesture';
-import { convertToContentPoint } from '@/components/media/zoomTransform';
+import { applyPan, convertToContentPoint } from '@/components/media/zoomTransform';
 import type { UnitSystem } from '@/domain/records/user';
 import { getBoundsCenter } from '@/domain/scans/geometry/polygons';
-import { movePoint, scalePoint, subtractPoints, type Point } from '@/domain/scans/geometry/vectors';
+import { getMidpoint, movePoint, scalePoint, subtractPoints, type Point } from '@/domain/scans/geometry/vectors';
 import { DIMENSION_MARGIN_EM } from '@/domain/scans/plan/dimensions';
 import { drawAnnotations } from '@/domain/scans/plan/drawAnnotations';
 import { drawStructure } from '@/domain/scans/plan/drawStructure';
@@ -52,6 +52,20 @@ const ScanPlanView = ({ plan, unitSystem, selectedWallId, onSelectWall }: ScanPl
     );
 
     const planCenter = getBoundsCenter(plan.bounds);
+    const revealWall = useEffectEvent((wallId: string | null) => {
+        const wall = plan.walls.find(({ id }) => id === wallId);
+        if (!wall) return;
+        const currentZoom = transform.get();
+        const offset = movePoint(
+            currentZoom,
+            subtractPoints(getMidpoint(wall), planCenter),
+            fitScale * currentZoom.scale,
+        );
+        if (Math.abs(offset.x) <= viewport.width / 2 && Math.abs(offset.y) <= viewport.height / 2) return;
+        transform.set(applyPan(currentZoom, scalePoint(offset, -1), zoomBounds));
+    });
+    useEffect(() => revealWall(selectedWallId), [selectedWallId]);
+
     const selectWallAt = (viewportPoint: Point): void => {
         const currentZoom = transform.get();
         const contentPoint = convertToContentPoint(viewportPoint, currentZoom, zoomBounds);

@@ -2,10 +2,8 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selectionAsync } from 'expo-haptics';
-import Sofa from 'lucide-react-native/icons/sofa';
 
 import AppText from '@/components/primitives/AppText';
-import IconButton from '@/components/primitives/IconButton';
 import OptionPicker from '@/components/primitives/OptionPicker';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { getStories, getStoryName } from '@/domain/scans/measureScan';
@@ -36,7 +34,6 @@ type ScanViewerProps = {
 const ScanViewer = ({ roomData, footer, studioAction }: ScanViewerProps): ReactNode => {
     const { unitSystem } = useCurrentWorkspace().profile;
     const [view, setView] = useState<'plan' | 'model'>('plan');
-    const [hasFurniture, setHasFurniture] = useState(true);
     const [story, setStory] = useState<number>();
     const [selection, setSelection] = useState<WallSelection>({ wallId: null, source: 'list' });
     const plan = useMemo(() => getStoryPlan(roomData, story), [roomData, story]);
@@ -71,17 +68,7 @@ const ScanViewer = ({ roomData, footer, studioAction }: ScanViewerProps): ReactN
             {view === 'plan' ? (
                 <ScanPlanView key={plan.story} {...drawingProps} unitSystem={unitSystem} />
             ) : (
-                <ScanModelView {...drawingProps} hasFurniture={hasFurniture} studioAction={studioAction} />
-            )}
-            {view === 'model' && plan.objects.length > 0 && (
-                <View style={styles.furnitureButton}>
-                    <IconButton
-                        label={hasFurniture ? 'Hide furniture' : 'Show furniture'}
-                        icon={Sofa}
-                        isSelected={hasFurniture}
-                        onPress={() => setHasFurniture(!hasFurniture)}
-                    />
-                </View>
+                <ScanModelView {...drawingProps} studioAction={studioAction} />
             )}
         </>
     );
@@ -115,7 +102,6 @@ export default ScanViewer;
 
 const styles = StyleSheet.create({
     stories: { paddingHorizontal: spacing.md },
-    furnitureButton: { position: 'absolute', left: spacing.lg, bottom: spacing.lg },
     panelHeader: {
         flexDirection: 'row',
         flexWrap: 'wrap',

@@ -2,6 +2,7 @@ import { countBy, sumBy } from 'es-toolkit';
 
 import type { UnitSystem } from '@/domain/records/user';
 import {
+    formatWallLength,
     getStories,
     getStoryName,
     measureWalls,
@@ -42,7 +43,7 @@ const createWallRow = (wall: MeasuredWall, storyName: string | false, unitSystem
     key: wall.name,
     name: wall.name,
     summary: joinDetails(storyName, wall.isApproximate && 'Curved', summarizeWall(wall, unitSystem)),
-    value: (wall.isApproximate ? '≈ ' : '') + formatLength(wall.lengthM, unitSystem),
+    value: formatWallLength(wall, unitSystem),
     wallId: wall.id,
     details: [
         {

@@ -1,5 +1,7 @@
 import { groupBy, uniq } from 'es-toolkit';
 
+import type { UnitSystem } from '../records/user';
+import { formatLength } from '../units';
 import type { Opening, OpeningType, Room, RoomData, SectionType, Wall } from './roomData';
 import { getNetWallArea } from './wallFace';
 
@@ -23,6 +25,9 @@ export const getSectionName = (type: SectionType): string => SECTION_NAMES[type]
 
 export const getIdentifiedSections = ({ sections }: Room): Room['sections'] =>
     sections.filter(({ type }) => type !== 'unidentified');
+
+export const formatWallLength = ({ lengthM, isApproximate }: Wall, unitSystem: UnitSystem): string =>
+    (isApproximate ? '≈ ' : '') + formatLength(lengthM, unitSystem);
 
 export const getStoryName = (story: number): string => (story < 0 ? `Basement ${-story}` : `Floor ${story + 1}`);
 

@@ -1,8 +1,11 @@
 import {
     BoxGeometry,
     DoubleSide,
+    EdgesGeometry,
     ExtrudeGeometry,
     Group,
+    LineBasicMaterial,
+    LineSegments,
     Mesh,
     MeshLambertMaterial,
     Path,
@@ -12,6 +15,7 @@ import {
     type Material,
 } from 'three';
 
+import { getEdges } from '@/domain/scans/geometry/polygons';
 import { getDirection, type Point } from '@/domain/scans/geometry/vectors';
 import { WALL_THICKNESS_M, type PlanWall, type StoryPlan } from '@/domain/scans/plan/storyPlan';
 import type { Floor, RoomObject } from '@/domain/scans/roomData';
@@ -19,8 +23,9 @@ import { getOpeningOutline, getWallRegions, type WallRegion } from '@/domain/sca
 import { modelColors } from '@/theme/scanColors';
 
 const CUTAWAY_HEIGHT_M = 0.3;
+const END_TOLERANCE_M = 0.001;
 const TOP_EDGE_HEIGHT_M = 0.012;
-/** How far an edge must rise toward the top, as the sine of its slope, before it no longer counts as a top edge. */
+/** An edge whose direction has a greater vertical component is a side, not a top. */
 const VERTICAL_EDGE_SINE = 0.99;
 
 /** The scene shows either `full` or `cutaway`, depending on whether the wall stands between camera and room. */
@@ -30,11 +35,11 @@ export type RoomModel = { root: Group; walls: WallModel[]; furniture: Group; dis
 
 const toVectors = (points: Point[]): Vector2[] => points.map(({ x, y }) => new Vector2(x, y));
 
-/** Lengthens a wall by half its thickness at each end, which closes the corners. */
+/** Lengthens a wall by half its thickness at each end, which closes the corners. It stops just short of the next wall's face, which would flicker. */
 const extendEnds = (points: Point[], lengthM: number): Point[] =>
     points.map(({ x, y }) => {
-        if (x < 0.001) return { x: x - WALL_THICKNESS_M / 2 + 0.001, y };
-        return x > lengthM - 0.001 ? { x: x + WALL_THICKNESS_M / 2 - 0.001, y } : { x, y };
+        if (x < END_TOLERANCE_M) return { x: x - WALL_THICKNESS_M / 2 + END_TOLERANCE_M, y };
+        return x > lengthM - END_TOLERANCE_M ? { x: x + WALL_THICKNESS_M / 2 - END_TOLERANCE_M, y } : { x, y };
     });
 
 const createSolid = (outline: Point[], holes: Point[][], material: Material): Mesh => {
@@ -46,8 +51,7 @@ const createSolid = (outline: Point[], holes: Point[][], material: Material): Me
 
 /** Thin strips on the upward-facing edges of a counterclockwise outline. */
 const createTopEdges = (outline: Point[], material: Material): Mesh[] =>
-    outline.flatMap((start, index) => {
-        const end = outline[index + 1] ?? outline[0] ?? start;
+    getEdges(outline).flatMap(({ start, end }) => {
         const direction = getDirection({ start, end });
         if (direction.x >= 0 || Math.abs(direction.y) > VERTICAL_EDGE_SINE) return [];
         const raisedPoints = [end, start].map(({ x, y }) => ({ x, y: y + TOP_EDGE_HEIGHT_M }));
@@ -80,12 +84,12 @@ const buildFloor = ({ outline, elevationM }: Floor, material: Material): Mesh =>
     return new Mesh(geometry.translate(0, elevationM, 0), material);
 };
 
-const buildObject = (
-    { center, angleRad, widthM, heightM, depthM, elevationM }: RoomObject,
-    material: Material,
-): Mesh => {
-    const geometry = new BoxGeometry(widthM, heightM, depthM).rotateY(-angleRad);
-    return new Mesh(geometry.translate(center.x, elevationM + heightM / 2, center.y), material);
+const buildObject = (object: RoomObject, material: Material, edgeMaterial: Material): Mesh => {
+    const { center, angleRad, widthM, heightM, depthM, elevationM } = object;
+    const geometry = new BoxGeometry(widthM, heightM, depthM)
+        .rotateY(-angleRad)
+        .translate(center.x, elevationM + heightM / 2, center.y);
+    return new Mesh(geometry, material).add(new LineSegments(new EdgesGeometry(geometry), edgeMaterial));
 };
 
 /** The plan's (x, y) is the model's (x, z), and y is up. */
@@ -99,11 +103,17 @@ export const buildRoomModel = (plan: StoryPlan): RoomModel => {
             transparent: true,
             opacity: 0.55,
         }),
-        furniture: new MeshLambertMaterial({ color: modelColors.furniture }),
+        // The offset keeps the edges in front of the faces that they border.
+        furniture: new MeshLambertMaterial({
+            color: modelColors.furniture,
+            polygonOffset: true,
+            polygonOffsetFactor: 1,
+        }),
+        furnitureEdge: new LineBasicMaterial({ color: modelColors.furnitureEdge }),
     };
     const walls = plan.walls.map((wall) => buildWall(wall, materials.wallTop, materials.glass));
     const furniture = new Group();
-    plan.objects.forEach((object) => furniture.add(buildObject(object, materials.furniture)));
+    plan.objects.forEach((object) => furniture.add(buildObject(object, materials.furniture, materials.furnitureEdge)));
 
     const root = new Group().add(
         furniture,
@@ -111,7 +121,9 @@ export const buildRoomModel = (plan: StoryPlan): RoomModel => {
         ...walls.flatMap(({ full, cutaway }) => [full, cutaway]),
     );
     const dispose = (): void => {
-        root.traverse((object) => object instanceof Mesh && object.geometry.dispose());
+        root.traverse(
+            (object) => (object instanceof Mesh || object instanceof LineSegments) && object.geometry.dispose(),
+        );
         [...Object.values(materials), ...walls.map((wall) => wall.material)].forEach((material) => material.dispose());
     };
     return { root, walls, furniture, dispose };

@@ -48,9 +48,9 @@ export const createRoomScene = (container: HTMLElement, plan: StoryPlan): RoomSc
     const renderer = new WebGLRenderer({ antialias: true });
     const canvas = container.appendChild(renderer.domElement);
     const model = buildRoomModel(plan);
-    const sunlight = new DirectionalLight(modelColors.light, 1.5);
-    sunlight.position.set(0.35, 1, 0.8);
-    const scene = new Scene().add(model.root, new AmbientLight(modelColors.light, 1.9), sunlight);
+    const sunlight = new DirectionalLight(modelColors.light, 1.9);
+    sunlight.position.set(0.25, 1, 0.85);
+    const scene = new Scene().add(model.root, new AmbientLight(modelColors.light, 1.6), sunlight);
 
     const outlinePoints = getOutlinePoints(plan);
     const camera = new PerspectiveCamera(FIELD_OF_VIEW_DEG);

@@ -19,7 +19,7 @@ const STYLES = markup`
 .sheet { display: flex; gap: 14pt; }
 .sheet svg { flex: none; }
 .title-block { flex: 1; min-width: 0; display: flex; flex-direction: column; gap: 12pt; padding-left: 14pt; border-left: 0.5pt solid ${PRINT_COLORS.rule}; }
-.title-block h1 { font-size: 15pt; }
+.title-block h1 { font-size: 14pt; margin-bottom: 4pt; }
 .figure { font: 18pt/1.3 Heading, sans-serif; }
 .small { font-size: 8pt; }
 .legend { margin-top: auto; }
@@ -33,7 +33,10 @@ const STYLES = markup`
 .tables { display: grid; grid-template-columns: 1fr 1fr; gap: 24pt; align-items: start; margin-top: 10pt; }
 .tables table { table-layout: fixed; font-size: 8pt; }
 .tables th, .tables td { padding: 2.5pt 3pt; }
-.tables th:first-child, .tables th:last-child { width: 25%; }
+.tables th:first-child { width: 17%; }
+.tables th:last-child { width: 28%; }
+.tables .wall-name { font-weight: 600; }
+.tables .opening-name { padding-left: 10pt; }
 .tables tr > :last-child { padding-left: 8pt; }
 `;
 
@@ -57,8 +60,12 @@ ${hasSeveralStories && markup`<h2>${getStoryName(story)}</h2>`}
 const renderTable = (rows: MeasurementRow[], unitSystem: UnitSystem): Markup => {
     const renderCell = (value: number | undefined, format: typeof formatLength): Markup =>
         markup`<td class="number">${value !== undefined && format(value, unitSystem)}</td>`;
-    const renderRow = ({ name, lengthM, heightM, sillM, areaM2, note }: MeasurementRow): Markup =>
-        markup`<tr><td>${name}</td>${[lengthM, heightM, sillM].map((value) => renderCell(value, formatLength))}${renderCell(areaM2, formatArea)}<td class="muted">${note}</td></tr>`;
+    const renderNameCells = ({ name, lengthM, heightM, sillM }: MeasurementRow): Markup =>
+        lengthM === undefined
+            ? markup`<td colspan="4">${name}</td>`
+            : markup`<td class="${sillM === undefined ? 'wall-name' : 'opening-name'}">${name}</td>${[lengthM, heightM, sillM].map((value) => renderCell(value, formatLength))}`;
+    const renderRow = (row: MeasurementRow): Markup =>
+        markup`<tr>${renderNameCells(row)}${renderCell(row.areaM2, formatArea)}<td class="muted">${row.note}</td></tr>`;
     const headings = ['Length', 'Height', 'Sill', 'Area'].map((heading) => markup`<th class="number">${heading}</th>`);
     return markup`<table><tr><th>Item</th>${headings}<th>Note</th></tr>${rows.map(renderRow)}</table>`;
 };

@@ -20,12 +20,11 @@ const FONT_SIZE_PT = 7;
 
 const PRINT_PALETTE: PlanPalette = {
     floor: PRINT_COLORS.wash,
-    furniture: PRINT_COLORS.rule,
     wall: PRINT_COLORS.ink,
     selectedWall: PRINT_COLORS.accent,
     door: PRINT_COLORS.ink,
     window: PRINT_COLORS.accent,
-    opening: PRINT_COLORS.rule,
+    opening: PRINT_COLORS.muted,
     dimension: PRINT_COLORS.muted,
     dimensionText: PRINT_COLORS.ink,
     selectedDimension: PRINT_COLORS.accent,

@@ -1,5 +1,4 @@
 import type { UnitSystem } from '../../records/user';
-import { formatLength } from '../../units';
 import {
     getDirection,
     getLeftNormal,
@@ -10,6 +9,7 @@ import {
     type Point,
     type Segment,
 } from '../geometry/vectors';
+import { formatWallLength } from '../measureScan';
 import { getWallWidth } from './drawStructure';
 import { getTextWidth, scaleSegment, type LineShape, type TextShape } from './planShapes';
 import type { PlanWall } from './storyPlan';
@@ -55,7 +55,7 @@ export const listDimensions = (wall: PlanWall, options: DimensionOptions): Dimen
     const normal = wall.outwardNormal ?? getLeftNormal(direction);
     const length = wall.lengthM * scale;
 
-    const lengthText = (wall.isApproximate ? '≈ ' : '') + formatLength(wall.lengthM, unitSystem);
+    const lengthText = formatWallLength(wall, unitSystem);
     const text = hasWallNumbers ? `W${wall.number} · ${lengthText}` : lengthText;
     const role = isSelected ? 'selectedDimension' : 'dimensionText';
     const createLabel = (labelText: string, center: Point): TextShape => ({

@@ -10,21 +10,14 @@ import {
     type Point,
     type Segment,
 } from '../geometry/vectors';
-import type { Opening } from '../roomData';
+import type { Floor, Opening } from '../roomData';
 import { scaleSegment, type LineShape, type PlanRole, type PlanShape, type PolygonShape } from './planShapes';
-import {
-    getObjectOutline,
-    getOpeningSpan,
-    getWallSpan,
-    WALL_THICKNESS_M,
-    type PlanWall,
-    type StoryPlan,
-} from './storyPlan';
+import { getOpeningSpan, getWallSpan, WALL_THICKNESS_M, type PlanWall, type StoryPlan } from './storyPlan';
 
 const MIN_WALL_WIDTH = 1.5;
 const MAX_WALL_WIDTH = 10;
 
-export type StructureOptions = { scale: number; selectedWallId?: string | null; hasFurniture?: boolean };
+export type StructureOptions = { scale: number; selectedWallId?: string | null };
 
 export const getWallWidth = (scale: number): number => clamp(WALL_THICKNESS_M * scale, MIN_WALL_WIDTH, MAX_WALL_WIDTH);
 
@@ -59,22 +52,18 @@ const drawOpening = (wall: PlanWall, opening: Opening, scale: number): LineShape
     return segments.map((segment) => ({ kind: 'line', role: opening.type, width, ...segment }));
 };
 
-/** Floors, furniture, walls and openings, in painting order. */
-export const drawStructure = (
-    plan: StoryPlan,
-    { scale, selectedWallId, hasFurniture }: StructureOptions,
-): PlanShape[] => {
-    const drawPolygon = (role: PlanRole, outline: Point[]): PolygonShape => ({
+/** Floors, openings and walls, in painting order. */
+export const drawStructure = (plan: StoryPlan, { scale, selectedWallId }: StructureOptions): PlanShape[] => {
+    const drawFloor = ({ outline }: Floor): PolygonShape => ({
         kind: 'polygon',
-        role,
+        role: 'floor',
         points: outline.map((point) => scalePoint(point, scale)),
     });
     const [selectedWalls, otherWalls] = partition(plan.walls, ({ id }) => id === selectedWallId);
     return [
-        ...plan.floors.map(({ outline }) => drawPolygon('floor', outline)),
-        ...(hasFurniture ? plan.objects.map((object) => drawPolygon('furniture', getObjectOutline(object))) : []),
+        ...plan.floors.map(drawFloor),
+        ...plan.walls.flatMap((wall) => wall.openings.flatMap((opening) => drawOpening(wall, opening, scale))),
         ...otherWalls.flatMap((wall) => drawWall(wall, 'wall', scale)),
         ...selectedWalls.flatMap((wall) => drawWall(wall, 'selectedWall', scale)),
-        ...plan.walls.flatMap((wall) => wall.openings.flatMap((opening) => drawOpening(wall, opening, scale))),
     ];
 };

@@ -11,7 +11,6 @@ const MIN_EXTENT_M = 0.5;
 
 export type PlanRole =
     | 'floor'
-    | 'furniture'
     | 'wall'
     | 'selectedWall'
     | 'door'
