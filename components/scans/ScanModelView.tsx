@@ -33,7 +33,7 @@ type ScanModelViewProps = {
 const ScanModelView = ({ plan, selectedWallId, onSelectWall, studioAction }: ScanModelViewProps): ReactNode => {
     const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>('loading');
     const [hasFurniture, setHasFurniture] = useState(true);
-    const [snapshotRequestCount, setSnapshotRequestCount] = useState(0);
+    const [isSnapshotRequested, setIsSnapshotRequested] = useState(false);
     const planJson = useMemo(() => JSON.stringify(plan), [plan]);
 
     if (status === 'failed') {
@@ -46,8 +46,11 @@ const ScanModelView = ({ plan, selectedWallId, onSelectWall, studioAction }: Sca
                     selectedWallId={selectedWallId}
                     hasFurniture={hasFurniture}
                     planJson={planJson}
-                    snapshotRequestCount={snapshotRequestCount}
-                    onSnapshot={async (jpegDataUri) => studioAction?.onSnapshot(jpegDataUri)}
+                    isSnapshotRequested={isSnapshotRequested}
+                    onSnapshot={async (jpegDataUri) => {
+                        setIsSnapshotRequested(false);
+                        studioAction?.onSnapshot(jpegDataUri);
+                    }}
                     onSelectWall={async (wallId) => onSelectWall(wallId)}
                     onStatusChange={async (newStatus) => setStatus(newStatus)}
                     dom={{
@@ -76,8 +79,8 @@ const ScanModelView = ({ plan, selectedWallId, onSelectWall, studioAction }: Sca
                 <ActionButton
                     label="Open this view in the Studio"
                     icon={Sparkles}
-                    isBusy={studioAction.isBusy}
-                    onPress={() => setSnapshotRequestCount((count) => count + 1)}
+                    isBusy={isSnapshotRequested || studioAction.isBusy}
+                    onPress={() => setIsSnapshotRequested(true)}
                     style={styles.studioButton}
                 />
             )}

@@ -21,7 +21,7 @@ test('tapping a wall in the zoomed plan selects it in the list', async () => {
     const getWallBox = () => wall.evaluate((element) => element.getBoundingClientRect().toJSON());
     const fittedBox = await getWallBox();
     await page.mouse.dblclick(fittedBox.x + fittedBox.width / 2, fittedBox.y - 40);
-    // The redraw at rest resets the text to its size, so a longer polyline marks the end of the zoom.
+    // The polyline's own length grows only when the plan is redrawn at the end of the zoom.
     await page.waitForFunction(
         ([element, fittedWidth]) => element.getBBox().width > fittedWidth * 2.4,
         [await wall.elementHandle(), fittedBox.width],

@@ -46,10 +46,23 @@ test('exports a CSV without a connection', async () => {
     );
 });
 
+test('a wall tapped in the 3D web view is selected in the list', async () => {
+    const { scan } = await openScan({ deviceClass: 'phone' });
+    await press('3D', 'radio');
+    const call = { uid: '1', actionId: 'onSelectWall', args: [scan.roomData.walls[1].id] };
+
+    fireEvent(await screen.findByTestId('web-view'), 'message', {
+        nativeEvent: { data: JSON.stringify({ type: '$$native_action', data: call }) },
+    });
+
+    expect(await screen.findByRole('button', { name: 'Wall 2, 3.40 m', expanded: true })).toBeOnTheScreen();
+});
+
 test('the measurements stay when the 3D view cannot load', async () => {
     await openScan({ deviceClass: 'phone' });
-
     await press('3D', 'radio');
+
+    fireEvent(await screen.findByTestId('web-view'), 'error');
 
     expect(await screen.findByText('3D isn’t available')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Wall 1, 5.40 m' })).toBeOnTheScreen();

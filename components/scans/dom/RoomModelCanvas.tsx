@@ -14,8 +14,8 @@ const MAX_TAP_DISTANCE_PX = 6;
 export type RoomModelCanvasProps = SceneOptions & {
     /** A `StoryPlan` as JSON. The web view receives new copies of all props on any change, and a string stays equal. */
     planJson: string;
-    /** Each increase asks for one call of `onSnapshot`. */
-    snapshotRequestCount: number;
+    /** Turning true causes one call of `onSnapshot`. */
+    isSnapshotRequested: boolean;
     onSnapshot: (jpegDataUri: string) => Promise<void>;
     onSelectWall: (wallId: string | null) => Promise<void>;
     onStatusChange: (status: 'ready' | 'failed') => Promise<void>;
@@ -24,13 +24,12 @@ export type RoomModelCanvasProps = SceneOptions & {
 
 /** Runs in a web view on iOS and Android, and inline in a browser. */
 const RoomModelCanvas = (props: RoomModelCanvasProps): ReactNode => {
-    const { planJson, selectedWallId, hasFurniture, snapshotRequestCount, onSnapshot, onSelectWall, onStatusChange } =
+    const { planJson, selectedWallId, hasFurniture, isSnapshotRequested, onSnapshot, onSelectWall, onStatusChange } =
         props;
     const plan = useMemo(() => JSON.parse(planJson) as StoryPlan, [planJson]);
     const containerRef = useRef<HTMLDivElement>(null);
     const sceneRef = useRef<RoomScene>(null);
     const pointerStart = useRef({ x: 0, y: 0 });
-    const handledRequestCount = useRef(snapshotRequestCount);
 
     const reportStatus = useEffectEvent(onStatusChange);
     useEffect(() => {
@@ -52,11 +51,10 @@ const RoomModelCanvas = (props: RoomModelCanvasProps): ReactNode => {
         [plan, selectedWallId, hasFurniture],
     );
 
+    const reportSnapshot = useEffectEvent(onSnapshot);
     useEffect(() => {
-        if (sceneRef.current === null || snapshotRequestCount === handledRequestCount.current) return;
-        handledRequestCount.current = snapshotRequestCount;
-        void onSnapshot(sceneRef.current.takeSnapshot());
-    }, [snapshotRequestCount, onSnapshot]);
+        if (isSnapshotRequested && sceneRef.current !== null) void reportSnapshot(sceneRef.current.takeSnapshot());
+    }, [isSnapshotRequested]);
 
     const handlePointerUp = ({ clientX, clientY, isPrimary, nativeEvent }: PointerEvent): void => {
         const travel = Math.hypot(clientX - pointerStart.current.x, clientY - pointerStart.current.y);

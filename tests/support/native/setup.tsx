@@ -13,6 +13,15 @@ jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: ()
 
 // Fixtures store images with the server's code, and this preset leaves its `import()` for a bundler to resolve.
 jest.mock('@/functions/src/media/loadSharp', () => ({ loadSharp: async () => jest.requireActual('sharp') }));
+jest.mock('react-native-webview', () => ({
+    WebView: jest.requireActual('@/tests/support/native/TestWebView').default,
+}));
+
+// A DOM component asks for Metro's address, and the preset has no script URL to derive it from.
+jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
+    __esModule: true,
+    default: () => ({ url: 'http://localhost/', bundleLoadedFromServer: false }),
+}));
 
 // The library's mock never reports a dismissal, which the sheet host waits for.
 jest.mock('@lodev09/react-native-true-sheet', () => {
