@@ -6,6 +6,7 @@ import { getMoodboardPrefix } from '@/domain/moodboards/storageKeys';
 import { MAX_STORED_BYTES } from '@/domain/photos/limits';
 import { getUploadPrefix } from '@/domain/storageKeys';
 import { findRecord, getRecord, listRecords } from '@/functions/src/database/readRecords';
+import { resolveReference } from '@/functions/src/jobs/resolveReference';
 
 import { handlerBackend } from '../support/backends';
 import { createAdmin, createTeammate } from '../support/fixtures/accounts';
@@ -207,3 +208,13 @@ test.each(['storeMoodboardImage', 'duplicateMoodboard', 'deleteMoodboard'])(
         });
     },
 );
+
+test('an item that names a file outside its board cannot be the reference of a job', async () => {
+    const [{ owner, moodboard }, other] = await Promise.all([createOwnerWithBoard(), createOwnerWithImage()]);
+    await createMoodboard(owner, { ...moodboard, items: other.moodboard.items });
+    const referenceId = { type: 'moodboardItem', moodboardId: moodboard.id, itemId: 'image' };
+
+    await expect(resolveReference(handlerBackend, owner.workspaceId, referenceId)).rejects.toMatchObject({
+        code: 'invalid_input',
+    });
+});

@@ -2,6 +2,7 @@ import { DomainError } from '@/domain/errors/DomainError';
 import type { Reference, ReferenceId } from '@/domain/records/jobRequest';
 
 import { getRecord, type Reader } from '../database/readRecords';
+import { assertOwnImages } from '../moodboards/assertOwnImages';
 import { getWorkspaceRecord } from '../operations/access';
 
 export const resolveReference = async (
@@ -13,8 +14,9 @@ export const resolveReference = async (
         const { name, images } = await getRecord(reader, 'catalogItems', referenceId.catalogItemId);
         if (images[0] !== undefined) return { id: referenceId, name, image: images[0] };
     } else {
-        const { items } = await getWorkspaceRecord(reader, 'moodboards', { workspaceId, id: referenceId.moodboardId });
-        const item = items.find(({ id }) => id === referenceId.itemId);
+        const moodboard = await getWorkspaceRecord(reader, 'moodboards', { workspaceId, id: referenceId.moodboardId });
+        assertOwnImages(moodboard);
+        const item = moodboard.items.find(({ id }) => id === referenceId.itemId);
         if (item !== undefined && item.type !== 'color' && item.image !== null) {
             return { id: referenceId, name: item.label, image: item.image };
         }

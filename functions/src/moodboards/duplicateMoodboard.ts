@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { compact, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
 import { DomainError } from '@/domain/errors/DomainError';
 import { getItemImage } from '@/domain/moodboards/items';
 import { getMoodboardPrefix } from '@/domain/moodboards/storageKeys';
-import type { Moodboard, MoodboardItem } from '@/domain/records/moodboard';
-import type { StoredImage } from '@/domain/records/storedImage';
-import { storageKeySchema } from '@/domain/storageKeys';
+import type { MoodboardItem } from '@/domain/records/moodboard';
 
 import { findRecord } from '../database/readRecords';
 import { createRecord, runTransaction } from '../database/writeRecords';
@@ -17,15 +15,7 @@ import { deleteObjectsUnder } from '../media/deleteObjects';
 import type { ObjectStore } from '../media/ObjectStore';
 import { getWorkspaceRecord } from '../operations/access';
 import type { OperationHandler } from '../operations/types';
-
-/** A device writes the keys inside `items`, so the server copies only objects that it stored for this board. */
-const assertOwnImages = (moodboard: Moodboard, images: StoredImage[]): void => {
-    const prefix = getMoodboardPrefix(moodboard);
-    const foreignKey = images
-        .flatMap(({ storageKey, previewKey, thumbnailKey }) => [storageKey, previewKey, thumbnailKey])
-        .find((key) => !key.startsWith(prefix) || !storageKeySchema.safeParse(key).success);
-    if (foreignKey !== undefined) throw new DomainError('invalid_input', `key ${foreignKey} is not under ${prefix}`);
-};
+import { assertOwnImages } from './assertOwnImages';
 
 /** Copies one image at a time, which bounds the memory that a full board takes. */
 const copyItems = async (
@@ -53,9 +43,8 @@ export const duplicateMoodboard: OperationHandler<'duplicateMoodboard'> = async 
     if (existingCopy !== null) throw new DomainError('invalid_input', `copyId ${copyId} is already in use`);
 
     const original = await getWorkspaceRecord(context, 'moodboards', { workspaceId, id: moodboardId });
-    const images = compact(original.items.map(getItemImage));
-    assertOwnImages(original, images);
-    const byteSize = sumBy(images, (image) => image.byteSize);
+    assertOwnImages(original);
+    const byteSize = sumBy(original.items, (item) => getItemImage(item)?.byteSize ?? 0);
     await assertStorageAvailable(context, byteSize);
 
     // Each attempt has its own directory, so that a failed one removes nothing of a simultaneous retry.
