@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useMutation } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 
@@ -28,12 +29,24 @@ const CancelButton = ({ job }: JobActionButtonProps): ReactNode => {
 
 const RetryButton = ({ job, onRetried }: JobActionButtonProps): ReactNode => {
     const ensureCanGenerate = useEnsureCanGenerate();
-    const { mutateAsync: retryJob, isPending } = useRetryJob();
-    const retry = async (): Promise<void> => {
-        if (!(await ensureCanGenerate({ creditsCost: job.creditsCost, useTypes: job.requiredUseTypes }))) return;
-        await retryJob({ jobId: job.id }).then(({ jobId }) => onRetried?.(jobId), noop);
-    };
-    return <ActionButton label="Retry" icon={RotateCw} variant="secondary" isBusy={isPending} onPress={retry} />;
+    const retryJob = useRetryJob();
+    // One mutation spans the checks and the call, so that a second tap cannot open a second sheet.
+    const retry = useMutation({
+        mutationFn: async () => {
+            if (!(await ensureCanGenerate({ creditsCost: job.creditsCost, useTypes: job.requiredUseTypes }))) return;
+            const { jobId } = await retryJob.mutateAsync({ jobId: job.id });
+            onRetried?.(jobId);
+        },
+    });
+    return (
+        <ActionButton
+            label="Retry"
+            icon={RotateCw}
+            variant="secondary"
+            isBusy={retry.isPending}
+            onPress={retry.mutate}
+        />
+    );
 };
 
 /** Cancel for a queued job, Retry for a failed one, and nothing where the user may not change the job. */

@@ -4,6 +4,7 @@ import ListRow from '@/components/primitives/ListRow';
 import ToggleSwitch from '@/components/primitives/ToggleSwitch';
 import { useIsOffline } from '@/context/connection';
 import { useOpenSheet } from '@/context/sheets';
+import { getErrorMessage } from '@/domain/errors/DomainError';
 import { ERROR_MESSAGES } from '@/domain/errors/errorMessages';
 import { DISCLOSURES, isConsentValid } from '@/domain/jobs/disclosures';
 import type { Consent, UseType } from '@/domain/records/consent';
@@ -23,6 +24,11 @@ const describeConsent = (consent: Consent | undefined, isAllowed: boolean): stri
     return consent.granted
         ? "The details have changed. You'll be asked again before anything is sent."
         : `Withdrawn on ${formatFullDate(consent.updatedAt)}`;
+};
+
+const describeUnknownProcessor = (isOffline: boolean, error: Error | null): string => {
+    if (isOffline) return ERROR_MESSAGES.offline;
+    return error === null ? 'Checking…' : getErrorMessage(error);
 };
 
 /** One use of AI: its switch and its disclosure. The switch moves only once the server has recorded the change. */
@@ -58,7 +64,7 @@ const ConsentGroup = ({ useType, consent }: ConsentGroupProps): ReactNode => {
     return (
         <DisclosureGroup
             disclosure={disclosure}
-            processorText={processorName ?? (processorQuery.isFetching ? 'Checking…' : ERROR_MESSAGES.offline)}
+            processorText={processorName ?? describeUnknownProcessor(isOffline, processorQuery.error)}
             header={
                 <ListRow label={disclosure.name} description={describeConsent(consent, isAllowed)} trailing={toggle} />
             }

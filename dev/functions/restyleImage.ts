@@ -7,8 +7,8 @@ import { loadSharp } from '@/functions/src/media/loadSharp';
 type Triple = [number, number, number];
 
 const PAINTS = [
-    { words: /green|moss|sage|olive/i, color: '#5F7A52' },
-    { words: /blue|navy|teal/i, color: '#3F6382' },
+    { words: /green|moss|sage|olive/i, color: '#64704E' },
+    { words: /blue|navy|teal/i, color: '#4A5F73' },
     { words: /red|rust|terracotta|clay/i, color: '#B4613E' },
     { words: /yellow|ochre|brass|gold/i, color: '#C4953A' },
     { words: /walnut|oak|wood|leather/i, color: '#8A5A36' },
@@ -17,7 +17,7 @@ const PAINTS = [
 /** Per-channel gain and offset: golden hour, evening, and crisp daylight. */
 const GRADES: { gain: Triple; offset: Triple }[] = [
     { gain: [1.22, 1.1, 0.94], offset: [-14, -18, -18] },
-    { gain: [1.12, 0.94, 0.8], offset: [-24, -22, -6] },
+    { gain: [1.24, 1.12, 0.92], offset: [-58, -58, -44] },
     { gain: [1.2, 1.24, 1.24], offset: [-26, -24, -18] },
 ];
 

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
 import { range } from 'es-toolkit';
-import { MathUtils } from 'three';
 
 import { getRecord } from '@/functions/src/database/readRecords';
 import { sweepJobs } from '@/functions/src/jobs/sweepJobs';
@@ -19,9 +18,14 @@ export const TEAM_COUNT = 5;
 export const USERS_PER_TEAM = 4;
 export const JOBS_PER_USER = 25;
 
-const SEED = 1;
 const REQUESTS_PER_KILL = 80;
 const MINUTE_MS = 60_000;
+
+/** Returns the same sequence of numbers from 0 to 1 on every run. */
+const createSeededRandom = () => {
+    let callCount = 0;
+    return () => createHash('sha256').update(String(callCount++)).digest().readUInt32BE() / 2 ** 32;
+};
 
 /** A team shares one project, so that its saves contend for version numbers. */
 const createTeam = async (backend) => {
@@ -34,8 +38,7 @@ const createTeam = async (backend) => {
 
 /** Resolves to the backend that holds the outcome, the faults that were injected, and what the processor received. */
 export const runFaultScenario = async (addCleanup) => {
-    MathUtils.seededRandom(SEED);
-    const getRandom = () => MathUtils.seededRandom();
+    const getRandom = createSeededRandom();
     const faultCounts = { lostEnqueues: 0, duplicateDeliveries: 0, killedWorkers: 0, withdrawalsMidRequest: 0 };
     const receivedRequests = [];
     /** By job: a time before the consent check that precedes its next request. */
