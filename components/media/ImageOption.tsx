@@ -11,6 +11,8 @@ import StoredImageView from './StoredImageView';
 type ImageOptionProps = {
     image: StoredImage;
     label: string;
+    /** `checkbox` when several can be chosen. */
+    role?: 'radio' | 'checkbox';
     badgeText?: string;
     isSelected: boolean;
     isDisabled?: boolean;
@@ -22,8 +24,8 @@ type ImageOptionProps = {
 /** A thumbnail that is one choice of a group. */
 const ImageOption = ({ image, badgeText, isSelected, style, ...props }: ImageOptionProps): ReactNode => (
     <PressableSurface
-        {...props}
         role="radio"
+        {...props}
         aria-checked={isSelected}
         style={[styles.option, isSelected && styles.selected, style]}
     >
@@ -38,5 +40,5 @@ const styles = StyleSheet.create({
     option: { padding: 2, borderWidth: 2, borderColor: colors.pageClear, borderRadius: radii.card },
     selected: { borderColor: colors.link },
     image: { aspectRatio: 4 / 3, borderRadius: radii.control },
-    badge: { position: 'absolute', left: spacing.xs, bottom: spacing.xs },
+    badge: { position: 'absolute', left: spacing.xs, bottom: spacing.xs, maxWidth: '90%' },
 });

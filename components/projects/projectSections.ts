@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import ScanButton from '@/components/capture/ScanButton';
 import ScansTab from '@/components/capture/ScansTab';
 import VersionsTab from '@/components/versions/VersionsTab';
+import VideosTab from '@/components/videos/VideosTab';
 import type { Permission } from '@/domain/permissions';
 import type { Project } from '@/domain/records/project';
 
@@ -20,6 +21,7 @@ export const PROJECT_TABS: ProjectTab[] = [
     { key: 'renders', title: 'Renders', Content: RendersTab },
     { key: 'versions', title: 'Versions', Content: VersionsTab },
     { key: 'scans', title: 'Scans', Content: ScansTab },
+    { key: 'videos', title: 'Videos', Content: VideosTab },
 ];
 
 /** The buttons beside the project's name. Each renders nothing where it does not apply. */

@@ -15,6 +15,7 @@ export const versionSchema = z.object({
     /** The image that the render was made from: the "Before" of its comparison. */
     sourceAssetId: idSchema,
     sourceImage: storedImageSchema,
+    sourceScanId: idSchema.nullable(),
     parentVersionId: idSchema.nullable(),
     restoredFromNumber: z.int().nullable(),
     /** The job that holds the marks and options behind this version. */

@@ -28,6 +28,7 @@ export const addVersion = (
         ...fields,
         ...childFields,
         image,
+        sourceScanId,
         number: project.latestVersionNumber + 1,
         assetId: fields.id,
         authorId: author.userId,

@@ -22,6 +22,15 @@ jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
     __esModule: true,
     default: () => ({ url: 'http://localhost/', bundleLoadedFromServer: false }),
 }));
+jest.mock('expo-video', () => {
+    const player = {
+        status: 'readyToPlay',
+        play: () => {},
+        pause: () => {},
+        addListener: () => ({ remove: () => {} }),
+    };
+    return { useVideoPlayer: () => player, VideoView: 'VideoView' };
+});
 
 // The library's mock never reports a dismissal, which the sheet host waits for.
 jest.mock('@lodev09/react-native-true-sheet', () => {

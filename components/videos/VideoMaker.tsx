@@ -1,0 +1,100 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+
+import ImageOption from '@/components/media/ImageOption';
+import MessageView from '@/components/primitives/MessageView';
+import RecordList from '@/components/shell/RecordList';
+import { ListPaneContext } from '@/context/listPane';
+import { useScreenInsets } from '@/context/screenInsets';
+import { CREDIT_COSTS } from '@/domain/jobs/costs';
+import { getRequiredUseTypes } from '@/domain/jobs/disclosures';
+import { MAX_VIDEO_RENDER_COUNT, MIN_VIDEO_RENDER_COUNT } from '@/domain/jobs/limits';
+import type { Version } from '@/domain/records/version';
+import { useCreateVideoJob } from '@/hooks/mutations/useCreateVideoJob';
+import { useVersionsQuery } from '@/hooks/queries/useVersionsQuery';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useEnsureCanGenerate } from '@/sheets/useEnsureCanGenerate';
+import { spacing } from '@/theme/tokens';
+import { joinDetails } from '@/util/text';
+
+import VideoRequestPanel from './VideoRequestPanel';
+
+const SIDE_PANEL_WIDTH = 360;
+const MIN_TILE_WIDTH = 220;
+
+const VideoMaker = ({ projectId }: { projectId: string }): ReactNode => {
+    const versions = useVersionsQuery(projectId);
+    const [sequence, setSequence] = useState<Version[]>([]);
+    const ensureCanGenerate = useEnsureCanGenerate();
+    const createVideoJob = useCreateVideoJob();
+    const goBack = useGoBack(`/projects/${projectId}?tab=videos`);
+    const { isLandscape, width } = useWindowLayout();
+    const { bottom } = useScreenInsets();
+
+    if (versions.data !== undefined && versions.data.length < MIN_VIDEO_RENDER_COUNT) {
+        const text = `Save at least ${MIN_VIDEO_RENDER_COUNT} renders in the Studio, then come back.`;
+        return <MessageView icon={Clapperboard} title="More renders needed" text={text} />;
+    }
+
+    const generateVideo = async (durationSeconds: number): Promise<void> => {
+        const useTypes = getRequiredUseTypes('video', sequence);
+        if (!(await ensureCanGenerate({ creditsCost: CREDIT_COSTS.video, useTypes }))) return;
+        const assetIds = sequence.map(({ assetId }) => assetId);
+        createVideoJob.mutate({ projectId, assetIds, durationSeconds }, { onSuccess: goBack });
+    };
+
+    const renderOption = (version: Version): ReactNode => {
+        const otherVersions = sequence.filter(({ id }) => id !== version.id);
+        const isSelected = otherVersions.length < sequence.length;
+        return (
+            <ImageOption
+                role="checkbox"
+                image={version.image}
+                label={`Version ${version.number}`}
+                badgeText={joinDetails(`v${version.number}`, version.note)}
+                isSelected={isSelected}
+                isDisabled={!isSelected && sequence.length === MAX_VIDEO_RENDER_COUNT}
+                onPress={() => setSequence(isSelected ? otherVersions : [...sequence, version])}
+                style={styles.option}
+            />
+        );
+    };
+
+    return (
+        <View style={[styles.maker, isLandscape && styles.sideBySide]}>
+            <View style={styles.maker}>
+                <ListPaneContext value={{ width: isLandscape ? width - SIDE_PANEL_WIDTH : width }}>
+                    <RecordList
+                        result={versions}
+                        minColumnWidth={MIN_TILE_WIDTH}
+                        skeletonStyle={styles.skeleton}
+                        renderItem={renderOption}
+                        empty={null}
+                    />
+                </ListPaneContext>
+            </View>
+            <View style={[isLandscape ? styles.sidePanel : styles.bottomPanel, { marginBottom: bottom }]}>
+                <VideoRequestPanel
+                    sequence={sequence}
+                    onChangeSequence={setSequence}
+                    isBusy={createVideoJob.isPending}
+                    onGenerate={generateVideo}
+                />
+            </View>
+        </View>
+    );
+};
+
+export default VideoMaker;
+
+const styles = StyleSheet.create({
+    maker: { flex: 1 },
+    sideBySide: { flexDirection: 'row' },
+    option: { width: '100%' },
+    skeleton: { aspectRatio: 4 / 3 },
+    sidePanel: { width: SIDE_PANEL_WIDTH, paddingVertical: spacing.md, paddingRight: spacing.md },
+    bottomPanel: { height: '42%', padding: spacing.md },
+});
