@@ -1,7 +1,9 @@
 import { useCallback, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-export type Size = { width: number; height: number };
+import type { Size } from '@/domain/fitSize';
+
+export type { Size };
 
 /** Returns a view's size, zero until it is measured, and the `onLayout` handler that measures it. */
 export const useMeasuredSize = (): [Size, (event: LayoutChangeEvent) => void] => {

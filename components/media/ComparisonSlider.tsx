@@ -7,6 +7,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import StatusBadge from '@/components/primitives/StatusBadge';
+import { fitSize } from '@/domain/fitSize';
 import type { StoredImage } from '@/domain/records/storedImage';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
@@ -29,9 +30,8 @@ const ComparisonSlider = ({
     afterLabel = 'After',
 }: ComparisonSliderProps): ReactNode => {
     const [bounds, measureBounds] = useMeasuredSize();
-    const scale = Math.min(bounds.width / after.width, bounds.height / after.height);
-    const width = after.width * scale;
-    const frameSize = { width, height: after.height * scale };
+    const frameSize = fitSize(after, bounds);
+    const { width } = frameSize;
     const position = useSharedValue(0.5);
 
     const drag = Gesture.Pan()

@@ -1,9 +1,9 @@
 import { DomainError } from '../errors/DomainError';
+import type { Size } from '../fitSize';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_SIDE_PX } from '../limits';
 import { MAX_PHOTO_MEGAPIXELS } from './limits';
 
 export type PhotoFormat = 'jpeg' | 'png' | 'heic';
-export type PixelSize = { width: number; height: number };
 
 export const PHOTO_HEADER_BYTE_COUNT = 12;
 
@@ -31,14 +31,14 @@ export const assertPhotoByteSize = (byteSize: number): void => {
     }
 };
 
-export const assertPhotoPixelCount = ({ width, height }: PixelSize): void => {
+export const assertPhotoPixelCount = ({ width, height }: Size): void => {
     if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) {
         throw new DomainError('photo_too_many_pixels', `${width}x${height} exceeds ${MAX_PHOTO_MEGAPIXELS} megapixels`);
     }
 };
 
 /** Scales the longest side down to the limit, and never enlarges. */
-export const getImportedSize = ({ width, height }: PixelSize): PixelSize => {
+export const getImportedSize = ({ width, height }: Size): Size => {
     const scale = Math.min(1, MAX_PHOTO_SIDE_PX / Math.max(width, height));
     return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 };

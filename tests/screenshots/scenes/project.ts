@@ -87,8 +87,9 @@ export const scenes = [
             await clickButton(page, 'Project options');
             await capture('options');
             await clickButton(page, 'Choose cover');
+            await capture('cover-renders');
             await page.getByRole('radio', { name: 'Photos' }).click();
-            await capture('cover');
+            await capture('cover-photos');
             await clickButton(page, 'Close');
             await clickButton(page, 'Project options');
             await clickButton(page, 'Delete project');
