@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/primitives/AppText';
 import InitialsAvatar from '@/components/primitives/InitialsAvatar';
-import RequestSummary from '@/components/studio/RequestSummary';
 import { getVersionName, isHeadingNote } from '@/domain/projects/versions';
 import type { Version } from '@/domain/records/version';
 import { useVersionQuery } from '@/hooks/queries/useVersionQuery';
@@ -40,7 +39,6 @@ const VersionDetails = ({ version }: { version: Version }): ReactNode => {
                     <AppText selectable>{version.prompt}</AppText>
                 </View>
             )}
-            <RequestSummary jobId={version.jobId} />
         </View>
     );
 };

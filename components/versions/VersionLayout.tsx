@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import ComparisonSlider from '@/components/media/ComparisonSlider';
+import RequestSummary from '@/components/studio/RequestSummary';
 import { useScreenInsets } from '@/context/screenInsets';
 import { getComparison } from '@/domain/projects/versions';
 import type { Version } from '@/domain/records/version';
@@ -32,6 +33,7 @@ const VersionLayout = ({ version, otherVersion, canRestore, onCompare }: Version
             <VersionDetails version={version} />
             <ComparisonPicker version={version} otherVersion={otherVersion} onChange={onCompare} />
             <VersionActions version={version} canRestore={canRestore} />
+            <RequestSummary jobId={version.jobId} />
         </View>
     );
 

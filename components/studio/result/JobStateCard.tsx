@@ -63,7 +63,8 @@ export default JobStateCard;
 
 const styles = StyleSheet.create({
     card: {
-        width: '90%',
+        width: '100%',
+        alignSelf: 'center',
         maxWidth: MAX_CARD_WIDTH,
         gap: spacing.lg,
         padding: spacing.xl,

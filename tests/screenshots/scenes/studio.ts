@@ -1,5 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
+import { MAX_MARK_COUNT } from '@/domain/marks/limits';
+import { EMPTY_DRAFT } from '@/domain/studio/draft';
+
 import { appBackend } from '../../support/backends';
 import { circleOnPhoto, dragPointer, locateOnPhoto } from '../../support/browser/canvas';
 import { clickButton } from '../../support/browser/devices';
@@ -16,6 +19,19 @@ const LONG_NAME =
     '🏛️ <b>Penthouse</b> & شقة على السطح مع إطلالة على البحر, with a winter garden, library and guest wing on two floors!!';
 
 const typePrompt = (page, text) => page.getByRole('textbox', { name: 'What should change?' }).fill(text);
+
+const writeDraftFile = (page, { userId, workspaceId, photo }, text) =>
+    page.evaluate(
+        ([path, content]) =>
+            new Promise((resolve) => {
+                indexedDB.open('lintel-files').addEventListener('success', ({ target: { result: database } }) => {
+                    const transaction = database.transaction('files', 'readwrite');
+                    transaction.objectStore('files').put(content, path);
+                    transaction.addEventListener('complete', () => resolve(null));
+                });
+            }),
+        [`users/${userId}/drafts/${workspaceId}/${photo.id}.json`, text],
+    );
 
 const finishJob = (user, jobId) =>
     runJob(user, jobId, { editImage: () => readFile('dev/seed/media/rooms/loft-proposal-1.jpg') });
@@ -102,6 +118,35 @@ export const scenes = [
         },
     },
     {
+        name: 'studio-drafts',
+        sizes: TABLETS,
+        createUser: () => createStudioUser(),
+        run: async ({ page, user, capture, goTo }) => {
+            const marks = Array.from({ length: MAX_MARK_COUNT }, (_, index) =>
+                buildMark('brush', [{ x: 700 + (index % 30) * 25, y: 700 + Math.floor(index / 30) * 25 }], 20),
+            );
+            const content = { assetId: user.photo.id, updatedAt: Date.now(), draft: { ...EMPTY_DRAFT, marks } };
+            await writeDraftFile(page, user, JSON.stringify({ formatVersion: 1, content }));
+            await goTo(`/studio/${user.photo.id}`);
+            await circleOnPhoto(page, SOFA);
+            await capture('mark-limit');
+
+            await writeDraftFile(page, user, 'damaged');
+            await page.reload();
+            await page.getByText("Draft didn't open").waitFor();
+            await capture('unreadable');
+            await clickButton(page, 'Start a new draft');
+            await page.getByRole('slider', { name: 'Brush size' }).hover();
+            await page.mouse.down();
+            await capture('brush-size');
+            await page.mouse.up();
+
+            await page.route('**/Listen/channel*', () => {});
+            await goTo('/studio/unanswered');
+            await capture('loading');
+        },
+    },
+    {
         name: 'studio-first-use',
         sizes: TABLETS,
         createUser: () => createStudioUser({ useTypes: [] }),
@@ -111,7 +156,7 @@ export const scenes = [
             await circleOnPhoto(page, SOFA);
             await typePrompt(page, 'A curved sofa in moss velvet');
             await clickButton(page, 'Generate · 1 credit');
-            await page.getByText(appBackend.aiProcessor.name).waitFor();
+            await page.getByRole('button', { name: 'Accept', disabled: false }).waitFor();
             await capture('consent');
         },
     },
