@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useRouter } from 'expo-router';
 import Palette from 'lucide-react-native/icons/palette';
@@ -8,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import ActionButton from '@/components/primitives/ActionButton';
 import MessageView from '@/components/primitives/MessageView';
+import SkeletonBlock from '@/components/primitives/SkeletonBlock';
 import DetailScreen from '@/components/shell/DetailScreen';
 import QueryStateView from '@/components/shell/QueryStateView';
 import ScrollPage from '@/components/shell/ScrollPage';
@@ -46,6 +48,14 @@ const MoodboardPage = ({ moodboard }: { moodboard: Moodboard }): ReactNode => {
     );
 };
 
+const MoodboardSkeleton = (): ReactNode => (
+    <ScrollPage>
+        <SkeletonBlock style={styles.collageSkeleton} />
+        <SkeletonBlock style={styles.sectionSkeleton} />
+        <SkeletonBlock style={styles.sectionSkeleton} />
+    </ScrollPage>
+);
+
 /** Opening the store also sends a draft that the owner left on this device. */
 const OwnerNotice = ({ moodboard }: { moodboard: LiveRecord<'moodboards'> }): ReactNode => {
     const store = useMoodboardEditorStore(moodboard).data;
@@ -80,9 +90,13 @@ const MoodboardScreen = ({ moodboardId }: { moodboardId: string }): ReactNode =>
     return (
         <DetailScreen title={moodboard?.title ?? 'Moodboard'} subtitle={project?.name} actions={actions}>
             {canEdit && <OwnerNotice moodboard={moodboard} />}
-            <QueryStateView result={result}>{(record) => <MoodboardPage moodboard={record} />}</QueryStateView>
+            <QueryStateView result={result} skeleton={<MoodboardSkeleton />}>
+                {(record) => <MoodboardPage moodboard={record} />}
+            </QueryStateView>
         </DetailScreen>
     );
 };
 
 export default MoodboardScreen;
+
+const styles = StyleSheet.create({ collageSkeleton: { aspectRatio: 1.5 }, sectionSkeleton: { aspectRatio: 4 } });

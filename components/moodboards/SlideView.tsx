@@ -26,6 +26,7 @@ const getPosition = ({ x, y, width, height }: Frame, scale: number): ViewStyle =
     height: height * scale,
 });
 
+/** Line breaks become spaces, as they do in the PDF, because the layout reserves no lines for them. */
 const SlideText = ({ paragraph, scale }: { paragraph: SlideParagraph; scale: number }): ReactNode => {
     const { fontSize, lineHeight, isHeading, isMuted } = SLIDE_TEXT_STYLES[paragraph.styleName];
     return (
@@ -37,7 +38,7 @@ const SlideText = ({ paragraph, scale }: { paragraph: SlideParagraph; scale: num
             selectable={false}
             style={{ fontSize: fontSize * scale, lineHeight: lineHeight * scale }}
         >
-            {paragraph.text}
+            {paragraph.text.replace(/\s+/g, ' ')}
         </AppText>
     );
 };

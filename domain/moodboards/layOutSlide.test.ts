@@ -36,6 +36,13 @@ test('keeps a landscape photo wider than high on a portrait slide', () => {
     expect(frame.width).toBeGreaterThan(frame.height);
 });
 
+test('reserves more lines for Japanese than for as many Latin characters', () => {
+    const countLines = (caption) =>
+        layOutSlide(buildSlide('s', { caption }), [], LANDSCAPE_SLIDE_SIZE)[0].paragraphs[0].maxLineCount;
+
+    expect(countLines('木'.repeat(60))).toBeGreaterThan(countLines('a'.repeat(60)));
+});
+
 test('keeps every picture inside the slide for any layout, item count and text', () => {
     const slideArbitrary = fc.record({
         layout: fc.constantFrom(...slideLayoutSchema.options),

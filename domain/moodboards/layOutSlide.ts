@@ -42,7 +42,9 @@ const MAX_SHORT_TITLE_LENGTH = 36;
 const MAX_SHORT_WORD_LENGTH = 10;
 const MAX_FULL_IMAGE_CROP = 1.8;
 /** A generous estimate of a character's width, as a fraction of the font size. */
-const CHARACTER_WIDTH = { heading: 0.75, body: 0.55 };
+const CHARACTER_WIDTH = { heading: 0.75, body: 0.55, fullWidth: 1.1 };
+/** Chinese, Japanese and Korean characters and emoji start here. */
+const FIRST_FULL_WIDTH_CHARACTER = '\u2E80';
 
 /** `maxCrop` is null where every cell is filled, whatever that crops. */
 type CellShape = GridShape & { maxCrop: number | null };
@@ -57,7 +59,10 @@ const CELL_SHAPES: Record<Exclude<SlideLayout, 'title' | 'image'>, CellShape> = 
 const createParagraph = (text: string, styleName: SlideParagraph['styleName'], width: number): SlideParagraph[] => {
     if (text.trim() === '') return [];
     const { fontSize, isHeading } = SLIDE_TEXT_STYLES[styleName];
-    const textWidth = text.length * fontSize * CHARACTER_WIDTH[isHeading ? 'heading' : 'body'];
+    const narrowWidth = isHeading ? CHARACTER_WIDTH.heading : CHARACTER_WIDTH.body;
+    const getCharacterWidth = (character: string): number =>
+        character >= FIRST_FULL_WIDTH_CHARACTER ? CHARACTER_WIDTH.fullWidth : narrowWidth;
+    const textWidth = fontSize * sumBy([...text], getCharacterWidth);
     return [{ text, styleName, maxLineCount: Math.ceil(textWidth / width) }];
 };
 

@@ -1,7 +1,6 @@
 import { useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useRouter } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -23,6 +22,7 @@ import { spacing } from '@/theme/tokens';
 import { showErrorToast } from '@/util/toasts';
 
 import MoodboardMenuButton from '../MoodboardMenuButton';
+import Slideshow from '../Slideshow';
 import BoardPanes from './BoardPanes';
 import { EditorContext, type Editor } from './editorContext';
 import SaveProblemNotice from './SaveProblemNotice';
@@ -35,7 +35,6 @@ const MODE_OPTIONS = [
 ] as const;
 
 const MoodboardEditor = ({ moodboard, store }: { moodboard: Moodboard; store: EditorStore }): ReactNode => {
-    const router = useRouter();
     const goBack = useGoBack(`/moodboards/${moodboard.id}`);
     const { isWide } = useWindowLayout();
     const { history, status } = useSyncExternalStore(store.subscribe, store.getState);
@@ -43,6 +42,7 @@ const MoodboardEditor = ({ moodboard, store }: { moodboard: Moodboard; store: Ed
     const itemImport = useImportMoodboardItems(moodboard, store);
     const keyboardScopeRef = useRef<KeyboardScopeHandle>(null);
     const [mode, setMode] = useState<'board' | 'slides'>('board');
+    const [isPresenting, setIsPresenting] = useState(false);
     const [requestedId, setRequestedId] = useState<string | null>(null);
 
     const content = history.present;
@@ -67,10 +67,10 @@ const MoodboardEditor = ({ moodboard, store }: { moodboard: Moodboard; store: Ed
         // The focused control can go with the selection, and the undo shortcut needs the focus.
         keyboardScopeRef.current?.focus();
     };
-    const startPresentation = (): void => {
-        void store.saveNow();
-        router.push(`/moodboards/${moodboard.id}/present`);
-    };
+
+    // The presentation route shows the saved board. This one also shows changes that are not saved yet.
+    if (isPresenting && slides.length > 0)
+        return <Slideshow {...content} initialIndex={0} onClose={() => setIsPresenting(false)} />;
 
     const shortcuts = {
         'mod+z': store.undo,
@@ -78,7 +78,7 @@ const MoodboardEditor = ({ moodboard, store }: { moodboard: Moodboard; store: Ed
         'mod+y': store.redo,
         delete: removeSelection,
         backspace: removeSelection,
-        escape: () => setRequestedId(null),
+        ...(mode === 'board' && { escape: () => setRequestedId(null) }),
     };
     const toolbar = (
         <View style={[styles.toolbar, !isWide && styles.toolbarBelowTitle]}>
@@ -87,7 +87,12 @@ const MoodboardEditor = ({ moodboard, store }: { moodboard: Moodboard; store: Ed
             <IconButton label="Redo" icon={Redo2} isDisabled={history.future.length === 0} onPress={store.redo} />
             <OptionPicker label="View" options={MODE_OPTIONS} value={mode} onChange={setMode} />
             <MoodboardMenuButton moodboard={{ ...moodboard, ...content }} canDuplicate={status === 'saved'} />
-            <ActionButton label="Present" icon={Play} isDisabled={slides.length === 0} onPress={startPresentation} />
+            <ActionButton
+                label="Present"
+                icon={Play}
+                isDisabled={slides.length === 0}
+                onPress={() => setIsPresenting(true)}
+            />
         </View>
     );
 

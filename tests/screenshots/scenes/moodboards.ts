@@ -101,6 +101,21 @@ export const scenes = [
         },
     },
     {
+        name: 'moodboards-loading',
+        sizes: ['phone', 'tablet'],
+        run: async ({ page, capture, goTo }) => {
+            await getButton(page, 'Canal Street Loft').waitFor();
+            await page.route('**/Listen/channel*', () => {});
+            await page.getByRole('tab', { name: 'Moodboards' }).click();
+            await capture('grid');
+            await goTo('/moodboards/warm-minimal');
+            await page.getByRole('heading', { name: 'Moodboard', exact: true }).waitFor();
+            await capture('board');
+            await page.context().setOffline(true);
+            await capture('offline');
+        },
+    },
+    {
         name: 'moodboards-long-texts',
         sizes: ['smallPhone', 'web'],
         createUser: createOwnerWithLongTexts,
@@ -156,6 +171,13 @@ export const scenes = [
             await capture('no-slides');
             await clickButton(page, 'Create presentation');
             await capture('generated');
+            await clickButton(page, 'Add slide');
+            await page.getByRole('radio', { name: 'Pair' }).click();
+            await dragOver(page, getButton(page, 'Slide 2'), getButton(page, 'Slide 4'));
+            await capture('slide-dragging');
+            await page.mouse.up();
+            await clickButton(page, 'Present');
+            await capture('presenting');
         },
     },
     {
@@ -199,7 +221,7 @@ export const scenes = [
             await page.getByRole('heading', { name: 'Warm minimal copy' }).waitFor();
             await clickButton(page, 'Board actions');
             await clickButton(page, 'Delete');
-            await page.getByText('go for everyone').last().waitFor();
+            await page.getByRole('heading', { name: /^Delete/ }).waitFor();
             await capture('delete');
             await clickButton(page, 'Delete');
             await getButton(page, 'New moodboard').waitFor();
