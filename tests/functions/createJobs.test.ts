@@ -19,21 +19,17 @@ import {
     queueImageJob,
     runJob,
 } from '../support/fixtures/jobs';
-import { buildOwnedFields, createPhoto, createProject } from '../support/fixtures/projects';
+import { createMoodboard } from '../support/fixtures/moodboards';
+import { createPhoto, createProject } from '../support/fixtures/projects';
+import { buildImageItem } from '../support/moodboardBuilders';
 import { runOperationAs } from '../support/runOperationAs';
 
-const createMaterialBoard = async (owner, image) => {
-    const item = { id: 'velvet', type: 'material', label: 'Moss velvet', ref: null, columnSpan: 1, rowSpan: 1 };
-    const board = {
-        ...buildOwnedFields(owner),
-        title: 'Board',
-        projectId: null,
-        revision: 0,
-        updatedAt: Date.now(),
-        slides: [],
-        items: [{ ...item, image: pickStoredImage(image), palette: [] }],
-    };
-    await saveRecords(owner.backend, 'moodboards', [board]);
+const createMaterialBoard = async (owner, photo) => {
+    const board = await createMoodboard(owner);
+    const input = { moodboardId: board.id, source: { kind: 'asset', assetId: photo.id } };
+    const storedImage = await runOperationAs(owner, 'storeMoodboardImage', input, { deviceClass: 'web' });
+    const item = buildImageItem('velvet', { ...storedImage, type: 'material', label: 'Moss velvet' });
+    await createMoodboard(owner, { ...board, items: [item] });
     return { type: 'moodboardItem', moodboardId: board.id, itemId: item.id };
 };
 
