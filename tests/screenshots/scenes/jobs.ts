@@ -76,7 +76,7 @@ export const scenes = [
         run: async ({ page, goTo, capture }) => {
             await goTo('/queue');
             await clickButton(page, 'Retry');
-            await page.getByText(appBackend.aiProcessor.name).last().waitFor();
+            await page.getByRole('button', { name: 'Accept', disabled: false }).waitFor();
             await capture('consent');
         },
     },

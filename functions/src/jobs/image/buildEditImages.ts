@@ -7,7 +7,7 @@ import { renderArrowsSvg } from '@/domain/marks/marksSvg';
 import type { ImageEditRequest } from '../../ai/AiProcessor';
 import { loadSharp } from '../../media/loadSharp';
 import { openMask, rasterizeMask, type Mask } from './masks';
-import { limitSize, openRgb, type RgbImage } from './rgbImage';
+import { decodeRgb, limitSize, openRgb, type RgbImage } from './rgbImage';
 
 const MAX_REQUEST_SIDE_PX = 2048;
 const JPEG_QUALITY = 92;
@@ -40,14 +40,13 @@ const buildArrowLayer = async (marks: Mark[], crop: CropRectangle, size: ImageSi
 /** What the processor is sent: the cropped `source`, its mask, and a copy with the marks drawn on it. */
 export const buildEditImages = async (source: RgbImage, marks: Mark[], crop: CropRectangle): Promise<EditImages> => {
     const size = limitSize(crop, MAX_REQUEST_SIDE_PX);
+    const [scaledSource, mask] = await Promise.all([
+        decodeRgb((await openRgb(source)).resize({ ...size, fit: 'fill' })),
+        hasBrushMarks(marks) ? rasterizeMask(marks, crop, size) : null,
+    ]);
     const encodeSource = async (layers: OverlayOptions[]): Promise<Buffer> =>
-        (await openRgb(source))
-            .resize({ ...size, fit: 'fill' })
-            .composite(layers)
-            .jpeg({ quality: JPEG_QUALITY })
-            .toBuffer();
+        (await openRgb(scaledSource)).composite(layers).jpeg({ quality: JPEG_QUALITY }).toBuffer();
 
-    const mask = hasBrushMarks(marks) ? await rasterizeMask(marks, crop, size) : null;
     const layers = await Promise.all([
         ...(mask === null ? [] : [buildTintLayer(mask)]),
         ...(marks.some(({ kind }) => kind === 'arrow') ? [buildArrowLayer(marks, crop, size)] : []),
