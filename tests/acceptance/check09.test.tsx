@@ -11,10 +11,11 @@ test('check 9: withdrawing image consent under Privacy and AI cancels the queued
     renderApp(await createTestDevice({ deviceClass: 'tablet', user: owner }), '/account');
 
     await press('Privacy and AI');
-    fireEvent(await screen.findByRole('switch', { name: 'Image generation', checked: true }), 'valueChange', false);
+    await screen.findByText(/^Allowed since/);
+    fireEvent(screen.getByRole('switch', { name: 'Image generation' }), 'valueChange', false);
     await press('Withdraw');
 
-    expect(await screen.findByRole('switch', { name: 'Image generation', checked: false })).toBeOnTheScreen();
+    expect(await screen.findByText(/^Withdrawn on/)).toBeOnTheScreen();
     await waitFor(async () => expect((await getJob(owner, jobId)).status).toBe('canceled'));
     expect(await getLedgerDeltas(owner)).toEqual([3, -1, 1]);
 });
