@@ -5,9 +5,9 @@ import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 
-import LinkResumer from '@/components/shell/LinkResumer';
 import ToastHost from '@/components/shell/ToastHost';
 import { useAuth } from '@/context/auth';
+import { PendingLinkProvider } from '@/context/pendingLink';
 import { FONT_SOURCES } from '@/theme/fonts';
 import { colors } from '@/theme/tokens';
 
@@ -30,17 +30,18 @@ const RootLayout = (): ReactNode => {
     return (
         <ThemeProvider value={NAVIGATION_THEME}>
             <StatusBar style="light" />
-            <Stack screenOptions={{ headerShown: false }}>
-                <Stack.Protected guard={userId !== null}>
-                    <Stack.Screen name="(app)" />
-                </Stack.Protected>
-                <Stack.Protected guard={userId === null}>
-                    <Stack.Screen name="sign-in" />
-                    <Stack.Screen name="create-account" />
-                    <Stack.Screen name="reset-password" />
-                </Stack.Protected>
-            </Stack>
-            <LinkResumer />
+            <PendingLinkProvider>
+                <Stack screenOptions={{ headerShown: false }}>
+                    <Stack.Protected guard={userId !== null}>
+                        <Stack.Screen name="(app)" />
+                    </Stack.Protected>
+                    <Stack.Protected guard={userId === null}>
+                        <Stack.Screen name="sign-in" />
+                        <Stack.Screen name="create-account" />
+                        <Stack.Screen name="reset-password" />
+                    </Stack.Protected>
+                </Stack>
+            </PendingLinkProvider>
             <ToastHost />
         </ThemeProvider>
     );

@@ -6,6 +6,7 @@ import WorkspaceGate from '@/components/shell/WorkspaceGate';
 import { useAuth } from '@/context/auth';
 import { ConnectionProvider } from '@/context/connection';
 import { LiveQueryProvider } from '@/context/liveQueries';
+import { useOpenPendingLink } from '@/context/pendingLink';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { usePurchaseWatcher } from '@/hooks/usePurchaseWatcher';
 
@@ -17,6 +18,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 /** Keyed by workspace, so that no screen or state survives a switch. */
 const WorkspaceStack = (): ReactNode => {
     const { workspaceId } = useCurrentWorkspace();
+    useOpenPendingLink();
     usePurchaseWatcher();
     return <Stack key={workspaceId} screenOptions={SCREEN_OPTIONS} />;
 };
