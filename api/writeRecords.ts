@@ -1,4 +1,4 @@
-import { doc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
+import { doc, getDocFromServer, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
 
 import type { CollectionName, RecordOf } from '@/domain/collections';
 import type { Backend } from '@/services/types';
@@ -14,16 +14,20 @@ export const getWriteTag = ({ deviceClass }: Backend): Record<string, unknown> =
 });
 
 /** Settles only when the server answers. Until then Firestore keeps the write queued and lists show it as saving. */
-export const createRecord = <Name extends CollectionName>(
+export const createRecord = async <Name extends CollectionName>(
     backend: Backend,
     collectionName: Name,
     { id, ...fields }: RecordFields<Name>,
-): Promise<void> =>
-    setDoc(doc(backend.firebase.firestore, collectionName, id), {
-        ...fields,
-        ...getWriteTag(backend),
-        createdAt: serverTimestamp(),
-    }).catch(throwDomainError);
+): Promise<void> => {
+    const reference = doc(backend.firebase.firestore, collectionName, id);
+    try {
+        await setDoc(reference, { ...fields, ...getWriteTag(backend), createdAt: serverTimestamp() });
+    } catch (error) {
+        // After a lost reply Firestore sends the write again, and the rules refuse it as a change of `createdAt`.
+        const snapshot = await getDocFromServer(reference).catch(() => null);
+        if (!snapshot?.exists()) throwDomainError(error);
+    }
+};
 
 export const updateRecord = <Name extends CollectionName>(
     backend: Backend,

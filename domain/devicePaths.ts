@@ -14,6 +14,8 @@ export const getWorkspaceCachesDirectory = (userId: string): string => `${getCac
 export const getWorkspaceCacheDirectory = ({ userId, workspaceId }: WorkspaceScope): string =>
     `${getWorkspaceCachesDirectory(userId)}/${workspaceId}`;
 
-/** Where media that the user keeps on the device is stored. */
+export const getKeptMediaDirectory = (scope: WorkspaceScope): string => `${getWorkspaceCacheDirectory(scope)}/media`;
+
+/** Where media that the user keeps on the device is stored. The directory is flat, so one listing finds unused files. */
 export const getKeptMediaPath = (scope: WorkspaceScope, storageKey: string): string =>
-    `${getWorkspaceCacheDirectory(scope)}/media/${storageKey}`;
+    `${getKeptMediaDirectory(scope)}/${storageKey.replaceAll('/', '~')}`;

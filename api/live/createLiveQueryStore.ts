@@ -68,7 +68,9 @@ export const createLiveQueryStore = (scope: LiveQueryScope & { firestore: Firest
         const state = await queryClient.ensureQueryData(options);
         const page = mergePages(query, serverPage, state.page);
         queryClient.setQueryData<LiveState<Name>>(options.queryKey, { ...state, page, error: null });
-        await writeDeviceFile(deviceStorage, getQueryFile(userId, query), page);
+        if (!page.records.some(({ isSaving }) => isSaving)) {
+            await writeDeviceFile(deviceStorage, getQueryFile(userId, query), page);
+        }
         return serverPage.records;
     };
 

@@ -54,7 +54,8 @@ const createDocumentPage = <Name extends CollectionName>(
     snapshot: DocumentSnapshot,
 ): RecordPage<Name> => {
     const isInScope = workspaceId === null || (snapshot.get('workspaceId') ?? workspaceId) === workspaceId;
-    return { records: isInScope ? parseDocument(collectionName, snapshot) : [], isComplete: true };
+    const records = isInScope ? parseDocument(collectionName, snapshot) : [];
+    return { records, isComplete: true, receivedAt: Date.now() };
 };
 
 const buildListQuery = <Name extends CollectionName>(firestore: Firestore, query: ListQuery<Name>): Query => {
@@ -96,7 +97,7 @@ export const subscribeToRecords = <Name extends CollectionName>(
                 else parsedById.set(document.id, parseDocument(query.collectionName, document));
             }
             const records = snapshot.docs.flatMap(({ id }) => parsedById.get(id) ?? []);
-            onPage({ records, isComplete: snapshot.size !== query.limit }, snapshot.metadata);
+            onPage({ records, isComplete: snapshot.size !== query.limit, receivedAt: Date.now() }, snapshot.metadata);
         },
         reportError,
     );
@@ -115,5 +116,6 @@ export const fetchRecords = async <Name extends CollectionName>(
     return {
         records: docs.flatMap((document) => parseDocument(query.collectionName, document)),
         isComplete: size !== query.limit,
+        receivedAt: Date.now(),
     };
 };

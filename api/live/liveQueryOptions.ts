@@ -6,7 +6,7 @@ import type { DeviceStorage } from '@/services/types';
 
 import { readCacheFile } from '../deviceFiles';
 import { getQueryFile } from './queryFile';
-import { getQueryName, type LiveRecord, type RecordPage, type RecordQuery } from './recordQuery';
+import { getQueryName, type RecordPage, type RecordQuery } from './recordQuery';
 
 /** How long a result stays in memory after its last screen closes. Its file reloads it after that. */
 const MEMORY_RETENTION_MS = 15_000;
@@ -40,13 +40,3 @@ export const getLiveQueryOptions = <Name extends CollectionName>(
         gcTime: MEMORY_RETENTION_MS,
         structuralSharing: false,
     });
-
-/** Finds a record in any loaded list, so that its detail screen opens at once, and offline. */
-export const findLoadedRecord = <Name extends CollectionName>(
-    { queryClient, userId }: LiveQueryScope,
-    { collectionName, workspaceId, id }: { collectionName: Name; workspaceId: string | null; id: string },
-): LiveRecord<Name> | undefined =>
-    queryClient
-        .getQueriesData<LiveState<Name>>({ queryKey: [...getScopeKey(userId, workspaceId), 'live', collectionName] })
-        .flatMap(([, state]) => state?.page?.records ?? [])
-        .find((record) => record.id === id);

@@ -1,3 +1,5 @@
+import { unionBy } from 'es-toolkit';
+
 import type { CollectionName } from '@/domain/collections';
 
 import type { LiveRecord, RecordPage, RecordQuery } from './recordQuery';
@@ -17,5 +19,16 @@ export const mergePages = <Name extends CollectionName>(
     const olderRecords = knownPage.records.filter(
         (record) => !pageIds.has(record.id) && getSortValue(record) <= getSortValue(lastRecord),
     );
-    return { records: [...page.records, ...olderRecords], isComplete: false };
+    const tail = { startIndex: page.records.length, receivedAt: (knownPage.tail ?? knownPage).receivedAt };
+    return { ...page, records: [...page.records, ...olderRecords], tail };
+};
+
+/** Copies the records with an unanswered write from `localPage`, which is otherwise unreliable, into `knownPage`. */
+export const mergeSavingRecords = <Name extends CollectionName>(
+    localPage: RecordPage<Name>,
+    knownPage: RecordPage<Name>,
+): RecordPage<Name> => {
+    const savingRecords = localPage.records.filter(({ isSaving }) => isSaving);
+    if (savingRecords.length === 0) return knownPage;
+    return { ...knownPage, records: unionBy(savingRecords, knownPage.records, ({ id }) => id) };
 };

@@ -22,8 +22,15 @@ export type RecordQuery<Name extends CollectionName> = DocumentQuery<Name> | Lis
 /** `isSaving` is true while the record has a write that the server has not answered. */
 export type LiveRecord<Name extends CollectionName> = RecordOf<Name> & { isSaving?: boolean };
 
-/** `isComplete` is false when a limit may have cut the list short. */
-export type RecordPage<Name extends CollectionName> = { records: LiveRecord<Name>[]; isComplete: boolean };
+export type RecordPage<Name extends CollectionName> = {
+    records: LiveRecord<Name>[];
+    /** False when a limit may have cut the list short. */
+    isComplete: boolean;
+    /** When this device received the page. It decides between two copies of one record. */
+    receivedAt: number;
+    /** The records from `startIndex` on were merged in from an earlier page. */
+    tail?: { startIndex: number; receivedAt: number };
+};
 
 /** Names a query within its scope, as a file name. The limit is left out, so all pages of a list share one cache. */
 export const getQueryName = <Name extends CollectionName>(query: RecordQuery<Name>): string => {

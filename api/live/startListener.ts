@@ -5,7 +5,7 @@ import type { CollectionName } from '@/domain/collections';
 import { writeCacheFile } from '../deviceFiles';
 import { subscribeToRecords } from './firestoreRecords';
 import { getLiveQueryOptions, type LiveQueryScope, type LiveState } from './liveQueryOptions';
-import { mergePages } from './mergePages';
+import { mergePages, mergeSavingRecords } from './mergePages';
 import { getQueryFile } from './queryFile';
 import type { RecordQuery } from './recordQuery';
 
@@ -29,7 +29,10 @@ export const startListener = <Name extends CollectionName>(
     const unsubscribe = subscribeToRecords(firestore, query, {
         onPage: (serverPage, { fromCache, hasPendingWrites }) =>
             updateState((state) => {
-                // Offline, Firestore answers from its empty memory cache. That says nothing about the data.
+                // Offline, Firestore answers from its memory cache, which is reliable only about this device's writes.
+                if (fromCache && hasPendingWrites && state.page !== null) {
+                    return { ...state, page: mergeSavingRecords(serverPage, state.page), isConfirmed: false };
+                }
                 if (fromCache) return state.isConfirmed ? { ...state, isConfirmed: false } : state;
 
                 const page = mergePages(query, serverPage, state.page);

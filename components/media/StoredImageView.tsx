@@ -1,11 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp } from 'react-native';
 
 import { Image, type ImageStyle } from 'expo-image';
 
-import { useIsOffline } from '@/context/connection';
 import { getImageKey, type ImageVariant, type StoredImage } from '@/domain/records/storedImage';
 import { useImageUriQuery } from '@/hooks/queries/useImageUriQuery';
+import { useRetryOnReconnect } from '@/hooks/useRetryOnReconnect';
 import { colors, MOTION_DURATION_MS } from '@/theme/tokens';
 
 type StoredImageViewProps = {
@@ -29,16 +29,19 @@ const StoredImageView = ({
     isOverlay = false,
     style,
 }: StoredImageViewProps): ReactNode => {
-    const isOffline = useIsOffline();
     const storageKey = getImageKey(image, variant);
-    const { data: uri, failureCount, isError, refetch } = useImageUriQuery(storageKey);
-    const thumbnailUri = useImageUriQuery(image.thumbnailKey, { isEnabled: failureCount > 0 }).data;
-    const fallbackSource = thumbnailUri ? { uri: thumbnailUri, cacheKey: image.thumbnailKey } : null;
+    const { data: resolvedUri, failureCount, isError, refetch } = useImageUriQuery(storageKey);
+    const [failedUri, setFailedUri] = useState<string | null>(null);
+    const hasDownloadFailed = resolvedUri === failedUri;
+    const uri = hasDownloadFailed ? undefined : resolvedUri;
+    const thumbnailUri = useImageUriQuery(image.thumbnailKey, {
+        isEnabled: failureCount > 0 || hasDownloadFailed,
+    }).data;
+    const fallbackSource =
+        thumbnailUri && thumbnailUri !== failedUri ? { uri: thumbnailUri, cacheKey: image.thumbnailKey } : null;
 
-    const hasFailedOffline = isError && isOffline;
-    useEffect(() => {
-        if (hasFailedOffline) return () => void refetch();
-    }, [hasFailedOffline, refetch]);
+    const retryLoad = useCallback(() => void refetch().then(() => setFailedUri(null)), [refetch]);
+    useRetryOnReconnect(isError || hasDownloadFailed, retryLoad);
 
     if (isOverlay && !uri) return null;
 
@@ -53,6 +56,7 @@ const StoredImageView = ({
             accessible={label !== undefined}
             accessibilityLabel={label ?? ''}
             draggable={false}
+            onError={() => setFailedUri(resolvedUri ?? null)}
             style={[contentFit === 'cover' && styles.surface, style]}
         />
     );

@@ -23,13 +23,13 @@ type QueryStateViewProps<Data> = {
 /** The one way to show a query that is loading, failed, unavailable offline, or whose record no longer exists. */
 const QueryStateView = <Data,>({ result, skeleton, children }: QueryStateViewProps<Data>): ReactNode => {
     const isOffline = useIsOffline();
-    const { data, error, refresh } = result;
+    const { data, error, isReadingDevice = false, refresh } = result;
 
     if (data === null) {
         return <MessageView icon={SearchX} title="No longer here" text="It was deleted, or is in another workspace." />;
     }
     if (data !== undefined) return children?.(data);
-    if (isOffline) {
+    if (isOffline && !isReadingDevice) {
         const text = "This isn't on your device yet. It will appear when you're back online.";
         return <MessageView icon={WifiOff} title="Needs internet" text={text} />;
     }

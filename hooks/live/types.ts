@@ -4,6 +4,8 @@ export type QueryResult<Data> = {
     /** Undefined while nothing is known, from the device or the server. */
     data: Data | undefined;
     error: Error | null;
+    /** True while the device's files are being read, so it is too early to say that the device has no copy. */
+    isReadingDevice?: boolean;
     refresh: () => Promise<void>;
 };
 

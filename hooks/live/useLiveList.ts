@@ -15,5 +15,6 @@ export const useLiveList = <Name extends CollectionName>(
     const records = state?.page?.records;
     const limit = query?.limit;
     const data = useMemo(() => records?.slice(0, limit), [records, limit]);
-    return { data, error: state?.error ?? null, refresh: useRefresh(query) };
+    const isReadingDevice = query !== null && state === undefined;
+    return { data, error: state?.error ?? null, isReadingDevice, refresh: useRefresh(query) };
 };
