@@ -1,3 +1,5 @@
+import { BYTES_PER_MEGABYTE } from '@/domain/limits';
+
 const numberFormat = new Intl.NumberFormat('en-US');
 
 export const formatNumber = (value: number): string => numberFormat.format(value);
@@ -5,6 +7,13 @@ export const formatNumber = (value: number): string => numberFormat.format(value
 /** "1 credit", "1,200 credits". */
 export const formatCount = (count: number, singular: string, plural = `${singular}s`): string =>
     `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+
+/** "0.3 MB", "48 MB", "1.2 GB". */
+export const formatByteSize = (byteSize: number): string => {
+    const megabytes = Math.max(0.1, byteSize / BYTES_PER_MEGABYTE);
+    if (megabytes >= 1000) return `${(megabytes / 1024).toFixed(1)} GB`;
+    return `${megabytes.toFixed(megabytes < 10 ? 1 : 0)} MB`;
+};
 
 /** Joins the parts of a subtitle with a middle dot, leaving out absent ones. */
 export const joinDetails = (...parts: (string | null | undefined | false)[]): string =>

@@ -26,6 +26,8 @@ export type LiveQueryStore = LiveQueryScope & {
     retain<Name extends CollectionName>(query: RecordQuery<Name>): () => void;
     /** Reads `query` from the server into memory and its device file. */
     download<Name extends CollectionName>(query: RecordQuery<Name>): Promise<LiveRecord<Name>[]>;
+    /** Like `download`, but the device's copy is enough when there is one. */
+    load<Name extends CollectionName>(query: RecordQuery<Name>): Promise<LiveRecord<Name>[]>;
     /** Freezes every result until `restartListeners`. */
     pauseListeners(): void;
     /** Starts every listener anew, which also revives one that an error ended. */
@@ -80,6 +82,8 @@ export const createLiveQueryStore = (scope: LiveQueryScope & { firestore: Firest
         userId,
         retain,
         download,
+        load: async (query) =>
+            (await queryClient.ensureQueryData(getLiveQueryOptions(scope, query))).page?.records ?? download(query),
         pauseListeners: () => listeners.forEach((listener) => listener.stop()),
         restartListeners: () =>
             listeners.forEach((listener) => {

@@ -1,5 +1,7 @@
 import type { CollectionName, RecordFilters, RecordOf } from '@/domain/collections';
 
+export const FIRST_PAGE_SIZE = 24;
+
 type QueryScope<Name extends CollectionName> = {
     collectionName: Name;
     /** The workspace that the records belong to, or null for records of the account. A list filters on it. */

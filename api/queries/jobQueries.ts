@@ -39,6 +39,12 @@ export const getJobRequestQuery = (workspaceId: string, requestId: string): Docu
     id: requestId,
 });
 
+export const getProjectJobRequestsQuery = ({ workspaceId, projectId }: ProjectScope): ListQuery<'jobRequests'> => ({
+    collectionName: 'jobRequests',
+    workspaceId,
+    filters: { projectId },
+});
+
 export const getConsentsQuery = (userId: string): ListQuery<'consents'> => ({
     collectionName: 'consents',
     workspaceId: null,

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
 import { Stack } from 'expo-router';
 
+import BackgroundSync from '@/components/shell/BackgroundSync';
 import WorkspaceGate from '@/components/shell/WorkspaceGate';
 import { useAuth } from '@/context/auth';
 import { ConnectionProvider } from '@/context/connection';
@@ -20,7 +21,12 @@ const WorkspaceStack = (): ReactNode => {
     const { workspaceId } = useCurrentWorkspace();
     useOpenPendingLink();
     usePurchaseWatcher();
-    return <Stack key={workspaceId} screenOptions={SCREEN_OPTIONS} />;
+    return (
+        <Fragment key={workspaceId}>
+            <Stack screenOptions={SCREEN_OPTIONS} />
+            <BackgroundSync />
+        </Fragment>
+    );
 };
 
 const SignedInLayout = (): ReactNode => {

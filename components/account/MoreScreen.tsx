@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 
 import Activity from 'lucide-react-native/icons/activity';
 import Building from 'lucide-react-native/icons/building';
-import Download from 'lucide-react-native/icons/download';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import User from 'lucide-react-native/icons/user';
 
 import QueueLinkRow from '@/components/activity/QueueLinkRow';
 import RecentActivity from '@/components/activity/RecentActivity';
+import KeptItemsLinkRow from '@/components/keptItems/KeptItemsLinkRow';
 import LinkRow from '@/components/primitives/LinkRow';
 import RowGroup from '@/components/primitives/RowGroup';
 import PageHeading from '@/components/shell/PageHeading';
@@ -37,7 +37,7 @@ const MoreScreen = (): ReactNode => {
                     <RowGroup>
                         <LinkRow label="Account" icon={User} href="/account" />
                         <LinkRow label="Credits and plan" icon={Sparkles} href="/account/credits" />
-                        <LinkRow label="On this device" icon={Download} href="/on-this-device" />
+                        <KeptItemsLinkRow />
                     </RowGroup>
                     <RowGroup>
                         <SignOutRow />

@@ -7,6 +7,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import KeepButton from '@/components/keptItems/KeepButton';
 import ActionButton from '@/components/primitives/ActionButton';
 import MessageView from '@/components/primitives/MessageView';
 import SkeletonBlock from '@/components/primitives/SkeletonBlock';
@@ -14,6 +15,7 @@ import DetailScreen from '@/components/shell/DetailScreen';
 import QueryStateView from '@/components/shell/QueryStateView';
 import ScrollPage from '@/components/shell/ScrollPage';
 import { useCurrentWorkspace } from '@/context/workspace';
+import { summarizeMoodboard } from '@/domain/keptItems';
 import { canChangeRecord, hasPermission } from '@/domain/permissions';
 import type { Moodboard } from '@/domain/records/moodboard';
 import type { LiveRecord } from '@/hooks/live/types';
@@ -73,6 +75,7 @@ const MoodboardScreen = ({ moodboardId }: { moodboardId: string }): ReactNode =>
 
     const actions = moodboard && (
         <>
+            <KeepButton item={summarizeMoodboard(moodboard)} />
             {hasPermission(actor, 'editMoodboards') && <MoodboardMenuButton moodboard={moodboard} />}
             {canEdit && (
                 <ActionButton

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useRouter } from 'expo-router';
 
+import KeptBadge from '@/components/keptItems/KeptBadge';
 import AppText from '@/components/primitives/AppText';
 import PressableSurface from '@/components/primitives/PressableSurface';
 import { groupItems } from '@/domain/moodboards/items';
@@ -33,6 +34,9 @@ const MoodboardTile = ({ moodboard }: { moodboard: LiveRecord<'moodboards'> }): 
             style={styles.tile}
         >
             <MoodboardCover items={items} />
+            <View style={styles.badge}>
+                <KeptBadge collectionName="moodboards" id={id} />
+            </View>
             <View style={styles.caption}>
                 <View style={styles.names}>
                     <AppText variant="headline" numberOfLines={1}>
@@ -56,6 +60,7 @@ export default memo(MoodboardTile);
 
 const styles = StyleSheet.create({
     tile: { borderRadius: radii.card, backgroundColor: colors.card, overflow: 'hidden' },
+    badge: { position: 'absolute', top: spacing.sm, right: spacing.sm },
     caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: spacing.md },
     names: { flex: 1, marginRight: spacing.sm },
     swatch: { width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: radii.pill },

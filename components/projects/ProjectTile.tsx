@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRouter } from 'expo-router';
 import ImageIcon from 'lucide-react-native/icons/image';
 
+import KeptBadge from '@/components/keptItems/KeptBadge';
 import StoredImageView from '@/components/media/StoredImageView';
 import AppText from '@/components/primitives/AppText';
 import PressableSurface from '@/components/primitives/PressableSurface';
@@ -36,6 +37,7 @@ const ProjectTile = ({ project, clientName }: ProjectTileProps): ReactNode => {
                     <ImageIcon size={spacing.xxl} color={colors.textSecondary} />
                 )}
                 <View style={styles.badges}>
+                    <KeptBadge collectionName="projects" id={project.id} />
                     {project.status === 'archived' && <StatusBadge label="Archived" tone="overlay" />}
                     {project.latestVersionNumber > 0 && (
                         <StatusBadge label={`v${project.latestVersionNumber}`} tone="overlay" />

@@ -5,6 +5,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Share from 'lucide-react-native/icons/share';
 
+import KeepButton from '@/components/keptItems/KeepButton';
 import AppText from '@/components/primitives/AppText';
 import IconButton from '@/components/primitives/IconButton';
 import { useOpenSheet } from '@/context/sheets';
@@ -21,6 +22,7 @@ const ProjectToolbar = ({ project, hasTitle }: { project: Project; hasTitle: boo
     const openSheet = useOpenSheet();
     const openMenu = useOpenMenu();
     const menuItems = useProjectMenuItems(project);
+    const { id, name, cover } = project;
     const variant = hasTitle ? 'card' : 'overlay';
 
     return (
@@ -32,8 +34,9 @@ const ProjectToolbar = ({ project, hasTitle }: { project: Project; hasTitle: boo
                 maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 style={styles.title}
             >
-                {hasTitle && project.name}
+                {hasTitle && name}
             </AppText>
+            <KeepButton item={{ collectionName: 'projects', id, name, cover }} variant={variant} />
             <IconButton
                 label="Share project"
                 icon={Share}
@@ -45,7 +48,7 @@ const ProjectToolbar = ({ project, hasTitle }: { project: Project; hasTitle: boo
                     label="Project options"
                     icon={Ellipsis}
                     variant={variant}
-                    onPress={() => openMenu({ title: project.name, items: menuItems })}
+                    onPress={() => openMenu({ title: name, items: menuItems })}
                 />
             )}
         </View>

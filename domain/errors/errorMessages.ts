@@ -4,6 +4,7 @@ import { CAPTURE_ERROR_MESSAGES } from './captureErrors';
 import { CAPTURE_FILE_ERROR_MESSAGES } from './captureFileErrors';
 import { GENERAL_ERROR_MESSAGES } from './generalErrors';
 import { JOB_ERROR_MESSAGES } from './jobErrors';
+import { KEPT_ITEM_ERROR_MESSAGES } from './keptItemErrors';
 import { MOODBOARD_ERROR_MESSAGES } from './moodboardErrors';
 import { PROJECT_ERROR_MESSAGES } from './projectErrors';
 import { STUDIO_ERROR_MESSAGES } from './studioErrors';
@@ -17,6 +18,7 @@ export const ERROR_MESSAGES = {
     ...CAPTURE_FILE_ERROR_MESSAGES,
     ...GENERAL_ERROR_MESSAGES,
     ...JOB_ERROR_MESSAGES,
+    ...KEPT_ITEM_ERROR_MESSAGES,
     ...MOODBOARD_ERROR_MESSAGES,
     ...PROJECT_ERROR_MESSAGES,
     ...STUDIO_ERROR_MESSAGES,

@@ -1,12 +1,10 @@
 import { useState } from 'react';
 
-import { getQueryName, type ListQuery } from '@/api/live/recordQuery';
+import { FIRST_PAGE_SIZE, getQueryName, type ListQuery } from '@/api/live/recordQuery';
 import type { CollectionName } from '@/domain/collections';
 
 import type { LiveRecord, PagedResult } from './types';
 import { useLiveList } from './useLiveList';
-
-const FIRST_PAGE_SIZE = 24;
 
 /** A live, newest-first list that loads more on demand. The limit doubles, so total reads stay linear in the rows. */
 export const usePagedList = <Name extends CollectionName>(

@@ -2,13 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 
 import { fetchRecords } from '@/api/live/firestoreRecords';
 import { getScopeKey } from '@/api/live/liveQueryOptions';
+import { FIRST_PAGE_SIZE } from '@/api/live/recordQuery';
 import { getCatalogQuery } from '@/api/queries/catalogQueries';
 import { useIsOffline } from '@/context/connection';
 import { useServices } from '@/context/services';
 import { useCurrentWorkspace } from '@/context/workspace';
 import type { CatalogItem } from '@/domain/records/catalogItem';
-
-const FIRST_PAGE_SIZE = 24;
 
 /** The first items, to show while a device downloads the whole catalog for the first time. */
 export const useCatalogFirstPage = ({ isEnabled }: { isEnabled: boolean }): CatalogItem[] | undefined => {
