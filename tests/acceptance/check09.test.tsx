@@ -12,7 +12,7 @@ test('check 9: withdrawing image consent under Privacy and AI cancels the queued
 
     await press('Privacy and AI');
     await screen.findByText(/^Allowed since/);
-    fireEvent(screen.getByRole('switch', { name: 'Image generation' }), 'valueChange', false);
+    fireEvent(screen.getByLabelText('Image generation'), 'valueChange', false);
     await press('Withdraw');
 
     expect(await screen.findByText(/^Withdrawn on/)).toBeOnTheScreen();
