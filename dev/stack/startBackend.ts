@@ -11,8 +11,11 @@ import { assertPortFree, BACKEND_PROGRAMS, findProgram } from './prerequisites';
 import type { AddCleanup } from './runCommand';
 import { startEmulators } from './startEmulators';
 
-/** Starts the file server and the emulators, empty. The dev functions are rebuilt when their source changes. */
-export const startBackend = async (addCleanup: AddCleanup): Promise<void> => {
+/** Starts the file server and the emulators, empty. The functions are rebuilt when their source changes. */
+export const startBackend = async (
+    addCleanup: AddCleanup,
+    functionsEntryPath = 'dev/functions/index.ts',
+): Promise<void> => {
     const { ports } = getStackAddress();
     BACKEND_PROGRAMS.forEach(findProgram);
     for (const [serviceName, port] of Object.entries(ports)) await assertPortFree(serviceName, port);
@@ -20,7 +23,7 @@ export const startBackend = async (addCleanup: AddCleanup): Promise<void> => {
     await rm(getStackDirectory(), { recursive: true, force: true });
     await mkdir(getStackDirectory(), { recursive: true });
 
-    const build = await context(getFunctionsBuildOptions('dev/functions/index.ts', 'dev/functions/lib/index.js'));
+    const build = await context(getFunctionsBuildOptions(functionsEntryPath, 'dev/functions/lib/index.js'));
     addCleanup(() => build.dispose());
     await build.rebuild();
     await build.watch();

@@ -9,38 +9,14 @@ import { decodeResultImage } from '../../ai/decodeResultImage';
 import { getRecord } from '../../database/readRecords';
 import type { Dependencies } from '../../dependencies';
 import { loadSharp } from '../../media/loadSharp';
-import type { ObjectStore } from '../../media/ObjectStore';
-import { storeImageCopies } from '../../media/storeImage';
 import { getResultPrefix, readJobInput } from '../jobMedia';
 import { buildEditImages } from './buildEditImages';
 import { blendEdit, computeEditWeights } from './compositeMasked';
-import { decodeRgb, limitSize, openRgb, type RgbImage } from './rgbImage';
+import { decodeRgb, limitSize } from './rgbImage';
+import { storeResult } from './storeResult';
 
 /** The part of the progress bar that the processor's work fills. */
 const PROCESSOR_PROGRESS_SHARE = 0.95;
-
-const MASTER_FORMATS = {
-    lossless: { extension: 'png', format: 'png', options: { compressionLevel: 2, adaptiveFiltering: true } },
-    lossy: { extension: 'jpg', format: 'jpeg', options: { quality: 95, chromaSubsampling: '4:4:4' } },
-} as const;
-
-const storeResult = async (
-    objectStore: ObjectStore,
-    { keyPrefix, image, isLossless }: { keyPrefix: string; image: RgbImage; isLossless: boolean },
-): Promise<StoredImage> => {
-    const { extension, format, options } = MASTER_FORMATS[isLossless ? 'lossless' : 'lossy'];
-    const storageKey = `${keyPrefix}master.${extension}`;
-    const writeMaster = async (): Promise<number> => {
-        const bytes = await (await openRgb(image)).toFormat(format, options).toBuffer();
-        await objectStore.write(storageKey, bytes, `image/${format}`);
-        return bytes.length;
-    };
-    const [byteSize, copies] = await Promise.all([
-        writeMaster(),
-        storeImageCopies(objectStore, { keyPrefix, source: await openRgb(image) }),
-    ]);
-    return { ...copies, storageKey, byteSize, width: image.width, height: image.height };
-};
 
 /** The largest size with the proportions of `crop` that fits in `result`, so that a result is never enlarged. */
 const getWholeImageSize = (crop: ImageSize, result: ImageSize): ImageSize => {
