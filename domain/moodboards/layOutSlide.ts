@@ -50,7 +50,7 @@ const FIRST_FULL_WIDTH_CHARACTER = '\u2E80';
 type CellShape = GridShape & { maxCrop: number | null };
 
 const CELL_SHAPES: Record<Exclude<SlideLayout, 'title' | 'image'>, CellShape> = {
-    pair: { cellAspectRatio: 1.2, maxCrop: 1.3 },
+    pair: { cellAspectRatio: 1.2, maxCrop: 1.55 },
     grid: { cellAspectRatio: 1, maxCrop: null },
     palette: { cellAspectRatio: 0.5, maxCrop: null },
     products: { cellAspectRatio: 0.7, minCellAspectRatio: 0.7, maxCrop: 1.15 },
