@@ -7,12 +7,12 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import X from 'lucide-react-native/icons/x';
 import { useController, useForm } from 'react-hook-form';
 
-import ProjectChooser from '@/components/moodboards/ProjectChooser';
 import AppText from '@/components/primitives/AppText';
 import ControlledTextField from '@/components/primitives/ControlledTextField';
 import IconButton from '@/components/primitives/IconButton';
 import ListRow from '@/components/primitives/ListRow';
 import RowGroup from '@/components/primitives/RowGroup';
+import ProjectChooser from '@/components/projects/ProjectChooser';
 import type { CloseSheet } from '@/context/sheets';
 import { moodboardFormSchema } from '@/domain/forms/moodboardForms';
 import type { Moodboard } from '@/domain/records/moodboard';

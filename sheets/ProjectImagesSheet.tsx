@@ -5,9 +5,9 @@ import { xor } from 'es-toolkit';
 
 import StoredImageView from '@/components/media/StoredImageView';
 import SelectableTile from '@/components/moodboards/editor/SelectableTile';
-import ProjectChooser from '@/components/moodboards/ProjectChooser';
 import ActionButton from '@/components/primitives/ActionButton';
 import AppText from '@/components/primitives/AppText';
+import ProjectChooser from '@/components/projects/ProjectChooser';
 import QueryStateView from '@/components/shell/QueryStateView';
 import type { CloseSheet } from '@/context/sheets';
 import { useAssetsQuery } from '@/hooks/queries/useAssetsQuery';
