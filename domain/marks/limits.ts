@@ -1,3 +1,3 @@
 export const MAX_MARK_COUNT = 300;
-/** Over all marks. Firestore stores 8 bytes a number, so the points take at most 250 KB of a job's 1 MiB. */
+/** Over all marks. As JSON they then take about 200 KB at most, a fifth of Firestore's document limit. */
 export const MAX_MARK_POINT_COUNT = 16_000;

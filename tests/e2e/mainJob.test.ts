@@ -1,4 +1,7 @@
+import { readFile } from 'node:fs/promises';
+
 import { appBackend } from '../support/backends';
+import { addPhotos } from '../support/browser/addPhotos';
 import { circleOnPhoto } from '../support/browser/canvas';
 import { clickButton, openDevice } from '../support/browser/devices';
 import { createAdmin } from '../support/fixtures/accounts';
@@ -24,8 +27,7 @@ test(
         await clickButton(phone, 'Loft');
 
         await clickButton(tablet, 'Loft');
-        const [fileChooser] = await Promise.all([tablet.waitForEvent('filechooser'), clickButton(tablet, 'Add photo')]);
-        await fileChooser.setFiles(PHOTO_PATH);
+        await addPhotos(tablet, { 'loft.jpg': await readFile(PHOTO_PATH) });
         await getButton(phone, 'Photo 1').waitFor();
         await phone.getByRole('tab', { name: 'Versions' }).click();
         await phone.getByText('No versions yet').waitFor();

@@ -1,7 +1,6 @@
 import sharp from 'sharp';
 
 import { getCropRectangle } from '@/domain/marks/aspectRatio';
-import { rasterizeMask } from '@/functions/src/jobs/image/masks';
 
 import {
     dragPointer,
@@ -12,7 +11,7 @@ import {
     pinchOpen,
 } from '../support/browser/canvas';
 import { clickButton, getAppUrl, openDevice } from '../support/browser/devices';
-import { buildEllipsePoints } from '../support/fixtures/marks';
+import { buildEllipsePoints, createMaskSampler } from '../support/fixtures/marks';
 import { createStudioUser, getSentRequest } from '../support/fixtures/studio';
 
 /** Pixels along the edge of the tint are partly covered, and are rounded differently on screen and in the mask. */
@@ -66,8 +65,8 @@ test("the server's mask is the tint of marks drawn and erased while zoomed", asy
     const canvasBox = await getCanvas(page).boundingBox();
     const { marks } = await sendRequest(page, user);
 
-    const { coverage, width } = await rasterizeMask(marks, getCropRectangle(user.photo, 'original'), user.photo);
-    const pixelsPerPoint = width / photoBox.width;
+    const isMaskedAt = await createMaskSampler(marks, getCropRectangle(user.photo, 'original'));
+    const pixelsPerPoint = user.photo.width / photoBox.width;
     const samples = [];
     for (let y = Math.ceil(canvasBox.y); y < canvasBox.y + canvasBox.height - 1; y += SAMPLE_SPACING) {
         for (let x = Math.ceil(canvasBox.x); x < canvasBox.x + canvasBox.width - 1; x += SAMPLE_SPACING) {
@@ -75,7 +74,7 @@ test("the server's mask is the tint of marks drawn and erased while zoomed", asy
                 Math.floor((offset + 0.5) * pixelsPerPoint),
             );
             const isTinted = getWarmthBefore(x, y) - getWarmthAfter(x, y) > MIN_TINT_DIFFERENCE;
-            samples.push({ isTinted, isMasked: coverage[row * width + column] > 127 });
+            samples.push({ isTinted, isMasked: isMaskedAt(column, row) });
         }
     }
     const tintedCount = samples.filter(({ isTinted }) => isTinted).length;

@@ -1,7 +1,7 @@
 import { applyPan, applyZoom, IDENTITY_ZOOM } from '@/components/media/zoomTransform';
 import { fitSize } from '@/domain/fitSize';
 import { getCropRectangle } from '@/domain/marks/aspectRatio';
-import { rasterizeMask } from '@/tests/support/fixtures/marks';
+import { createMaskSampler } from '@/tests/support/fixtures/marks';
 
 import { extendStroke, isStrokeComplete, startStroke } from './stroke';
 
@@ -58,7 +58,7 @@ test('masks exactly the pixels under a stroke drawn while zoomed, in a cropped i
     ]);
     const crop = getCropRectangle(IMAGE, '4:3');
 
-    const isMasked = await rasterizeMask([stroke], crop);
+    const isMasked = await createMaskSampler([stroke], crop);
 
     expect([394, 395, 404, 405].map((y) => isMasked(550 - crop.left, y))).toEqual([false, true, true, false]);
     expect([493, 496, 603, 606].map((x) => isMasked(x - crop.left, 400))).toEqual([false, true, true, false]);
