@@ -19,8 +19,8 @@ export const LANDSCAPE_SLIDE_SIZE = { width: 960, height: SLIDE_SHORT_SIDE };
 export const SLIDE_CORNER_RADIUS = 10;
 
 export const SLIDE_TEXT_STYLES = {
-    display: { fontSize: 46, lineHeight: 56, isHeading: true, isMuted: false },
-    longDisplay: { fontSize: 26, lineHeight: 34, isHeading: true, isMuted: false },
+    display: { fontSize: 46, lineHeight: 62, isHeading: true, isMuted: false },
+    longDisplay: { fontSize: 26, lineHeight: 36, isHeading: true, isMuted: false },
     heading: { fontSize: 28, lineHeight: 40, isHeading: true, isMuted: false },
     caption: { fontSize: 19, lineHeight: 28, isHeading: false, isMuted: true },
     label: { fontSize: 18, lineHeight: 24, isHeading: false, isMuted: false },
