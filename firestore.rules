@@ -158,7 +158,34 @@ service cloud.firestore {
     }
 
     match /sofaConfigs/{id} {
+      function getSofaFields() {
+        return ['name', 'line', 'modules', 'leftArm', 'rightArm', 'finish', 'widthCm', 'depthCm', 'placement'];
+      }
+
+      // The scan is not looked up: a sofa stays editable after its scan is deleted.
+      function isValidPlacement(placement) {
+        return placement.keys().hasOnly(['scanId', 'story', 'x', 'y', 'angleDeg'])
+          && placement.scanId.matches('[A-Za-z0-9_-]{1,128}')
+          && placement.story is int
+          && math.abs(placement.x) <= 10000 && math.abs(placement.y) <= 10000 && math.abs(placement.angleDeg) <= 360;
+      }
+
+      function isValidSofa() {
+        let sofa = request.resource.data;
+        return isName(sofa.name)
+          && isOpenInWorkspace('projects', sofa.projectId)
+          && sofa.line in ['lineA', 'lineB']
+          && sofa.modules is list && sofa.modules.size() >= 1 && sofa.modules.size() <= 12
+          && sofa.modules.hasOnly(['narrowSeat', 'mediumSeat', 'wideSeat', 'corner', 'chaise', 'ottoman'])
+          && [sofa.leftArm, sofa.rightArm].hasOnly(['wide', 'slim', 'none'])
+          && isText(sofa.finish, 1, 60)
+          && sofa.widthCm is int && sofa.widthCm > 0 && sofa.depthCm is int && sofa.depthCm > 0
+          && (sofa.placement == null || isValidPlacement(sofa.placement));
+      }
+
       allow read: if canReadWorkspaceDocument();
+      allow create: if canCreate(id, getSofaFields().concat(['projectId']), ['tablet', 'web']) && isValidSofa();
+      allow update: if canUpdate(getSofaFields(), ['tablet', 'web']) && isValidSofa();
     }
 
     match /moodboards/{id} {

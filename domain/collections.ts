@@ -18,6 +18,7 @@ import { opportunitySchema } from './records/opportunity';
 import { projectSchema } from './records/project';
 import { scanSchema } from './records/scan';
 import { shopLookResultSchema } from './records/shopLookResult';
+import { sofaConfigSchema } from './records/sofaConfig';
 import { userSchema } from './records/user';
 import { versionSchema } from './records/version';
 import { workspaceSchema } from './records/workspace';
@@ -45,6 +46,7 @@ const SCHEMAS = {
     projects: projectSchema,
     scans: scanSchema,
     shopLookResults: shopLookResultSchema,
+    sofaConfigs: sofaConfigSchema,
     storeTransactions: storeTransactionSchema,
     subscriptions: subscriptionSchema,
     users: userSchema,

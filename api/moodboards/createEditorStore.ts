@@ -1,6 +1,6 @@
 import { debounce, isEqual } from 'es-toolkit';
 
-import { createHistory, recordEdit, redoEdit, undoEdit, type EditHistory } from '@/domain/moodboards/editHistory';
+import { createHistory, recordEdit, redoEdit, undoEdit, type EditHistory } from '@/domain/editHistory';
 import type { MoodboardContent } from '@/domain/records/moodboard';
 
 import type { MoodboardDraft } from './draftFiles';
@@ -9,7 +9,7 @@ export const AUTOSAVE_DELAY_MS = 700;
 
 /** `conflict`: the server has a revision that the unsaved changes were not made on. Saving waits for the user. */
 export type SaveStatus = 'saved' | 'saving' | 'failed' | 'conflict';
-export type EditorState = { history: EditHistory; status: SaveStatus };
+export type EditorState = { history: EditHistory<MoodboardContent>; status: SaveStatus };
 export type ServerVersion = { revision: number; content: MoodboardContent };
 export type ContentEdit = (content: MoodboardContent) => MoodboardContent;
 
@@ -52,12 +52,12 @@ export const createEditorStore = (
         listeners.forEach((listener) => listener());
     };
 
-    const markSaved = (history: EditHistory): void => {
+    const markSaved = (history: EditHistory<MoodboardContent>): void => {
         setState({ history, status: 'saved' });
         persistence.removeDraft();
     };
 
-    const markUnsaved = (history: EditHistory): void => {
+    const markUnsaved = (history: EditHistory<MoodboardContent>): void => {
         setState({ history, status: state.status === 'conflict' ? 'conflict' : 'saving' });
         persistence.writeDraft({ baseRevision, content: history.present });
         scheduleSave();
@@ -91,7 +91,7 @@ export const createEditorStore = (
     };
     const scheduleSave = debounce(saveNow, AUTOSAVE_DELAY_MS);
 
-    const changeHistory = (history: EditHistory): void => {
+    const changeHistory = (history: EditHistory<MoodboardContent>): void => {
         if (!isEqual(history.present, state.history.present)) markUnsaved(history);
     };
 

@@ -9,6 +9,7 @@ import { seedProjects } from './seedProjects';
 import { seedScans } from './seedScans';
 import { seedSecondWorkspace } from './seedSecondWorkspace';
 import { seedShopTheLook } from './seedShopTheLook';
+import { seedSofas } from './seedSofas';
 import { seedTeam } from './seedTeam';
 import { seedTeamActivity } from './seedTeamActivity';
 
@@ -21,6 +22,7 @@ export const seedEmulators = (): Promise<void> =>
         await seedJobs(context);
         await seedOpportunities(context);
         await seedScans(context);
+        await seedSofas(context);
         await seedMoodboards(context);
         await seedSecondWorkspace(context);
         await seedShopTheLook(context);

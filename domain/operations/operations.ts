@@ -8,6 +8,7 @@ import { MEDIA_OPERATIONS } from './mediaOperations';
 import { MOODBOARD_OPERATIONS } from './moodboardOperations';
 import { PROJECT_OPERATIONS } from './projectOperations';
 import { SCAN_OPERATIONS } from './scanOperations';
+import { SOFA_OPERATIONS } from './sofaOperations';
 import { TEAM_OPERATIONS } from './teamOperations';
 
 /** The contract between app and server: everything the `runOperation` callable accepts. */
@@ -20,6 +21,7 @@ export const OPERATIONS = {
     ...MOODBOARD_OPERATIONS,
     ...PROJECT_OPERATIONS,
     ...SCAN_OPERATIONS,
+    ...SOFA_OPERATIONS,
     ...TEAM_OPERATIONS,
 };
 

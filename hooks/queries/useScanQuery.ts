@@ -5,5 +5,7 @@ import type { Scan } from '@/domain/records/scan';
 import type { QueryResult } from '../live/types';
 import { useLiveRecord } from '../live/useLiveRecord';
 
-export const useScanQuery = (scanId: string): QueryResult<Scan | null> =>
-    useLiveRecord(getScanQuery(useCurrentWorkspace().workspaceId, scanId));
+export const useScanQuery = (scanId: string | null): QueryResult<Scan | null> => {
+    const { workspaceId } = useCurrentWorkspace();
+    return useLiveRecord(scanId === null ? null : getScanQuery(workspaceId, scanId));
+};

@@ -2,7 +2,7 @@ import { markup, type Markup } from '../../print/markup';
 import { PRINT_COLORS } from '../../print/printDocument';
 import type { UnitSystem } from '../../records/user';
 import { getBoundsCenter } from '../geometry/polygons';
-import { scalePoint } from '../geometry/vectors';
+import { scalePoint, type Point } from '../geometry/vectors';
 import { DIMENSION_MARGIN_EM } from '../plan/dimensions';
 import { drawAnnotations } from '../plan/drawAnnotations';
 import { drawStructure } from '../plan/drawStructure';
@@ -39,6 +39,8 @@ type PlanSvgOptions = FrameSize & {
     /** Points per meter. The default fills the frame. */
     scale?: number;
     hasWallNumbers?: boolean;
+    /** SVG drawn over the plan, in points from the plan's origin. */
+    overlay?: Markup;
 };
 
 /** The greatest scale, in points per meter, at which `plan` and its dimensions fit in the frame. */
@@ -57,16 +59,21 @@ const renderShape = (shape: PlanShape): Markup => {
     }
 };
 
+export const renderPlanShapes = (shapes: PlanShape[]): Markup => markup`${shapes.map(renderShape)}`;
+
+/** An SVG element of the frame's size with `center`, in the coordinates of `content`, in its middle. */
+export const renderSvgFrame = ({ widthPt, heightPt }: FrameSize, center: Point, content: Markup): Markup => {
+    const viewBox = formatViewBox(center, { width: widthPt, height: heightPt });
+    return markup`<svg xmlns="http://www.w3.org/2000/svg" width="${widthPt}pt" height="${heightPt}pt" viewBox="${viewBox}" text-anchor="middle">${content}</svg>`;
+};
+
 /** A dimensioned plan for a printed page. `getStoryPlan(roomData)` gives `plan`. */
 export const renderPlanSvg = (plan: StoryPlan, options: PlanSvgOptions): Markup => {
-    const { widthPt, heightPt, scale = getPrintFitScale(plan, options) } = options;
+    const { scale = getPrintFitScale(plan, options), overlay = null } = options;
     const shapes = [
         ...drawStructure(plan, { scale }),
         ...drawAnnotations(plan, { ...options, scale, fontSize: FONT_SIZE_PT }),
     ];
-    const viewBox = formatViewBox(scalePoint(getBoundsCenter(plan.bounds), scale), {
-        width: widthPt,
-        height: heightPt,
-    });
-    return markup`<svg xmlns="http://www.w3.org/2000/svg" width="${widthPt}pt" height="${heightPt}pt" viewBox="${viewBox}" text-anchor="middle">${shapes.map(renderShape)}</svg>`;
+    const center = scalePoint(getBoundsCenter(plan.bounds), scale);
+    return renderSvgFrame(options, center, markup`${renderPlanShapes(shapes)}${overlay}`);
 };

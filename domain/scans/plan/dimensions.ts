@@ -41,7 +41,7 @@ export type DimensionOptions = {
 export type Dimension = { label: TextShape; line: Segment | null };
 
 /** Text reads from left to right, or upward. */
-const getReadingDirection = (direction: Point): Point => {
+export const getReadingDirection = (direction: Point): Point => {
     const isVertical = Math.abs(direction.x) < 0.1;
     return (isVertical ? direction.y < 0 : direction.x > 0) ? direction : scalePoint(direction, -1);
 };

@@ -48,7 +48,12 @@ const drawBackCushions = ({ backCm, channelWidthCm }: SofaLine, fromX: number, t
     const cushionCount = channelWidthCm === null ? 1 : Math.round((toX - fromX) / channelWidthCm);
     const width = (toX - fromX) / cushionCount;
     const y = backCm - CUSHION_OVERLAP_CM;
-    const cushions = range(cushionCount).map((index) => ({ x: fromX + index * width, y, width, height: BACK_CUSHION_CM }));
+    const cushions = range(cushionCount).map((index) => ({
+        x: fromX + index * width,
+        y,
+        width,
+        height: BACK_CUSHION_CM,
+    }));
     return [
         ...cushions.map((cushion): Panel => ({ ...cushion, y: y + SHADOW_CM, surface: 'shadow' })),
         ...cushions.map((cushion): Panel => ({ ...cushion, surface: 'backCushion' })),
@@ -75,7 +80,11 @@ const drawPanels = ({ type, part: { widthCm, depthCm } }: SofaPiece, line: SofaL
     const seat = { ...top, y: line.backCm, height: top.y + top.height - line.backCm };
     const marginCm = top.x + FRAME_CM;
     if (type !== 'corner') {
-        return [frame, ...drawCushion(seat, 'seat', 'highlight'), ...drawBackCushions(line, marginCm, widthCm - marginCm)];
+        return [
+            frame,
+            ...drawCushion(seat, 'seat', 'highlight'),
+            ...drawBackCushions(line, marginCm, widthCm - marginCm),
+        ];
     }
 
     const cushionFrontCm = line.backCm - CUSHION_OVERLAP_CM + BACK_CUSHION_CM;

@@ -52,7 +52,10 @@ export const listDoorRows = ({ doors }: DeliveryCheck, unitSystem: UnitSystem): 
         isProblem: !isPassable,
     }));
 
-export const describeDelivery = ({ moduleName, crossSectionCm, doors }: DeliveryCheck, unitSystem: UnitSystem): string =>
+export const describeDelivery = (
+    { moduleName, crossSectionCm, doors }: DeliveryCheck,
+    unitSystem: UnitSystem,
+): string =>
     [
         `The largest module, ${moduleName}, needs an opening of ${formatDimensions(crossSectionCm, unitSystem)}.`,
         ...(doors.length === 0 ? ['This scan has no doors.'] : []),

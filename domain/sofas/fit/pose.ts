@@ -31,7 +31,12 @@ export const placeBounds = (layout: SofaLayout, bounds: Bounds, pose: Pose): Box
         axis,
         (x - layout.widthCm / 2) / CM_PER_METER,
     );
-    return createBox(center, axis, (bounds.maxX - bounds.minX) / CM_PER_METER, (bounds.maxY - bounds.minY) / CM_PER_METER);
+    return createBox(
+        center,
+        axis,
+        (bounds.maxX - bounds.minX) / CM_PER_METER,
+        (bounds.maxY - bounds.minY) / CM_PER_METER,
+    );
 };
 
 /** Corrects the placement of `design` for a depth that differs from `previousDesign`, so that its back stays put. */

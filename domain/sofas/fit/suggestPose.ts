@@ -13,7 +13,10 @@ const listWallPoses = (wall: PlanWall, { widthCm, depthCm }: SofaLayout): Pose[]
     const halfWidthM = widthCm / 2 / CM_PER_METER;
     return [wall.lengthM / 2, halfWidthM, wall.lengthM - halfWidthM].flatMap((offsetM) =>
         [0, 180].map((turnDeg) => {
-            const poseOnWall = { ...movePoint(wall.start, direction, offsetM), angleDeg: getAngleDeg(direction) + turnDeg };
+            const poseOnWall = {
+                ...movePoint(wall.start, direction, offsetM),
+                angleDeg: getAngleDeg(direction) + turnDeg,
+            };
             return moveBackward(poseOnWall, -depthCm / 2 / CM_PER_METER);
         }),
     );

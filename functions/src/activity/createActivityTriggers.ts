@@ -2,6 +2,7 @@ import { describeClientChange, describeOpportunityChange } from '../clients/desc
 import type { Dependencies } from '../dependencies';
 import { describeMoodboardChange } from '../moodboards/describeMoodboardChange';
 import { describeProjectChange } from '../projects/describeProjectChange';
+import { describeSofaChange } from '../sofas/describeSofaChange';
 import { describeWorkspaceChange } from '../teams/describeWorkspaceChange';
 import { createActivityTrigger, type ActivityTrigger } from './createActivityTrigger';
 
@@ -10,5 +11,6 @@ export const createActivityTriggers = (getDependencies: () => Dependencies): Rec
     recordClientActivity: createActivityTrigger(getDependencies, 'clients', describeClientChange),
     recordOpportunityActivity: createActivityTrigger(getDependencies, 'opportunities', describeOpportunityChange),
     recordProjectActivity: createActivityTrigger(getDependencies, 'projects', describeProjectChange),
+    recordSofaActivity: createActivityTrigger(getDependencies, 'sofaConfigs', describeSofaChange),
     recordWorkspaceActivity: createActivityTrigger(getDependencies, 'workspaces', describeWorkspaceChange),
 });

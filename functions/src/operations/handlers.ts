@@ -8,6 +8,7 @@ import { MEDIA_HANDLERS } from '../media/handlers';
 import { MOODBOARD_HANDLERS } from '../moodboards/handlers';
 import { PROJECT_HANDLERS } from '../projects/handlers';
 import { SCAN_HANDLERS } from '../scans/handlers';
+import { SOFA_HANDLERS } from '../sofas/handlers';
 import { TEAM_HANDLERS } from '../teams/handlers';
 import type { OperationHandlers } from './types';
 
@@ -20,5 +21,6 @@ export const HANDLERS: OperationHandlers<typeof OPERATIONS> = {
     ...MOODBOARD_HANDLERS,
     ...PROJECT_HANDLERS,
     ...SCAN_HANDLERS,
+    ...SOFA_HANDLERS,
     ...TEAM_HANDLERS,
 };

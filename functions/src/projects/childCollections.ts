@@ -12,6 +12,7 @@ const CHILD_COLLECTIONS: Record<ChildCollection, { isCounted: boolean }> = {
     jobRequests: { isCounted: false },
     scans: { isCounted: true },
     shopLookResults: { isCounted: true },
+    sofaConfigs: { isCounted: true },
     versions: { isCounted: false },
 };
 
