@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+
+import { noop } from 'es-toolkit';
+import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+
+import IconButton from '@/components/primitives/IconButton';
+import { useCurrentWorkspace } from '@/context/workspace';
+import { canChangeRecord, hasPermission } from '@/domain/permissions';
+import { pickSofaDesign, type SofaConfig, type SofaDesign } from '@/domain/records/sofaConfig';
+import type { PlacedSofa } from '@/domain/sofas/fit/placeSofa';
+import { SOFA_LINES } from '@/domain/sofas/lines';
+import { useOperationMutation } from '@/hooks/mutations/useOperationMutation';
+import { useSaveOwnedRecord } from '@/hooks/mutations/useSaveOwnedRecord';
+import { useShareOrderSheet } from '@/hooks/mutations/useShareOrderSheet';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useConfirm } from '@/sheets/ConfirmSheet';
+import { useOpenMenu } from '@/sheets/MenuSheet';
+import { formatFullDate } from '@/util/dates';
+import { joinDetails } from '@/util/text';
+import { showSuccessToast } from '@/util/toasts';
+
+import { useAskSofaName } from './useAskSofaName';
+import { useCreateSofa } from './useCreateSofa';
+
+type SofaMenuButtonProps = {
+    sofa: SofaConfig;
+    /** What is on screen, which may differ from the saved `sofa`. */
+    design: SofaDesign;
+    /** Runs before the screen is left for a copy, or after a deletion. */
+    onBeforeLeave?: () => void;
+};
+
+const SofaMenuButton = ({ sofa, design, onBeforeLeave }: SofaMenuButtonProps): ReactNode => {
+    const canChange = canChangeRecord(useCurrentWorkspace(), sofa);
+    const saveSofa = useSaveOwnedRecord('sofaConfigs');
+    const deleteSofa = useOperationMutation('deleteSofa');
+    const createSofa = useCreateSofa(sofa.projectId, onBeforeLeave);
+    const askName = useAskSofaName();
+    const openMenu = useOpenMenu();
+    const confirm = useConfirm();
+    const goBack = useGoBack(`/projects/${sofa.projectId}?tab=sofas`);
+
+    const renameSofa = (): Promise<void> =>
+        askName({
+            title: 'Rename sofa',
+            initialName: sofa.name,
+            onSubmit: (name) => saveSofa.mutateAsync({ id: sofa.id, name }),
+        });
+    const duplicateSofa = (): Promise<void> =>
+        createSofa({ title: 'Duplicate sofa', initialName: `${sofa.name} copy`, design: pickSofaDesign(design) });
+    const confirmDeletion = async (): Promise<void> => {
+        const text = `“${sofa.name}” will be deleted for everyone. This can’t be undone.`;
+        if (!(await confirm({ title: 'Delete this sofa?', text, confirmLabel: 'Delete sofa' }))) return;
+        await deleteSofa.mutateAsync({ sofaId: sofa.id }).then(() => {
+            showSuccessToast('Sofa deleted');
+            onBeforeLeave?.();
+            goBack();
+        }, noop);
+    };
+
+    const openOptions = (): Promise<void> =>
+        openMenu({
+            title: 'Sofa options',
+            items: [
+                canChange && { label: 'Rename', icon: Pencil, onSelect: renameSofa },
+                { label: 'Duplicate', icon: Copy, onSelect: duplicateSofa },
+                canChange && { label: 'Delete', icon: Trash, isDanger: true, onSelect: confirmDeletion },
+            ],
+        });
+    return <IconButton label="Sofa options" icon={Ellipsis} isBusy={deleteSofa.isPending} onPress={openOptions} />;
+};
+
+type SofaActionsProps = Omit<SofaMenuButtonProps, 'sofa'> & {
+    /** Null until the first save. */
+    sofa: SofaConfig | null;
+    placedSofa: PlacedSofa | null | undefined;
+    projectName: string | undefined;
+};
+
+const SofaActions = ({ sofa, design, placedSofa = null, projectName, onBeforeLeave }: SofaActionsProps): ReactNode => {
+    const canEdit = hasPermission(useCurrentWorkspace(), 'editContent');
+    const shareOrderSheet = useShareOrderSheet();
+    const exportOrderSheet = (): void =>
+        shareOrderSheet.mutate({
+            name: sofa?.name ?? `${SOFA_LINES[design.line].name} sofa`,
+            subtitle: joinDetails(projectName, formatFullDate(Date.now())),
+            design,
+            placedSofa,
+        });
+
+    return (
+        <>
+            <IconButton
+                label="Export order sheet"
+                icon={Share}
+                isBusy={shareOrderSheet.isPending}
+                onPress={exportOrderSheet}
+            />
+            {sofa && canEdit && <SofaMenuButton sofa={sofa} design={design} onBeforeLeave={onBeforeLeave} />}
+        </>
+    );
+};
+
+export default SofaActions;
