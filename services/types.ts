@@ -84,6 +84,12 @@ export type RoomScanner = {
     captureRooms(outputDirectory: string): Promise<void>;
 };
 
+/** The ways of leaving a screen that a browser has and the router cannot stop. */
+export type PageExit = {
+    /** Until the returned function is called, Back calls `onBack` instead, and closing or reloading the tab asks first. */
+    intercept: (onBack: () => void) => () => void;
+};
+
 export type Services = {
     /** Null on the web. */
     billing: Billing | null;
@@ -94,6 +100,8 @@ export type Services = {
     firebase: FirebaseServices;
     imageCache: ImageCache;
     mediaStore: MediaStore;
+    /** Null outside a browser. */
+    pageExit: PageExit | null;
     photoImporter: PhotoImporter;
     platformSignIn: PlatformSignIn;
     /** Null on the web. */

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import ActionButton from '@/components/primitives/ActionButton';
 import AppText from '@/components/primitives/AppText';
 import InitialsAvatar from '@/components/primitives/InitialsAvatar';
+import OwnerBadge from '@/components/workspaces/OwnerBadge';
 import { STAGE_LABELS } from '@/domain/clients/stages';
 import type { Client } from '@/domain/records/client';
 import { useClientOpportunitiesQuery } from '@/hooks/queries/useClientOpportunitiesQuery';
@@ -11,7 +12,6 @@ import { useCurrency } from '@/hooks/queries/useCurrency';
 import { colors, radii, spacing } from '@/theme/tokens';
 
 import OpportunityTile from './OpportunityTile';
-import OwnerBadge from './OwnerBadge';
 
 const OPPORTUNITY_TILE_WIDTH = 244;
 

@@ -6,10 +6,9 @@ import { useRouter } from 'expo-router';
 import AppText from '@/components/primitives/AppText';
 import InitialsAvatar from '@/components/primitives/InitialsAvatar';
 import PressableSurface from '@/components/primitives/PressableSurface';
+import OwnerBadge from '@/components/workspaces/OwnerBadge';
 import type { LiveRecord } from '@/hooks/live/types';
 import { colors, radii, spacing } from '@/theme/tokens';
-
-import OwnerBadge from './OwnerBadge';
 
 const ClientTile = ({ client }: { client: LiveRecord<'clients'> }): ReactNode => {
     const router = useRouter();

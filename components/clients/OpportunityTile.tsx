@@ -7,6 +7,7 @@ import StoredImageView from '@/components/media/StoredImageView';
 import AppText from '@/components/primitives/AppText';
 import PressableSurface from '@/components/primitives/PressableSurface';
 import StatusBadge from '@/components/primitives/StatusBadge';
+import OwnerBadge from '@/components/workspaces/OwnerBadge';
 import { formatMoney } from '@/domain/clients/money';
 import { isOverdue } from '@/domain/clients/stages';
 import type { LiveRecord } from '@/hooks/live/types';
@@ -14,7 +15,6 @@ import { useProjectQuery } from '@/hooks/queries/useProjectQuery';
 import { colors, radii, spacing } from '@/theme/tokens';
 import { formatCalendarDate, formatIsoDate } from '@/util/dates';
 
-import OwnerBadge from './OwnerBadge';
 import { useOpportunityMenu } from './useOpportunityMenu';
 
 type OpportunityTileProps = {

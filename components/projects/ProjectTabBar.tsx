@@ -32,7 +32,7 @@ const ProjectTabBar = ({ tabs, selectedIndex, onSelect }: ProjectTabBarProps): R
                         style={styles.tab}
                     >
                         <AppText
-                            variant={isWide ? 'headline' : 'bodyStrong'}
+                            variant={isWide ? 'headline' : 'label'}
                             color={index === selectedIndex ? 'text' : 'textSecondary'}
                             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                         >
@@ -50,7 +50,7 @@ export default ProjectTabBar;
 
 const styles = StyleSheet.create({
     bar: { borderBottomWidth: 1, borderBottomColor: colors.divider },
-    narrowTabs: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.md },
+    narrowTabs: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xs },
     wideTabs: { gap: spacing.xxl },
     tab: { height: sizes.touchTarget, minWidth: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
     indicator: {

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import ScanButton from '@/components/capture/ScanButton';
 import ScansTab from '@/components/capture/ScansTab';
+import SofasTab from '@/components/sofas/SofasTab';
 import VersionsTab from '@/components/versions/VersionsTab';
 import VideosTab from '@/components/videos/VideosTab';
 import type { Permission } from '@/domain/permissions';
@@ -22,6 +23,7 @@ export const PROJECT_TABS: ProjectTab[] = [
     { key: 'versions', title: 'Versions', Content: VersionsTab },
     { key: 'scans', title: 'Scans', Content: ScansTab },
     { key: 'videos', title: 'Videos', Content: VideosTab },
+    { key: 'sofas', title: 'Sofas', Content: SofasTab },
 ];
 
 /** The buttons beside the project's name. Each renders nothing where it does not apply. */

@@ -26,7 +26,12 @@ type SofaDrawingProps = {
 };
 
 /** Fills its parent with the sofa seen from above. */
-const SofaDrawing = ({ design, hasDimensions, maxScale = DEFAULT_MAX_SCALE, renderOverlay }: SofaDrawingProps): ReactNode => {
+const SofaDrawing = ({
+    design,
+    hasDimensions,
+    maxScale = DEFAULT_MAX_SCALE,
+    renderOverlay,
+}: SofaDrawingProps): ReactNode => {
     const [size, measureSize] = useMeasuredSize();
     const { unitSystem } = useCurrentWorkspace().profile;
     const { fontSize } = useWindowLayout().isWide ? typography.label : typography.micro;
@@ -37,7 +42,13 @@ const SofaDrawing = ({ design, hasDimensions, maxScale = DEFAULT_MAX_SCALE, rend
 
     return (
         <View onLayout={measureSize} style={styles.drawing}>
-            <View accessible={hasDimensions} aria-hidden={!hasDimensions} role="img" aria-label={`Sofa from above, ${describeSeating(design)}`} style={StyleSheet.absoluteFill}>
+            <View
+                accessible={hasDimensions}
+                aria-hidden={!hasDimensions}
+                role="img"
+                aria-label={`Sofa from above, ${describeSeating(design)}`}
+                style={StyleSheet.absoluteFill}
+            >
                 {size.width > 0 && (
                     <PlanSvg shapes={dimensions} size={size} center={center}>
                         <SofaShapes design={design} transform={`scale(${scale})`} />
@@ -45,7 +56,9 @@ const SofaDrawing = ({ design, hasDimensions, maxScale = DEFAULT_MAX_SCALE, rend
                 )}
             </View>
             {renderOverlay && (
-                <View style={{ width: layout.widthCm * scale, height: layout.depthCm * scale }}>{renderOverlay(scale)}</View>
+                <View style={{ width: layout.widthCm * scale, height: layout.depthCm * scale }}>
+                    {renderOverlay(scale)}
+                </View>
             )}
         </View>
     );

@@ -7,7 +7,13 @@ import { colors, radii, spacing } from '@/theme/tokens';
 
 const SIDE_PANEL_WIDTH = 360;
 
-type SofaPanesProps = { stage: ReactNode; heading: ReactNode; options?: ReactNode; details: ReactNode; footer?: ReactNode };
+type SofaPanesProps = {
+    stage: ReactNode;
+    heading: ReactNode;
+    options?: ReactNode;
+    details: ReactNode;
+    footer?: ReactNode;
+};
 
 /** The panel is beside the stage in a wide landscape window, and below it otherwise, in two columns where they fit. */
 const SofaPanes = ({ stage, heading, options, details, footer }: SofaPanesProps): ReactNode => {

@@ -43,4 +43,5 @@ export type Placement = z.infer<typeof placementSchema>;
 export type SofaDesign = z.infer<typeof sofaDesignSchema>;
 export type SofaConfig = z.infer<typeof sofaConfigSchema>;
 
-export const pickSofaDesign = (sofa: SofaConfig): SofaDesign => sofaDesignSchema.parse(sofa);
+/** Drops every field that is not part of the design. */
+export const pickSofaDesign = (sofa: SofaDesign): SofaDesign => sofaDesignSchema.parse(sofa);

@@ -10,8 +10,6 @@ export type SofaLine = {
     /** The thickness of the backrest, without its cushion. */
     backCm: number;
     cornerRadiusCm: number;
-    /** The width of one channel of a fluted back. Null for a back with one loose cushion per module. */
-    channelWidthCm: number | null;
     modules: Record<ModuleType, Part>;
     arms: Record<Exclude<ArmType, 'none'>, Part>;
     finishes: [Finish, ...Finish[]];
@@ -23,7 +21,6 @@ export const SOFA_LINES: Record<LineId, SofaLine> = {
         depthCm: 102,
         backCm: 14,
         cornerRadiusCm: 6,
-        channelWidthCm: null,
         modules: {
             narrowSeat: { name: 'Seat 75', widthCm: 75, depthCm: 102, heightCm: 78, seatCount: 1 },
             mediumSeat: { name: 'Seat 90', widthCm: 90, depthCm: 102, heightCm: 78, seatCount: 1 },
@@ -49,7 +46,6 @@ export const SOFA_LINES: Record<LineId, SofaLine> = {
         depthCm: 94,
         backCm: 10,
         cornerRadiusCm: 16,
-        channelWidthCm: 20,
         modules: {
             narrowSeat: { name: 'Seat 70', widthCm: 70, depthCm: 94, heightCm: 72, seatCount: 1 },
             mediumSeat: { name: 'Seat 85', widthCm: 85, depthCm: 94, heightCm: 72, seatCount: 1 },

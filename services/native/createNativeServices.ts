@@ -26,6 +26,7 @@ export const createNativeServices = (firebase: FirebaseServices): Services => {
         firebase,
         imageCache: createNativeImageCache(),
         mediaStore: createHttpMediaStore({ firebase, deviceClass }, uploadNativeFile),
+        pageExit: null,
         photoImporter: createPhotoImporter(pickNativePhotos),
         platformSignIn: createNativePlatformSignIn(firebase.auth),
         roomScanner: createNativeRoomScanner(),

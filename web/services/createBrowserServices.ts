@@ -7,6 +7,7 @@ import { createBrowserConnectivity } from './createBrowserConnectivity';
 import { createBrowserDeviceStorage } from './createBrowserDeviceStorage';
 import { createBrowserFileExporter } from './createBrowserFileExporter';
 import { createBrowserImageCache } from './createBrowserImageCache';
+import { createBrowserPageExit } from './createBrowserPageExit';
 import { createBrowserPlatformSignIn } from './createBrowserPlatformSignIn';
 import { pickBrowserPhotos } from './pickBrowserPhotos';
 
@@ -18,6 +19,7 @@ export const createBrowserServices = (backend: Backend): Services => ({
     fileExporter: createBrowserFileExporter(),
     imageCache: createBrowserImageCache(),
     mediaStore: createHttpMediaStore(backend, uploadBrowserFile),
+    pageExit: createBrowserPageExit(),
     photoImporter: createPhotoImporter(pickBrowserPhotos),
     platformSignIn: createBrowserPlatformSignIn(backend.firebase.auth),
     roomScanner: null,

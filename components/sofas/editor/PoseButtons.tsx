@@ -41,7 +41,9 @@ const PoseButtons = ({ pose, onMove }: { pose: Pose; onMove: MoveSofa }): ReactN
                 key={label}
                 label={label}
                 icon={icon}
-                onPress={() => onMove({ x: pose.x + x, y: pose.y + y, angleDeg: pose.angleDeg + angleDeg }, SNAP_REACH_M)}
+                onPress={() =>
+                    onMove({ x: pose.x + x, y: pose.y + y, angleDeg: pose.angleDeg + angleDeg }, SNAP_REACH_M)
+                }
             />
         ))}
     </View>

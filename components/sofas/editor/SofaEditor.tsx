@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import ActionButton from '@/components/primitives/ActionButton';
 import KeyboardScope from '@/components/primitives/KeyboardScope';
@@ -81,7 +82,12 @@ const SofaEditor = ({ projectId, sofa }: { projectId: string; sofa: SofaConfig |
 
     return (
         <KeyboardScope shortcuts={{ 'mod+z': editor.undo, 'mod+shift+z': editor.redo }}>
-            <DetailScreen title={sofa?.name ?? 'Sofa configurator'} subtitle={projectName} actions={actions} onBack={goBack}>
+            <DetailScreen
+                title={sofa?.name ?? 'Sofa configurator'}
+                subtitle={projectName}
+                actions={actions}
+                onBack={goBack}
+            >
                 {!isWide && <View style={styles.viewPicker}>{viewPicker}</View>}
                 {view === 'layout' ? (
                     <LayoutPanes editor={editor} placedSofa={placedResult.data} />
@@ -94,3 +100,5 @@ const SofaEditor = ({ projectId, sofa }: { projectId: string; sofa: SofaConfig |
 };
 
 export default SofaEditor;
+
+const styles = StyleSheet.create({ viewPicker: { alignItems: 'center' } });

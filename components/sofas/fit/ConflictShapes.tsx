@@ -24,7 +24,12 @@ const ConflictShapes = ({ fit, scale }: { fit: SofaFit; scale: number }): ReactN
                 />
             ))}
             {fit.crossedWalls.map(({ start, end }, index) => (
-                <Polyline key={index} points={formatPoints([start, end])} strokeWidth={getWallWidth(scale)} strokeLinecap="square" />
+                <Polyline
+                    key={index}
+                    points={formatPoints([start, end])}
+                    strokeWidth={getWallWidth(scale)}
+                    strokeLinecap="square"
+                />
             ))}
         </G>
     );

@@ -5,6 +5,7 @@ import { range } from 'es-toolkit';
 
 import AppText from '@/components/primitives/AppText';
 import OptionPicker from '@/components/primitives/OptionPicker';
+import PanelSection from '@/components/primitives/PanelSection';
 import ToggleSwitch from '@/components/primitives/ToggleSwitch';
 import { MAX_VARIANT_COUNT } from '@/domain/jobs/limits';
 import { aspectRatioSchema } from '@/domain/marks/aspectRatio';
@@ -12,8 +13,6 @@ import { hasBrushMarks } from '@/domain/marks/mark';
 import { isRestUnchanged, type DraftContent } from '@/domain/studio/draft';
 import type { DraftFields } from '@/domain/studio/editorState';
 import { sizes, spacing } from '@/theme/tokens';
-
-import RequestSection from './RequestSection';
 
 const KEEP_REST_LABEL = 'Keep the rest unchanged';
 const ASPECT_OPTIONS = aspectRatioSchema.options.map((value) => ({
@@ -31,22 +30,22 @@ type RequestOptionsProps = { draft: DraftContent; onChange: (fields: DraftFields
 
 const RequestOptions = ({ draft, onChange }: RequestOptionsProps): ReactNode => (
     <>
-        <RequestSection title="Aspect ratio">
+        <PanelSection title="Aspect ratio">
             <OptionPicker
                 label="Aspect ratio"
                 options={ASPECT_OPTIONS}
                 value={draft.aspect}
                 onChange={(aspect) => onChange({ aspect })}
             />
-        </RequestSection>
-        <RequestSection title="Variants">
+        </PanelSection>
+        <PanelSection title="Variants">
             <OptionPicker
                 label="Variants"
                 options={VARIANT_OPTIONS}
                 value={draft.variantCount}
                 onChange={(variantCount) => onChange({ variantCount })}
             />
-        </RequestSection>
+        </PanelSection>
         <View style={styles.switchRow}>
             <View style={styles.switchText}>
                 <AppText variant="bodyStrong">{KEEP_REST_LABEL}</AppText>

@@ -5,6 +5,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import ActionButton from '@/components/primitives/ActionButton';
+import PanelSection from '@/components/primitives/PanelSection';
 import { useIsOffline } from '@/context/connection';
 import { ERROR_MESSAGES } from '@/domain/errors/errorMessages';
 import type { Asset } from '@/domain/records/asset';
@@ -17,7 +18,6 @@ import { formatCount, joinDetails } from '@/util/text';
 import PromptField from './PromptField';
 import ReferenceList from './ReferenceList';
 import RequestOptions from './RequestOptions';
-import RequestSection from './RequestSection';
 import { useGenerate } from './useGenerate';
 
 const SIDE_PANEL_WIDTH = 356;
@@ -60,13 +60,13 @@ const RequestPanel = ({ source, editor: { draft, dispatch }, placement }: Reques
                     />
                 </View>
                 <View style={[styles.group, isTwoColumns && styles.column]}>
-                    <RequestSection title="References">
+                    <PanelSection title="References">
                         <ReferenceList
                             projectId={source.projectId}
                             references={draft.references}
                             onChange={(references) => changeFields({ references })}
                         />
-                    </RequestSection>
+                    </PanelSection>
                     <RequestOptions draft={draft} onChange={changeFields} />
                 </View>
             </ScrollView>

@@ -1,8 +1,14 @@
+import { drawAnnotations } from '../../scans/plan/drawAnnotations';
 import { scaleSegment, type PlanShape } from '../../scans/plan/planShapes';
+import type { StoryPlan } from '../../scans/plan/storyPlan';
 import type { SofaFit } from '../fit/assessFit';
 import { CM_PER_METER, type Pose } from '../fit/pose';
 import type { SofaLayout } from '../layOutSofa';
 import { drawLength, type LengthOptions } from './drawDimensions';
+
+/** The lengths of the outer walls only, which leaves the floor free for the sofa and its clearances. */
+export const drawOuterDimensions = (plan: StoryPlan, options: LengthOptions): PlanShape[] =>
+    drawAnnotations({ ...plan, rooms: [], walls: plan.walls.filter(({ outwardNormal }) => outwardNormal) }, options);
 
 /** The clearances as dimension lines. `options.scale` is the plan's, in drawing units per meter. */
 export const drawClearances = ({ clearances }: SofaFit, options: LengthOptions): PlanShape[] =>

@@ -1,5 +1,3 @@
-import { range } from 'es-toolkit';
-
 import type { SofaDesign } from '../../records/sofaConfig';
 import { layOutSofa, type SofaPiece } from '../layOutSofa';
 import { getFinish, SOFA_LINES, type SofaLine } from '../lines';
@@ -43,20 +41,12 @@ const drawCushion = (rectangle: Rectangle, surface: Surface, crown: Surface): Pa
     { ...insetRectangle(rectangle, Math.min(rectangle.width, rectangle.height, 36) / 4), surface: crown },
 ];
 
-/** The cushions or channels along a back that runs from `fromX` to `toX`. */
-const drawBackCushions = ({ backCm, channelWidthCm }: SofaLine, fromX: number, toX: number): Panel[] => {
-    const cushionCount = channelWidthCm === null ? 1 : Math.round((toX - fromX) / channelWidthCm);
-    const width = (toX - fromX) / cushionCount;
-    const y = backCm - CUSHION_OVERLAP_CM;
-    const cushions = range(cushionCount).map((index) => ({
-        x: fromX + index * width,
-        y,
-        width,
-        height: BACK_CUSHION_CM,
-    }));
+/** The cushion along the back from `fromX` to `toX`, over its shadow on the seat. */
+const drawBackCushion = ({ backCm }: SofaLine, fromX: number, toX: number): Panel[] => {
+    const cushion = { x: fromX, y: backCm - CUSHION_OVERLAP_CM, width: toX - fromX, height: BACK_CUSHION_CM };
     return [
-        ...cushions.map((cushion): Panel => ({ ...cushion, y: y + SHADOW_CM, surface: 'shadow' })),
-        ...cushions.map((cushion): Panel => ({ ...cushion, surface: 'backCushion' })),
+        { ...cushion, y: cushion.y + SHADOW_CM, surface: 'shadow' },
+        { ...cushion, surface: 'backCushion' },
     ];
 };
 
@@ -83,7 +73,7 @@ const drawPanels = ({ type, part: { widthCm, depthCm } }: SofaPiece, line: SofaL
         return [
             frame,
             ...drawCushion(seat, 'seat', 'highlight'),
-            ...drawBackCushions(line, marginCm, widthCm - marginCm),
+            ...drawBackCushion(line, marginCm, widthCm - marginCm),
         ];
     }
 
@@ -91,8 +81,8 @@ const drawPanels = ({ type, part: { widthCm, depthCm } }: SofaPiece, line: SofaL
     return [
         frame,
         ...drawCushion({ ...seat, width: seat.height }, 'seat', 'highlight'),
-        ...drawBackCushions(line, cushionFrontCm, depthCm - marginCm).map((panel) => turnPanel(panel, widthCm)),
-        ...drawBackCushions(line, marginCm, widthCm - line.backCm + CUSHION_OVERLAP_CM),
+        ...drawBackCushion(line, cushionFrontCm, depthCm - marginCm).map((panel) => turnPanel(panel, widthCm)),
+        ...drawBackCushion(line, marginCm, widthCm - line.backCm + CUSHION_OVERLAP_CM),
     ];
 };
 

@@ -9,7 +9,12 @@ import { getFitScale } from '../../scans/plan/planShapes';
 const MIN_SCALE = 36;
 
 /** Shows the whole plan, or of a large one the part around `focus`. `center` is in plan meters. */
-export const framePlan = (bounds: Bounds, focus: Point, size: Size, margin: number): { scale: number; center: Point } => {
+export const framePlan = (
+    bounds: Bounds,
+    focus: Point,
+    size: Size,
+    margin: number,
+): { scale: number; center: Point } => {
     const scale = Math.max(MIN_SCALE, getFitScale(bounds, size, margin));
     const getCenter = (value: number, min: number, max: number, extent: number): number => {
         const inset = Math.min((max - min) / 2, (extent / 2 - margin) / scale);

@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '@/components/primitives/AppText';
 import { spacing } from '@/theme/tokens';
 
-const RequestSection = ({ title, children }: PropsWithChildren<{ title: string }>): ReactNode => (
+import AppText from './AppText';
+
+const PanelSection = ({ title, children }: PropsWithChildren<{ title: string }>): ReactNode => (
     <View style={styles.section}>
         <AppText variant="label" color="textSecondary" role="heading">
             {title}
@@ -13,6 +14,6 @@ const RequestSection = ({ title, children }: PropsWithChildren<{ title: string }
     </View>
 );
 
-export default RequestSection;
+export default PanelSection;
 
 const styles = StyleSheet.create({ section: { gap: spacing.xs } });
