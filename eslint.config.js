@@ -102,6 +102,13 @@ module.exports = defineConfig([
                     message: 'Hermes does not implement it.',
                 })),
             ],
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector: 'JSXAttribute[name.name="role"][value.value="slider"]',
+                    message: 'VoiceOver cannot adjust role="slider". Use accessibilityRole="adjustable".',
+                },
+            ],
         },
     },
     { files: ['*.config.js', 'tests/**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },

@@ -14,5 +14,8 @@ export type OpenSheet = <Result = void>(
 
 export const [OpenSheetContext, useOpenSheet] = createRequiredContext<OpenSheet>('OpenSheetContext');
 
-export const [SheetDismissibleContext, useSetSheetDismissible] =
-    createRequiredContext<(isDismissible: boolean) => void>('SheetDismissibleContext');
+/** What a swipe down, Escape or Android's Back does: close the sheet, ask first, or nothing. */
+export type DismissPolicy = 'allow' | 'confirm' | 'block';
+
+export const [DismissPolicyContext, useSetDismissPolicy] =
+    createRequiredContext<(dismissPolicy: DismissPolicy) => void>('DismissPolicyContext');

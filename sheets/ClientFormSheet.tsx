@@ -30,7 +30,7 @@ const ClientFormSheet = ({ client, initialName = '', onClose }: ClientFormSheetP
     );
 
     return (
-        <SheetLayout title={client ? 'Edit client' : 'New client'} isDismissible={!formState.isDirty}>
+        <SheetLayout title={client ? 'Edit client' : 'New client'} hasUnsavedInput={formState.isDirty}>
             <ControlledTextField control={control} name="name" label="Client name" autoFocus autoCapitalize="words" />
             <ControlledTextField
                 control={control}

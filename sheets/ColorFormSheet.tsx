@@ -38,7 +38,7 @@ const ColorFormSheet = ({ colorItem, collageItems, onClose }: ColorFormSheetProp
     const fieldProps = { control, onSubmitEditing: submitForm };
 
     return (
-        <SheetLayout title={colorItem ? 'Change color' : 'Add a color'} isDismissible={!formState.isDirty}>
+        <SheetLayout title={colorItem ? 'Change color' : 'Add a color'} hasUnsavedInput={formState.isDirty}>
             <View style={[styles.preview, { backgroundColor: code ?? colors.input }]} />
             <ControlledTextField
                 {...fieldProps}

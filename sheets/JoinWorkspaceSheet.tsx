@@ -27,7 +27,7 @@ const JoinWorkspaceSheet = ({ onClose }: { onClose: CloseSheet<string> }): React
         <SheetLayout
             title="Join a workspace"
             text="Type the code that an admin sent you, or paste their whole message."
-            isDismissible={!formState.isDirty}
+            hasUnsavedInput={formState.isDirty}
         >
             <ControlledTextField
                 control={control}

@@ -69,7 +69,7 @@ const MoodboardFormSheet = ({ moodboard, onClose }: MoodboardFormSheetProps): Re
     });
 
     return (
-        <SheetLayout title={moodboard ? 'Board details' : 'New moodboard'} isDismissible={!formState.isDirty}>
+        <SheetLayout title={moodboard ? 'Board details' : 'New moodboard'} hasUnsavedInput={formState.isDirty}>
             <ControlledTextField control={control} name="title" label="Title" autoFocus onSubmitEditing={submitForm} />
             <ProjectField projectId={projectField.value} onChange={projectField.onChange} />
             <SheetActions

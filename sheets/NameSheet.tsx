@@ -43,7 +43,7 @@ const NameSheet = ({
     });
 
     return (
-        <SheetLayout title={title} isDismissible={!formState.isDirty}>
+        <SheetLayout title={title} hasUnsavedInput={formState.isDirty}>
             <ControlledTextField
                 control={control}
                 name="name"

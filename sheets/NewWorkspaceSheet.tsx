@@ -31,7 +31,7 @@ const NewWorkspaceSheet = ({ onClose }: { onClose: CloseSheet<string> }): ReactN
         <SheetLayout
             title="New workspace"
             text="It has its own projects, clients and team. Your credits work in all of them."
-            isDismissible={!formState.isDirty}
+            hasUnsavedInput={formState.isDirty}
         >
             <ControlledTextField
                 control={control}

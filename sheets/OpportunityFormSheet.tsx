@@ -62,7 +62,7 @@ const OpportunityFormSheet = ({ opportunity, currency, onClose }: OpportunityFor
     });
 
     return (
-        <SheetLayout title={id ? 'Edit opportunity' : 'New opportunity'} isDismissible={!formState.isDirty}>
+        <SheetLayout title={id ? 'Edit opportunity' : 'New opportunity'} hasUnsavedInput={formState.isDirty}>
             <ControlledTextField control={control} name="title" label="Title" autoFocus={!id} />
             <ControlledTextField
                 control={control}

@@ -38,7 +38,7 @@ const ProjectFormSheet = ({ projectId, initialValues = EMPTY_VALUES, onClose }: 
     });
 
     return (
-        <SheetLayout title={projectId ? 'Edit project' : 'New project'} isDismissible={!formState.isDirty}>
+        <SheetLayout title={projectId ? 'Edit project' : 'New project'} hasUnsavedInput={formState.isDirty}>
             <ControlledTextField
                 control={control}
                 name="name"

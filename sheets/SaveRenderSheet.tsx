@@ -32,7 +32,7 @@ const SaveRenderSheet = ({ jobId, onClose }: { jobId: string; onClose: CloseShee
         <SheetLayout
             title="Save as render"
             text="It becomes the project's next version, for your whole team."
-            isDismissible={!formState.isDirty}
+            hasUnsavedInput={formState.isDirty}
         >
             <ControlledTextField
                 control={control}

@@ -5,20 +5,32 @@ import type { LucideIcon } from 'lucide-react-native';
 
 import AppText from '@/components/primitives/AppText';
 import IconTile from '@/components/primitives/IconTile';
-import { useSetSheetDismissible } from '@/context/sheets';
+import { useSetDismissPolicy } from '@/context/sheets';
 import { spacing } from '@/theme/tokens';
 
 type SheetLayoutProps = PropsWithChildren<{
     title: string;
     text?: string;
     icon?: LucideIcon;
-    /** Pass false while the sheet holds typed text, so that a stray swipe cannot discard it. */
+    /** Pass false when only the sheet's own buttons may close it. */
     isDismissible?: boolean;
+    /** While true, a swipe down or Android's Back asks before it discards the input. */
+    hasUnsavedInput?: boolean;
 }>;
 
-const SheetLayout = ({ title, text, icon, isDismissible = true, children }: SheetLayoutProps): ReactNode => {
-    const setIsDismissible = useSetSheetDismissible();
-    useEffect(() => setIsDismissible(isDismissible), [isDismissible, setIsDismissible]);
+const SheetLayout = ({
+    title,
+    text,
+    icon,
+    isDismissible = true,
+    hasUnsavedInput = false,
+    children,
+}: SheetLayoutProps): ReactNode => {
+    const setDismissPolicy = useSetDismissPolicy();
+    useEffect(() => {
+        if (!isDismissible) setDismissPolicy('block');
+        else setDismissPolicy(hasUnsavedInput ? 'confirm' : 'allow');
+    }, [isDismissible, hasUnsavedInput, setDismissPolicy]);
 
     return (
         <View style={styles.sheet}>

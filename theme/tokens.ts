@@ -62,6 +62,9 @@ export const MOTION_DURATION_MS = 300;
 /** Caps system text scaling inside bars whose height is fixed. */
 export const MAX_BAR_FONT_SCALE = 1.2;
 
+/** iOS scales text up to 3.5 times, at which one word of a heading is wider than a phone. */
+export const MAX_HEADING_FONT_SCALE = 2;
+
 export const HEADING_FONT = 'DelaGothicOne';
 
 export const typography = {

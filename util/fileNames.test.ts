@@ -7,3 +7,7 @@ test('removes path separators and leading dots', () => {
 test('falls back to the app name when nothing is left', () => {
     expect(createFileName('???', 'csv')).toBe('Lintel.csv');
 });
+
+test('removes the characters that a file URI on Android cannot hold', () => {
+    expect(createFileName('Loft [v2]', 'pdf')).toBe('Loft v2.pdf');
+});

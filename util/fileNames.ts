@@ -3,7 +3,8 @@ const MAX_STEM_LENGTH = 60;
 
 /** Turns a name that a user typed into a file name that every platform accepts. */
 export const createFileName = (name: string, extension: string): string => {
-    const cleanName = name.replace(/[\s/\\:*?"<>|#%\p{Cc}]+/gu, ' ').replace(/^[. ]+/, '');
+    // On Android, expo-file-system passes square brackets unescaped to java.net.URI, which throws.
+    const cleanName = name.replace(/[\s/\\:*?"<>|#%[\]\p{Cc}]+/gu, ' ').replace(/^[. ]+/, '');
     const stem = [...cleanName].slice(0, MAX_STEM_LENGTH).join('').trim();
     return `${stem || 'Lintel'}.${extension}`;
 };

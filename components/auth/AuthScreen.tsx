@@ -16,7 +16,7 @@ const MIN_PICTURE_HEIGHT = 160;
 /** The frame of the signed-out screens: a picture above the form, or beside it in a wide landscape window. */
 const AuthScreen = ({ text, children }: PropsWithChildren<{ text: string }>): ReactNode => {
     const { isWide, isLandscape } = useWindowLayout();
-    const { bottom } = useSafeAreaInsets();
+    const { bottom, right } = useSafeAreaInsets();
     const isSideBySide = isWide && isLandscape;
 
     return (
@@ -25,7 +25,7 @@ const AuthScreen = ({ text, children }: PropsWithChildren<{ text: string }>): Re
             <ScrollView
                 keyboardShouldPersistTaps="handled"
                 style={styles.scroll}
-                contentContainerStyle={styles.content}
+                contentContainerStyle={[styles.content, { paddingRight: right }]}
             >
                 {!isSideBySide && (
                     <View style={styles.topPicture}>

@@ -50,7 +50,7 @@ const ComparisonSlider = ({
             <GestureDetector gesture={drag} touchAction="pan-y">
                 <View
                     accessible
-                    role="slider"
+                    accessibilityRole="adjustable"
                     aria-label={`Compare ${beforeLabel} and ${afterLabel}`}
                     accessibilityActions={ACCESSIBILITY_ACTIONS}
                     onAccessibilityAction={stepPosition}

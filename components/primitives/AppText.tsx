@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { colors, typography, type ColorName, type TextVariant } from '@/theme/tokens';
+import { colors, MAX_HEADING_FONT_SCALE, typography, type ColorName, type TextVariant } from '@/theme/tokens';
 
 const HEADING_VARIANTS: TextVariant[] = ['display', 'title', 'heading'];
+const HEADING_PROPS: TextProps = { role: 'heading', maxFontSizeMultiplier: MAX_HEADING_FONT_SCALE };
 
 type AppTextProps = TextProps & {
     variant?: TextVariant;
@@ -22,7 +23,7 @@ const AppText = ({
     ...textProps
 }: AppTextProps): ReactNode => (
     <Text
-        role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
+        {...(HEADING_VARIANTS.includes(variant) && HEADING_PROPS)}
         {...textProps}
         style={[
             typography[variant],

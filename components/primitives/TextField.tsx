@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { colors, radii, shadows, sizes, spacing, typography } from '@/theme/tokens';
 
 import AppText from './AppText';
@@ -15,6 +16,7 @@ export type TextFieldProps = TextInputProps & {
 const TextField = ({ label, errorText, hintText, style, onFocus, onBlur, ...props }: TextFieldProps): ReactNode => {
     const [isFocused, setIsFocused] = useState(false);
     const footerText = errorText ?? hintText;
+    useAnnouncement(errorText && `${label}: ${errorText}`);
 
     return (
         <View style={styles.field}>
@@ -23,6 +25,7 @@ const TextField = ({ label, errorText, hintText, style, onFocus, onBlur, ...prop
             </AppText>
             <TextInput
                 aria-label={label}
+                accessibilityHint={footerText}
                 keyboardAppearance="dark"
                 placeholderTextColor={colors.textSecondary}
                 selectionColor={colors.focus}

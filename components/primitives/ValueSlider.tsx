@@ -66,7 +66,7 @@ const ValueSlider = ({
         <GestureDetector gesture={drag}>
             <View
                 accessible
-                role="slider"
+                accessibilityRole="adjustable"
                 aria-label={label}
                 aria-valuemin={min}
                 aria-valuemax={max}

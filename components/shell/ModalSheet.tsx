@@ -4,10 +4,17 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { SheetDismissibleContext, type CloseSheet } from '@/context/sheets';
+import { DismissPolicyContext, type CloseSheet, type DismissPolicy } from '@/context/sheets';
+import { useConfirm } from '@/sheets/ConfirmSheet';
 import { colors, opacities, radii, spacing } from '@/theme/tokens';
 
 const MAX_HEIGHT_FRACTION = 0.88;
+const DISCARD_CONFIRMATION = {
+    title: 'Discard your changes?',
+    text: "What you entered hasn't been saved.",
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+};
 
 type ModalSheetProps = {
     renderSheet: (close: CloseSheet<unknown>) => ReactNode;
@@ -21,7 +28,8 @@ const ModalSheet = ({ renderSheet, onDismissed, isStale }: ModalSheetProps): Rea
     const sheetRef = useRef<TrueSheet>(null);
     const scrollRef = useRef<ScrollView>(null);
     const resultRef = useRef<unknown>(undefined);
-    const [isDismissible, setIsDismissible] = useState(true);
+    const [dismissPolicy, setDismissPolicy] = useState<DismissPolicy>('allow');
+    const confirm = useConfirm();
     const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
 
     useEffect(() => {
@@ -33,6 +41,11 @@ const ModalSheet = ({ renderSheet, onDismissed, isStale }: ModalSheetProps): Rea
         void sheetRef.current?.dismiss();
     };
 
+    // Without this handler, Android's Back passes through a sheet that is not dismissible to the screen behind it.
+    const handleDismissAttempt = async (): Promise<void> => {
+        if (dismissPolicy === 'confirm' && (await confirm(DISCARD_CONFIRMATION))) closeSheet();
+    };
+
     return (
         <TrueSheet
             ref={sheetRef}
@@ -41,19 +54,20 @@ const ModalSheet = ({ renderSheet, onDismissed, isStale }: ModalSheetProps): Rea
             initialDetentIndex={0}
             presentation="form"
             maxContentHeight={maxHeight}
-            dismissible={isDismissible}
+            dismissible={dismissPolicy === 'allow'}
             grabber={false}
             dimOpacity={opacities.pressed}
             cornerRadius={radii.sheet}
             backgroundColor={colors.card}
             backgroundStyle={styles.background}
+            onDismissAttempt={handleDismissAttempt}
             onDidDismiss={() => onDismissed(resultRef.current)}
         >
             <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" style={{ maxHeight }}>
                 <GestureHandlerRootView style={styles.content}>
-                    <SheetDismissibleContext value={setIsDismissible}>
+                    <DismissPolicyContext value={setDismissPolicy}>
                         {!isStale && <SheetContent renderSheet={renderSheet} onClose={closeSheet} />}
-                    </SheetDismissibleContext>
+                    </DismissPolicyContext>
                 </GestureHandlerRootView>
             </ScrollView>
         </TrueSheet>

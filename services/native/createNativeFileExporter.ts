@@ -29,7 +29,13 @@ export const createNativeFileExporter = (): FileExporter => ({
         await shareAsync(file.uri, { mimeType: contentType });
     },
     sharePdf: async ({ fileName, html, pageSize }) => {
-        const { uri } = await printToFileAsync({ html, width: pageSize.widthPt, height: pageSize.heightPt });
+        // Without `textZoom`, Android applies the system's text size, and the fixed pages clip their text.
+        const { uri } = await printToFileAsync({
+            html,
+            width: pageSize.widthPt,
+            height: pageSize.heightPt,
+            textZoom: 100,
+        });
         const file = locateExportFile(fileName);
         await new File(uri).move(file);
         await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
