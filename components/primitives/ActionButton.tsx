@@ -51,6 +51,7 @@ export default ActionButton;
 
 const styles = StyleSheet.create({
     button: {
+        minWidth: sizes.touchTarget,
         minHeight: sizes.touchTarget,
         flexDirection: 'row',
         alignItems: 'center',

@@ -44,7 +44,12 @@ const OptionPicker = <Value extends string | number | null>({
     if (!isScrollable) return group;
 
     return (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroll}
+        >
             {group}
         </ScrollView>
     );
@@ -53,6 +58,7 @@ const OptionPicker = <Value extends string | number | null>({
 export default OptionPicker;
 
 const styles = StyleSheet.create({
+    scroll: { flexGrow: 0 },
     group: { flexDirection: 'row', columnGap: spacing.sm },
     wrapping: { flexWrap: 'wrap' },
 });

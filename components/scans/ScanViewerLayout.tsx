@@ -6,7 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import PressableSurface from '@/components/primitives/PressableSurface';
 import { useScreenInsets } from '@/context/screenInsets';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { colors, radii, spacing } from '@/theme/tokens';
+import { colors, radii, sizes, spacing } from '@/theme/tokens';
 
 const SIDE_PANEL_WIDTH = 380;
 const HANDLE_WIDTH = 36;
@@ -43,7 +43,6 @@ const ScanViewerLayout = ({ drawing, panelHeader, renderList, footer }: ScanView
                         {!isLandscape && (
                             <PressableSurface
                                 label={isExpanded ? 'Show more of the drawing' : 'Show more measurements'}
-                                hitSlop={{ top: spacing.lg, bottom: spacing.sm }}
                                 onPress={() => setIsExpanded(!isExpanded)}
                                 style={styles.handleTarget}
                             >
@@ -70,7 +69,7 @@ const styles = StyleSheet.create({
     sidePanel: { width: SIDE_PANEL_WIDTH, marginRight: spacing.md, paddingTop: spacing.md, borderRadius: radii.sheet },
     bottomPanel: { flexGrow: 0.7, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
     expandedPanel: { flexGrow: 2.5 },
-    handleTarget: { alignItems: 'center', paddingVertical: spacing.sm },
+    handleTarget: { height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
     handle: { width: HANDLE_WIDTH, height: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.border },
     list: { flexGrow: 1, flexBasis: 0 },
     footer: { gap: spacing.md, padding: spacing.lg, borderTopWidth: 1, borderTopColor: colors.divider },
