@@ -1,5 +1,5 @@
 import { lazy, Suspense, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 
 import Box from 'lucide-react-native/icons/box';
 import Sofa from 'lucide-react-native/icons/sofa';
@@ -34,7 +34,7 @@ const ScanModelView = ({ plan, selectedWallId, onSelectWall, studioAction }: Sca
     const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>('loading');
     const [hasFurniture, setHasFurniture] = useState(true);
     const [isSnapshotRequested, setIsSnapshotRequested] = useState(false);
-    const planJson = useMemo(() => JSON.stringify(plan), [plan]);
+    const encodedPlan = useMemo(() => encodeURIComponent(JSON.stringify(plan)), [plan]);
 
     if (status === 'failed') {
         return <MessageView icon={Box} title="3D isn’t available" text="The plan and all measurements still work." />;
@@ -45,7 +45,7 @@ const ScanModelView = ({ plan, selectedWallId, onSelectWall, studioAction }: Sca
                 <RoomModelCanvas
                     selectedWallId={selectedWallId}
                     hasFurniture={hasFurniture}
-                    planJson={planJson}
+                    encodedPlan={encodedPlan}
                     isSnapshotRequested={isSnapshotRequested}
                     onSnapshot={async (jpegDataUri) => {
                         setIsSnapshotRequested(false);
@@ -54,7 +54,8 @@ const ScanModelView = ({ plan, selectedWallId, onSelectWall, studioAction }: Sca
                     onSelectWall={async (wallId) => onSelectWall(wallId)}
                     onStatusChange={async (newStatus) => setStatus(newStatus)}
                     dom={{
-                        useExpoDOMWebView: false,
+                        // On Android, react-native-webview injects the props only after the page has tried to read them.
+                        useExpoDOMWebView: Platform.OS === 'android',
                         scrollEnabled: false,
                         bounces: false,
                         style: styles.webView,

@@ -1,3 +1,5 @@
+import { runInNewContext } from 'node:vm';
+
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getRecord, listRecords } from '@/functions/src/database/readRecords';
@@ -56,6 +58,18 @@ test('a wall tapped in the 3D web view is selected in the list', async () => {
     });
 
     expect(await screen.findByRole('button', { name: 'Wall 2, 3.40 m', expanded: true })).toBeOnTheScreen();
+});
+
+test('the plan survives the template literal that the web view puts its props in', async () => {
+    const { scan } = await openScan({ deviceClass: 'phone' });
+    await press('3D', 'radio');
+    const { injectedJavaScriptObject } = (await screen.findByTestId('web-view')).props;
+
+    const { initialProps } = JSON.parse(runInNewContext(`\`${JSON.stringify(injectedJavaScriptObject)}\``));
+
+    expect(JSON.parse(decodeURIComponent(initialProps.props.encodedPlan)).walls).toHaveLength(
+        scan.roomData.walls.length,
+    );
 });
 
 test('the measurements stay when the 3D view cannot load', async () => {

@@ -12,8 +12,11 @@ import { createRoomScene, type RoomScene, type SceneOptions } from './createRoom
 const MAX_TAP_DISTANCE_PX = 6;
 
 export type RoomModelCanvasProps = SceneOptions & {
-    /** A `StoryPlan` as JSON. The web view receives new copies of all props on any change, and a string stays equal. */
-    planJson: string;
+    /**
+     * A `StoryPlan` as URI-encoded JSON. The web view receives new copies of all props on any change, and a string stays
+     * equal. react-native-webview pastes the props into a template literal, which corrupts a string that has quotes.
+     */
+    encodedPlan: string;
     /** Turning true causes one call of `onSnapshot`. */
     isSnapshotRequested: boolean;
     onSnapshot: (jpegDataUri: string) => Promise<void>;
@@ -24,9 +27,9 @@ export type RoomModelCanvasProps = SceneOptions & {
 
 /** Runs in a web view on iOS and Android, and inline in a browser. */
 const RoomModelCanvas = (props: RoomModelCanvasProps): ReactNode => {
-    const { planJson, selectedWallId, hasFurniture, isSnapshotRequested, onSnapshot, onSelectWall, onStatusChange } =
+    const { encodedPlan, selectedWallId, hasFurniture, isSnapshotRequested, onSnapshot, onSelectWall, onStatusChange } =
         props;
-    const plan = useMemo(() => JSON.parse(planJson) as StoryPlan, [planJson]);
+    const plan = useMemo(() => JSON.parse(decodeURIComponent(encodedPlan)) as StoryPlan, [encodedPlan]);
     const containerRef = useRef<HTMLDivElement>(null);
     const sceneRef = useRef<RoomScene>(null);
     const pointerStart = useRef({ x: 0, y: 0 });
