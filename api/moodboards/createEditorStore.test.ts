@@ -155,3 +155,15 @@ test('redoes an undone edit', () => {
 
     expect(getItemIds(store)).toEqual(['a']);
 });
+
+test('undoes past a label that was typed and erased again', () => {
+    const { store } = createStore();
+    addColor(store, 'a');
+    const [item] = store.getState().history.present.items;
+    store.applyEdit((content) => replaceItem(content, { ...item, label: 'R' }), 'a.label');
+    store.applyEdit((content) => replaceItem(content, item), 'a.label');
+    store.undo();
+    store.undo();
+
+    expect(getItemIds(store)).toEqual([]);
+});

@@ -91,8 +91,14 @@ export const createEditorStore = (
     };
     const scheduleSave = debounce(saveNow, AUTOSAVE_DELAY_MS);
 
-    const changeHistory = (history: EditHistory<MoodboardContent>): void => {
-        if (!isEqual(history.present, state.history.present)) markUnsaved(history);
+    const applyEdit: EditorStore['applyEdit'] = (edit, mergeKey) => {
+        const content = edit(state.history.present);
+        if (!isEqual(content, state.history.present)) markUnsaved(recordEdit(state.history, content, mergeKey ?? null));
+    };
+
+    // A merged step can equal the one before it, so steps are compared by identity and not by content.
+    const stepHistory = (history: EditHistory<MoodboardContent>): void => {
+        if (history !== state.history) markUnsaved(history);
     };
 
     const resolveConflict: EditorStore['resolveConflict'] = (keptVersion) => {
@@ -112,10 +118,9 @@ export const createEditorStore = (
             listeners.add(listener);
             return () => listeners.delete(listener);
         },
-        applyEdit: (edit, mergeKey) =>
-            changeHistory(recordEdit(state.history, edit(state.history.present), mergeKey ?? null)),
-        undo: () => changeHistory(undoEdit(state.history)),
-        redo: () => changeHistory(redoEdit(state.history)),
+        applyEdit,
+        undo: () => stepHistory(undoEdit(state.history)),
+        redo: () => stepHistory(redoEdit(state.history)),
         saveNow,
         receiveServerVersion: (version) => {
             if (version.revision <= serverVersion.revision) return;
