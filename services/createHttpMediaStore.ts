@@ -16,6 +16,8 @@ const uploadUnlessStalled = async (
     upload: (options: TransferOptions) => Promise<number>,
     { onProgress, signal }: TransferOptions,
 ): Promise<number> => {
+    if (signal?.aborted) throw new DomainError('upload_failed', 'signal was aborted before the upload started');
+
     const controller = new AbortController();
     const abortUpload = (): void => controller.abort();
     let stallTimer = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
