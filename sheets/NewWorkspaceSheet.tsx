@@ -25,7 +25,9 @@ const NewWorkspaceSheet = ({ onClose }: { onClose: CloseSheet<string> }): ReactN
         resolver: zodResolver(workspaceFormSchema),
         defaultValues: { name: '', currency },
     });
-    const submitForm = handleSubmit((values) => creation.mutate({ ...values, id }, { onSuccess: () => onClose(id) }));
+    const submitForm = handleSubmit((values) => {
+        if (!creation.isPending) creation.mutate({ ...values, id }, { onSuccess: () => onClose(id) });
+    });
 
     return (
         <SheetLayout

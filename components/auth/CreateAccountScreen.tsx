@@ -21,7 +21,9 @@ const CreateAccountScreen = (): ReactNode => {
         resolver: zodResolver(createAccountFormSchema),
         defaultValues: { name: '', email: '', password: '' },
     });
-    const submitForm = handleSubmit((values) => createAccount.mutate(values));
+    const submitForm = handleSubmit((values) => {
+        if (!createAccount.isPending) createAccount.mutate(values);
+    });
 
     return (
         <AuthScreen text="One account for your phone, tablet and the web.">

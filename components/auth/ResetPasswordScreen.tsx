@@ -22,7 +22,9 @@ const ResetPasswordScreen = (): ReactNode => {
         resolver: zodResolver(resetPasswordFormSchema),
         defaultValues: { email: '' },
     });
-    const submitForm = handleSubmit((values) => reset.mutate(values));
+    const submitForm = handleSubmit((values) => {
+        if (!reset.isPending) reset.mutate(values);
+    });
 
     return (
         <AuthScreen text="We'll email you a link to choose a new password.">

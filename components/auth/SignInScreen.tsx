@@ -23,7 +23,9 @@ const SignInScreen = (): ReactNode => {
         resolver: zodResolver(signInFormSchema),
         defaultValues: { email: '', password: '' },
     });
-    const submitForm = handleSubmit((values) => signIn.mutate(values));
+    const submitForm = handleSubmit((values) => {
+        if (!signIn.isPending) signIn.mutate(values);
+    });
 
     return (
         <AuthScreen text="Every project, from site to sign-off.">

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { useMutation } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 
@@ -10,33 +9,29 @@ import { canChangeRecord } from '@/domain/permissions';
 import { isJobRetryable, type GenerationJob } from '@/domain/records/generationJob';
 import { useCancelJob } from '@/hooks/mutations/useCancelJob';
 import { useRetryJob } from '@/hooks/mutations/useRetryJob';
-import { useEnsureCanGenerate } from '@/sheets/useEnsureCanGenerate';
 import { formatCount } from '@/util/text';
 import { showSuccessToast } from '@/util/toasts';
+
+import { useGeneration } from './useGeneration';
 
 type JobActionButtonProps = { job: GenerationJob; onRetried?: (newJobId: string) => void };
 
 const CancelButton = ({ job }: JobActionButtonProps): ReactNode => {
     const { mutateAsync: cancelJob, isPending } = useCancelJob();
     // The button unmounts when the job changes, which can be before the reply. The mutation shows its own error.
-    const cancel = (): void =>
+    const cancelWithToast = (): void =>
         void cancelJob({ jobId: job.id }).then(
             () => showSuccessToast(`Canceled. ${formatCount(job.creditsCost, 'credit')} refunded.`),
             noop,
         );
-    return <ActionButton label="Cancel" variant="secondary" isBusy={isPending} onPress={cancel} />;
+    return <ActionButton label="Cancel" variant="secondary" isBusy={isPending} onPress={cancelWithToast} />;
 };
 
 const RetryButton = ({ job, onRetried }: JobActionButtonProps): ReactNode => {
-    const ensureCanGenerate = useEnsureCanGenerate();
     const retryJob = useRetryJob();
-    // One mutation spans the checks and the call, so that a second tap cannot open a second sheet.
-    const retry = useMutation({
-        mutationFn: async () => {
-            if (!(await ensureCanGenerate({ creditsCost: job.creditsCost, useTypes: job.requiredUseTypes }))) return;
-            const { jobId } = await retryJob.mutateAsync({ jobId: job.id });
-            onRetried?.(jobId);
-        },
+    const retry = useGeneration({ creditsCost: job.creditsCost, useTypes: job.requiredUseTypes }, async () => {
+        const { jobId } = await retryJob.mutateAsync({ jobId: job.id });
+        onRetried?.(jobId);
     });
     return (
         <ActionButton

@@ -29,6 +29,7 @@ const ModalSheet = ({ renderSheet, onDismissed, isStale }: ModalSheetProps): Rea
     const scrollRef = useRef<ScrollView>(null);
     const resultRef = useRef<unknown>(undefined);
     const [dismissPolicy, setDismissPolicy] = useState<DismissPolicy>('allow');
+    const [isClosing, setIsClosing] = useState(false);
     const confirm = useConfirm();
     const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
 
@@ -36,9 +37,11 @@ const ModalSheet = ({ renderSheet, onDismissed, isStale }: ModalSheetProps): Rea
         if (isStale) void sheetRef.current?.dismiss();
     }, [isStale]);
 
+    // The sheet ignores touches while it slides away, since a second tap on Create would create a second record.
     const closeSheet = (result?: unknown): void => {
         resultRef.current = result;
-        void sheetRef.current?.dismiss();
+        setIsClosing(true);
+        void sheetRef.current?.dismiss().finally(() => setIsClosing(false));
     };
 
     // Without this handler, Android's Back passes through a sheet that is not dismissible to the screen behind it.
@@ -64,7 +67,7 @@ const ModalSheet = ({ renderSheet, onDismissed, isStale }: ModalSheetProps): Rea
             onDidDismiss={() => onDismissed(resultRef.current)}
         >
             <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" style={{ maxHeight }}>
-                <GestureHandlerRootView style={styles.content}>
+                <GestureHandlerRootView style={[styles.content, isClosing && styles.inert]}>
                     <DismissPolicyContext value={setDismissPolicy}>
                         {!isStale && <SheetContent renderSheet={renderSheet} onClose={closeSheet} />}
                     </DismissPolicyContext>
@@ -83,4 +86,5 @@ export default ModalSheet;
 const styles = StyleSheet.create({
     background: { backgroundColor: colors.card },
     content: { flexGrow: 1, padding: spacing.xl },
+    inert: { pointerEvents: 'none' },
 });

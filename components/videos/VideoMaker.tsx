@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 
+import { useGeneration } from '@/components/jobs/useGeneration';
 import ImageOption from '@/components/media/ImageOption';
 import MessageView from '@/components/primitives/MessageView';
 import RecordList from '@/components/shell/RecordList';
@@ -16,7 +17,6 @@ import { useCreateVideoJob } from '@/hooks/mutations/useCreateVideoJob';
 import { useVersionsQuery } from '@/hooks/queries/useVersionsQuery';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { useEnsureCanGenerate } from '@/sheets/useEnsureCanGenerate';
 import { spacing } from '@/theme/tokens';
 import { joinDetails } from '@/util/text';
 
@@ -28,8 +28,11 @@ const MIN_TILE_WIDTH = 220;
 const VideoMaker = ({ projectId }: { projectId: string }): ReactNode => {
     const versions = useVersionsQuery(projectId);
     const [sequence, setSequence] = useState<Version[]>([]);
-    const ensureCanGenerate = useEnsureCanGenerate();
     const createVideoJob = useCreateVideoJob();
+    const generation = useGeneration(
+        { creditsCost: CREDIT_COSTS.video, useTypes: getRequiredUseTypes('video', sequence) },
+        createVideoJob.mutateAsync,
+    );
     const goBack = useGoBack(`/projects/${projectId}?tab=videos`);
     const { isLandscape, width } = useWindowLayout();
     const { bottom } = useScreenInsets();
@@ -39,11 +42,9 @@ const VideoMaker = ({ projectId }: { projectId: string }): ReactNode => {
         return <MessageView icon={Clapperboard} title="More renders needed" text={text} />;
     }
 
-    const generateVideo = async (durationSeconds: number): Promise<void> => {
-        const useTypes = getRequiredUseTypes('video', sequence);
-        if (!(await ensureCanGenerate({ creditsCost: CREDIT_COSTS.video, useTypes }))) return;
+    const generateVideo = (durationSeconds: number): void => {
         const assetIds = sequence.map(({ assetId }) => assetId);
-        createVideoJob.mutate({ projectId, assetIds, durationSeconds }, { onSuccess: goBack });
+        generation.mutate({ projectId, assetIds, durationSeconds }, { onSuccess: (job) => job && goBack() });
     };
 
     const renderOption = (version: Version): ReactNode => {
@@ -80,7 +81,7 @@ const VideoMaker = ({ projectId }: { projectId: string }): ReactNode => {
                 <VideoRequestPanel
                     sequence={sequence}
                     onChangeSequence={setSequence}
-                    isBusy={createVideoJob.isPending}
+                    isBusy={generation.isPending}
                     onGenerate={generateVideo}
                 />
             </View>

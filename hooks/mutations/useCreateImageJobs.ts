@@ -7,7 +7,7 @@ import { useOnlineMutation, type Mutation } from './useOnlineMutation';
 
 export type ImageJobValues = Omit<OperationInput<'createImageJobs'>, 'workspaceId' | 'requestId'>;
 
-/** Call it after `useEnsureCanGenerate` has resolved to true. */
+/** Call it through `useGeneration`, which checks credits and consent first. */
 export const useCreateImageJobs = (): Mutation<ImageJobValues, OperationOutput<'createImageJobs'>> => {
     const { workspaceId } = useCurrentWorkspace();
     const callConsentedOperation = useCallConsentedOperation();

@@ -7,7 +7,7 @@ import { useOnlineMutation, type Mutation } from './useOnlineMutation';
 
 export type VideoJobValues = Omit<OperationInput<'createVideoJob'>, 'workspaceId' | 'requestId'>;
 
-/** Call it after `useEnsureCanGenerate` has resolved to true. */
+/** Call it through `useGeneration`, which checks credits and consent first. */
 export const useCreateVideoJob = (): Mutation<VideoJobValues, OperationOutput<'createVideoJob'>> => {
     const { workspaceId } = useCurrentWorkspace();
     const callConsentedOperation = useCallConsentedOperation();

@@ -4,7 +4,7 @@ import { useCallConsentedOperation } from './useCallConsentedOperation';
 import { useOnlineMutation } from './useOnlineMutation';
 import type { OperationMutation } from './useOperationMutation';
 
-/** Call it after `useEnsureCanGenerate` has resolved to true. */
+/** Call it through `useGeneration`, which checks credits and consent first. */
 export const useRetryJob = (): OperationMutation<'retryJob'> => {
     const { workspaceId } = useCurrentWorkspace();
     const callConsentedOperation = useCallConsentedOperation();

@@ -18,7 +18,7 @@ import { formatCount, joinDetails } from '@/util/text';
 import PromptField from './PromptField';
 import ReferenceList from './ReferenceList';
 import RequestOptions from './RequestOptions';
-import { useGenerate } from './useGenerate';
+import { useImageGeneration } from './useImageGeneration';
 
 const SIDE_PANEL_WIDTH = 356;
 
@@ -33,7 +33,7 @@ const RequestPanel = ({ source, editor: { draft, dispatch }, placement }: Reques
     const isOffline = useIsOffline();
     const scrollRef = useRef<ScrollView>(null);
     const [hasTriedToGenerate, setHasTriedToGenerate] = useState(false);
-    const { creditsCost, isPending, startGeneration } = useGenerate(source, draft);
+    const { creditsCost, isPending, startGeneration } = useImageGeneration(source, draft);
     const promptError = findPromptError(draft.prompt);
     const isTwoColumns = placement === 'belowInTwoColumns';
 

@@ -6,17 +6,16 @@ import { DomainError } from '@/domain/errors/DomainError';
 import type { UseType } from '@/domain/records/consent';
 import { useGenerationAccess } from '@/hooks/queries/useGenerationAccess';
 import { showErrorToast } from '@/util/toasts';
+import ConsentSheet from '@/sheets/ConsentSheet';
+import NotEnoughCreditsSheet from '@/sheets/NotEnoughCreditsSheet';
 
-import ConsentSheet from './ConsentSheet';
-import NotEnoughCreditsSheet from './NotEnoughCreditsSheet';
-
-type Requirements = { creditsCost: number; useTypes: UseType[] };
+export type GenerationRequirements = { creditsCost: number; useTypes: UseType[] };
 
 /**
  * Returns a function that checks the connection, then the balance, then each consent, and tells the user what is
  * missing. It resolves to true when the job may be created. The server checks balance and consent again.
  */
-export const useEnsureCanGenerate = (): ((requirements: Requirements) => Promise<boolean>) => {
+export const useEnsureCanGenerate = (): ((requirements: GenerationRequirements) => Promise<boolean>) => {
     const isOffline = useIsOffline();
     const openSheet = useOpenSheet();
     const { getBalance, getMissingConsents } = useGenerationAccess();
