@@ -14,6 +14,7 @@ const OTHER_QUERIES = [
     'opportunities: stage, workspaceId; valueMinorUnits ASCENDING',
     'assets: kind, projectId, workspaceId; createdAt ASCENDING',
     'assets: ownerId; byteSize ASCENDING',
+    'generationJobs: ownerId, resultAssetId, workspaceId; resultImage.byteSize ASCENDING',
     'moodboards: ownerId; byteSize ASCENDING',
     'scans: ownerId; byteSize ASCENDING',
 ];

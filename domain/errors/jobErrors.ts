@@ -11,6 +11,7 @@ const JOB_FAILURE_MESSAGES = {
     processor_timeout: 'The AI service took too long to answer.',
     processor_bad_result: "The AI service sent back something that couldn't be opened.",
     job_input_missing: 'An image this request needs has been deleted.',
+    job_access_lost: 'The person who asked for this lost the right to edit in this workspace.',
     job_interrupted: "This didn't finish because of a problem on our side.",
 } as const;
 

@@ -5,15 +5,14 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { onInit } from 'firebase-functions/v2/core';
 
 import { createAppleSignInRelay } from './accounts/createAppleSignInRelay';
-import { createCleanupSchedule } from './accounts/resumeCleanups';
 import { createMemberNameTrigger } from './accounts/syncMemberNames';
 import { createActivityTriggers } from './activity/createActivityTriggers';
 import { createStoreNotificationEndpoint } from './billing/storeNotifications';
+import { createCleanupSchedule } from './cleanup/resumeCleanups';
 import type { Dependencies, ExternalDependencies } from './dependencies';
 import { createJobFunctions, createTaskJobQueue } from './jobs/createJobFunctions';
 import { createUploadCleanupSchedule } from './media/deleteAbandonedUploads';
 import { createOperationCallable } from './operations/createOperationCallable';
-import { createProjectDeletionSchedule } from './projects/resumeProjectDeletions';
 
 /**
  * Returns every deployed function by name. `createExternalDependencies` runs when an instance starts, not while the
@@ -36,7 +35,6 @@ export const createFunctions = (
         runOperation: createOperationCallable(getDependencies),
         deleteAbandonedUploads: createUploadCleanupSchedule(getDependencies),
         ...createJobFunctions(getDependencies, maxConcurrentJobCount),
-        resumeProjectDeletions: createProjectDeletionSchedule(getDependencies),
         receiveAppStoreNotification: createStoreNotificationEndpoint(getDependencies, 'apple'),
         receiveGooglePlayNotification: createStoreNotificationEndpoint(getDependencies, 'google'),
         relayAppleSignIn: createAppleSignInRelay(getDependencies),

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { subMinutes } from 'date-fns/subMinutes';
 
+import { connectAdmin } from '@/dev/stack/connectAdmin';
 import { getUploadPrefix, getWorkspacePrefix } from '@/domain/storageKeys';
 import { MAX_SIGN_IN_AGE_MINUTES } from '@/domain/teams/limits';
-import { resumeCleanups } from '@/functions/src/accounts/resumeCleanups';
+import { resumeCleanups } from '@/functions/src/cleanup/resumeCleanups';
 import { findRecord, getRecord, listRecords } from '@/functions/src/database/readRecords';
 
 import { handlerBackend } from '../support/backends';
@@ -157,22 +158,32 @@ describe('deleteAccount', () => {
     });
 
     test('the schedule completes an interrupted deletion', async () => {
-        const user = await createAdmin(handlerBackend);
+        const backend = { ...handlerBackend, ...connectAdmin('demo-lintel-account-deletion') };
+        const user = await createAdmin(backend);
         const failingStore = { ...objectStore, list: () => Promise.reject(new Error('store is unreachable')) };
         await expect(deleteAs(user, { objectStore: failingStore })).rejects.toThrow('store is unreachable');
 
-        await resumeCleanups(handlerBackend);
+        await resumeCleanups(backend);
 
-        expect(await findRecord(handlerBackend, 'workspaces', user.workspaceId)).toBeNull();
-        expect(await findRecord(handlerBackend, 'users', user.userId)).toBeNull();
+        expect(await findRecord(backend, 'workspaces', user.workspaceId)).toBeNull();
+        expect(await findRecord(backend, 'users', user.userId)).toBeNull();
     });
 
-    test.each(['initializeAccount', 'createWorkspace'])('%s refuses a deleted account', async (operation) => {
-        const user = await createAdmin(handlerBackend);
-        await deleteAs(user);
+    test.each(['initializeAccount', 'createWorkspace', 'setConsent', 'redeemInvitation'])(
+        '%s refuses a deleted account',
+        async (operation) => {
+            const user = await createAdmin(handlerBackend);
+            await deleteAs(user);
+            const input = {
+                id: randomUUID(),
+                name: 'Atelier',
+                currency: 'EUR',
+                useType: 'image_generation',
+                granted: false,
+                code: '7K2M-9XQ4-B0R1',
+            };
 
-        await expect(
-            runOperationAs(user, operation, { id: randomUUID(), name: 'Atelier', currency: 'EUR' }),
-        ).rejects.toMatchObject({ code: 'account_deleted' });
-    });
+            await expect(runOperationAs(user, operation, input)).rejects.toMatchObject({ code: 'account_deleted' });
+        },
+    );
 });

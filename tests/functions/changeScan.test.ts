@@ -29,6 +29,12 @@ test('the author deletes a scan with its files', async () => {
     expect(await handlerBackend.objectStore.list(getWorkspacePrefix(author.workspaceId))).toEqual([]);
 });
 
+test('a deletion succeeds when it is repeated after a lost reply', async () => {
+    await runOperationAs(author, 'deleteScan', input);
+
+    await expect(runOperationAs(author, 'deleteScan', input)).resolves.toBeNull();
+});
+
 describe.each(['renameScan', 'deleteScan'])('%s', (operation) => {
     test('is refused for an admin who is not the author', async () => {
         await expect(runOperationAs(admin, operation, input)).rejects.toMatchObject({ code: 'not_owner' });

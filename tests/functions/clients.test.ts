@@ -1,4 +1,6 @@
 import { saveRecords } from '@/dev/seed/seedContext';
+import { connectAdmin } from '@/dev/stack/connectAdmin';
+import { resumeCleanups } from '@/functions/src/cleanup/resumeCleanups';
 import { findRecord, getRecord, listRecords } from '@/functions/src/database/readRecords';
 
 import { handlerBackend } from '../support/backends';
@@ -42,6 +44,15 @@ test('an interrupted deletion finishes when it is repeated', async () => {
     expect(await findRecord(handlerBackend, 'clients', clientId)).toBeNull();
 });
 
+test('an interrupted deletion finishes on schedule', async () => {
+    const backend = { ...handlerBackend, ...connectAdmin('demo-lintel-client-deletion') };
+    const { id: clientId } = await createClient(await createAdmin(backend), { isDeleting: true });
+
+    await resumeCleanups(backend);
+
+    expect(await findRecord(backend, 'clients', clientId)).toBeNull();
+});
+
 test('the owner deletes an opportunity', async () => {
     const admin = await createAdmin(handlerBackend);
     const { id: opportunityId } = await createOpportunity(admin);
@@ -55,6 +66,14 @@ describe.each([
     ['deleteClient', 'clientId', createClient],
     ['deleteOpportunity', 'opportunityId', createOpportunity],
 ])('%s', (operation, idField, createTarget) => {
+    test('succeeds when it is repeated after a lost reply', async () => {
+        const admin = await createAdmin(handlerBackend);
+        const input = { [idField]: (await createTarget(admin)).id };
+        await runOperationAs(admin, operation, input);
+
+        await expect(runOperationAs(admin, operation, input)).resolves.toBeNull();
+    });
+
     test("refuses another member's record, even for an admin", async () => {
         const admin = await createAdmin(handlerBackend);
         const { id } = await createTarget(await createTeammate(admin));

@@ -1,10 +1,11 @@
 import { connectAdmin } from '@/dev/stack/connectAdmin';
+import { resumeCleanups } from '@/functions/src/cleanup/resumeCleanups';
 import { findRecord, getRecord, listRecords } from '@/functions/src/database/readRecords';
-import { resumeProjectDeletions } from '@/functions/src/projects/resumeProjectDeletions';
 
 import { handlerBackend } from '../support/backends';
 import { createAdmin, createTeammate } from '../support/fixtures/accounts';
 import { saveScanAs } from '../support/fixtures/capture';
+import { createOpportunity } from '../support/fixtures/clients';
 import {
     createJobOwner,
     getJob,
@@ -98,6 +99,14 @@ test('keeps a linked moodboard, and unlinks it', async () => {
     expect(await getRecord(backend, 'moodboards', moodboard.id)).toMatchObject({ projectId: null });
 });
 
+test('keeps the opportunity that started the project, and unlinks it', async () => {
+    const { id } = await createOpportunity(owner, { stage: 'won', projectId: project.id });
+
+    await deleteProject(owner);
+
+    expect((await getRecord(backend, 'opportunities', id)).projectId).toBeNull();
+});
+
 test('records one event for two simultaneous calls', async () => {
     await Promise.all([deleteProject(owner), deleteProject(owner)]);
 
@@ -137,9 +146,27 @@ test('finishes an interrupted deletion when it is called again', async () => {
 test('finishes an interrupted deletion on schedule', async () => {
     await interruptDeletion();
 
-    await resumeProjectDeletions(backend);
+    await resumeCleanups(backend);
 
     expect(await listRemainders()).toEqual([]);
+});
+
+test('finishes a deletion on schedule although another project document is invalid', async () => {
+    await interruptDeletion();
+    await backend.firestore.collection('projects').add({ isDeleting: true });
+
+    await resumeCleanups(backend);
+
+    expect(await listRemainders()).toEqual([]);
+});
+
+test('refunds a job that started after the deletion began', async () => {
+    await updateJob(owner, await queueImageJob(owner, photo), { status: 'running' });
+    await backend.firestore.doc(`projects/${project.id}`).update({ isDeleting: true });
+
+    await deleteProject(owner);
+
+    expect(await getLedgerDeltas(owner)).toEqual([3, -1, 1]);
 });
 
 test.each(['designer', 'admin'])('refuses another %s', async (role) => {
@@ -151,7 +178,7 @@ test("refuses the owner's phone", async () => {
 });
 
 test('leaves a project of another workspace alone', async () => {
-    await deleteProject(await createAdmin(backend));
+    await expect(deleteProject(await createAdmin(backend))).rejects.toMatchObject({ code: 'not_found' });
 
     expect(await findProject()).toMatchObject({ isDeleting: false });
 });

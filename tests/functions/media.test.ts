@@ -1,7 +1,9 @@
+import { MAX_STORED_BYTES } from '@/domain/photos/limits';
 import { getUploadPrefix, getWorkspacePrefix } from '@/domain/storageKeys';
 
 import { handlerBackend } from '../support/backends';
-import { createAdmin } from '../support/fixtures/accounts';
+import { createAdmin, createTeammate } from '../support/fixtures/accounts';
+import { createJobOwner, queueImageJob, updateJob } from '../support/fixtures/jobs';
 import { createPhoto, createProject } from '../support/fixtures/projects';
 import { runOperationAs } from '../support/runOperationAs';
 
@@ -36,5 +38,37 @@ test("refuses to sign an upload under another user's prefix", async () => {
 
     await expect(runOperationAs(admin, 'signUploadUrl', { ...UPLOAD, key })).rejects.toMatchObject({
         code: 'permission_denied',
+    });
+});
+
+describe('the storage limit', () => {
+    const getUploadKey = ({ userId }, fileName) => getUploadPrefix(userId) + fileName;
+    const signUpload = (user) => runOperationAs(user, 'signUploadUrl', { ...UPLOAD, key: getUploadKey(user, 'new') });
+
+    const createOwnerWithFullResult = async () => {
+        const { owner, photo } = await createJobOwner(handlerBackend);
+        const resultImage = { ...photo, byteSize: MAX_STORED_BYTES };
+        await updateJob(owner, await queueImageJob(owner, photo), { status: 'succeeded', resultImage });
+        return owner;
+    };
+
+    test('counts uploads that are not committed', async () => {
+        const admin = await createAdmin(handlerBackend);
+        await createPhoto(admin, await createProject(admin), { byteSize: MAX_STORED_BYTES - UPLOAD.byteSize });
+        await handlerBackend.objectStore.write(getUploadKey(admin, 'earlier'), Buffer.alloc(1), 'image/jpeg');
+
+        await expect(signUpload(admin)).rejects.toMatchObject({ code: 'storage_full' });
+    });
+
+    test('counts results that are not saved', async () => {
+        await expect(signUpload(await createOwnerWithFullResult())).rejects.toMatchObject({ code: 'storage_full' });
+    });
+
+    test('does not count results in a workspace that the user has left', async () => {
+        const owner = await createOwnerWithFullResult();
+        await createTeammate(owner, { role: 'admin' });
+        await runOperationAs(owner, 'leaveWorkspace');
+
+        await expect(signUpload(owner)).resolves.toHaveProperty('url');
     });
 });

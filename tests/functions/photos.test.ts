@@ -159,7 +159,9 @@ describe('deletePhoto', () => {
     test('leaves a photo of another workspace alone', async () => {
         const photo = await createPhoto(owner, project);
 
-        await runOperationAs(await createAdmin(handlerBackend), 'deletePhoto', { assetId: photo.id });
+        await expect(
+            runOperationAs(await createAdmin(handlerBackend), 'deletePhoto', { assetId: photo.id }),
+        ).rejects.toMatchObject({ code: 'not_found' });
 
         expect(await findRecord(handlerBackend, 'assets', photo.id)).not.toBeNull();
     });

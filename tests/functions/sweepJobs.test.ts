@@ -16,9 +16,9 @@ import { runOperationAs } from '../support/runOperationAs';
 const backend = { ...handlerBackend, ...connectAdmin('demo-lintel-sweep') };
 
 /** Resolves to the ids that the sweep enqueued. */
-const sweepAfterMinutes = async (minuteCount) => {
+const sweepAfterMinutes = async (minuteCount, dependencies = {}) => {
     const enqueue = jest.fn(async () => {});
-    await sweepJobs({ ...backend, jobQueue: { enqueue } }, Date.now() + minuteCount * 60_000);
+    await sweepJobs({ ...backend, ...dependencies, jobQueue: { enqueue } }, Date.now() + minuteCount * 60_000);
     return enqueue.mock.calls.flat();
 };
 
@@ -52,4 +52,24 @@ test('leaves a running job alone before its deadline', async () => {
 
     expect(await sweepAfterMinutes(5)).not.toContain(jobId);
     expect((await getJob(owner, jobId)).status).toBe('running');
+});
+
+test('refunds an overdue job although another job document is invalid', async () => {
+    const { owner, photo } = await createJobOwner(backend, { creditBalance: 3 });
+    await queueImageJob(owner, photo);
+    await backend.firestore.collection('generationJobs').add({ status: 'queued' });
+
+    await sweepAfterMinutes(61);
+
+    expect(await getLedgerDeltas(owner)).toEqual([3, -1, 1]);
+});
+
+test('refunds every overdue job although the object store is down', async () => {
+    const { owner, photo } = await createJobOwner(backend, { creditBalance: 3 });
+    await queueImageJob(owner, photo, { variantCount: 2 });
+    const objectStore = { list: () => Promise.reject(new Error('store is down')) };
+
+    await sweepAfterMinutes(61, { objectStore });
+
+    expect(await getLedgerDeltas(owner)).toEqual([3, -1, -1, 1, 1]);
 });

@@ -6,21 +6,15 @@ import { MAX_SIGN_IN_AGE_MINUTES } from '@/domain/teams/limits';
 
 import { deleteBillingData } from '../billing/deleteBillingData';
 import { deleteMatchingRecords } from '../database/changeMatchingRecords';
-import { listRecords, type Reader } from '../database/readRecords';
+import { listRecords } from '../database/readRecords';
 import { deleteRecord, runTransaction, setRecord, updateRecord } from '../database/writeRecords';
 import type { Dependencies } from '../dependencies';
-import { cancelQueuedJobs } from '../jobs/cancelQueuedJobs';
+import { endActiveJobs } from '../jobs/endActiveJobs';
 import { deleteObjectsUnder } from '../media/deleteObjects';
 import type { OperationHandler } from '../operations/types';
 import { completeMemberRemovals } from '../teams/completeMemberRemovals';
 import { endMembership } from '../teams/endMembership';
 import { deleteWorkspaceDocuments } from '../teams/workspaceDocuments';
-
-/** A job that ends writes media or a refund, which would outlive the account. */
-const assertNoRunningJob = async (reader: Reader, userId: string): Promise<void> => {
-    const [job] = await listRecords(reader, 'generationJobs', { ownerId: userId, status: 'running' });
-    if (job) throw new DomainError('account_has_running_job', `job ${job.id} of user ${userId} is running`);
-};
 
 const leaveAllWorkspaces = async ({ firestore }: Dependencies, userId: string): Promise<void> => {
     for (const { workspaceId } of await listRecords({ firestore }, 'memberships', { userId })) {
@@ -36,6 +30,8 @@ const leaveAllWorkspaces = async ({ firestore }: Dependencies, userId: string): 
 /** After `leaveAllWorkspaces`, the user owns exactly the workspaces that have no member left. */
 const deleteOwnedWorkspaces = async ({ firestore, objectStore }: Dependencies, userId: string): Promise<void> => {
     for (const { id } of await listRecords({ firestore }, 'workspaces', { ownerId: userId })) {
+        // A former member's removal may be incomplete.
+        await endActiveJobs(firestore, { workspaceId: id });
         await deleteWorkspaceDocuments(firestore, id);
         await deleteObjectsUnder(objectStore, getWorkspacePrefix(id));
         await firestore.collection('workspaces').doc(id).delete();
@@ -46,8 +42,8 @@ const deleteOwnedWorkspaces = async ({ firestore, objectStore }: Dependencies, u
 export const completeAccountDeletion = async (dependencies: Dependencies, userId: string): Promise<void> => {
     const { auth, firestore, objectStore } = dependencies;
     await leaveAllWorkspaces(dependencies, userId);
-    await cancelQueuedJobs(firestore, { ownerId: userId });
-    await assertNoRunningJob(dependencies, userId);
+    // A job that ended later would write a refund that outlives the account.
+    await endActiveJobs(firestore, { ownerId: userId });
     await deleteOwnedWorkspaces(dependencies, userId);
     await Promise.all([
         deleteBillingData(firestore, userId),
@@ -72,7 +68,8 @@ export const deleteAccount: OperationHandler<'deleteAccount'> = async (context) 
     }
 
     await runTransaction(firestore, async (scope) => {
-        await assertNoRunningJob(scope, userId);
+        const [job] = await listRecords(scope, 'generationJobs', { ownerId: userId, status: 'running' });
+        if (job) throw new DomainError('account_has_running_job', `job ${job.id} of user ${userId} is running`);
         setRecord(scope, 'accountDeletions', { id: userId, isComplete: false, createdAt: Date.now() });
     });
     await completeAccountDeletion(context, userId);

@@ -2,7 +2,7 @@ import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 
 import type { CollectionWith, RecordOf } from '@/domain/collections';
 
-import { parseSnapshot } from '../database/readRecords';
+import { parseValidSnapshot } from '../database/readRecords';
 import { runTransaction } from '../database/writeRecords';
 import type { Dependencies } from '../dependencies';
 import { findMembership } from '../operations/access';
@@ -27,11 +27,12 @@ export const createActivityTrigger = <Name extends OwnedCollection>(
     onDocumentWritten<string>({ document: `${collectionName}/{id}`, retry: true }, async ({ id, time, data }) => {
         if (!data?.after.exists) return;
 
-        const after = parseSnapshot(collectionName, data.after);
-        const description = describeChange(
-            data.before.exists ? parseSnapshot(collectionName, data.before) : null,
-            after,
-        );
+        // An invalid document is skipped, because a rejection would make the event retry for a day.
+        const after = parseValidSnapshot(collectionName, data.after);
+        const before = data.before.exists ? parseValidSnapshot(collectionName, data.before) : null;
+        if (after === null || (data.before.exists && before === null)) return;
+
+        const description = describeChange(before, after);
         if (description === null) return;
 
         const record: RecordOf<OwnedCollection> = after;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { ImageSize } from '@/domain/marks/aspectRatio';
 
-import { findSetting, getSetting } from '../settings';
+import { findSetting, getSetting, parseSetting } from '../settings';
 
 const maskConventionSchema = z.enum(['transparent', 'white', 'none']);
 
@@ -37,13 +37,6 @@ const createListSchema = <Item>(itemSchema: z.ZodType<Item, string>): z.ZodType<
         .string()
         .transform((text) => text.split(/[\s,]+/).filter(Boolean))
         .pipe(z.array(itemSchema));
-
-const parseSetting = <Value>(settingName: string, schema: z.ZodType<Value>, defaultText?: string): Value => {
-    const text = defaultText === undefined ? getSetting(settingName) : (findSetting(settingName) ?? defaultText);
-    const result = schema.safeParse(text);
-    if (!result.success) throw new Error(`Setting ${settingName} is invalid: ${z.prettifyError(result.error)}`);
-    return result.data;
-};
 
 export const readProcessorSettings = (): ProcessorSettings => ({
     baseUrl: parseSetting('LINTEL_AI_BASE_URL', urlSchema).replace(/\/$/, ''),

@@ -1,29 +1,31 @@
-import { addActivityEvent } from '../activity/addActivityEvent';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { Client } from '@/domain/records/client';
+
+import { deleteMarkedRecord } from '../cleanup/deleteMarkedRecord';
 import { updateMatchingRecords } from '../database/changeMatchingRecords';
-import { deleteRecord, runTransaction, updateRecord } from '../database/writeRecords';
-import { assertOwner, getMembership, getWorkspaceRecord } from '../operations/access';
+import { runTransaction, updateRecord } from '../database/writeRecords';
+import { findOwnRecord } from '../operations/access';
 import type { OperationHandler } from '../operations/types';
 
-/** Marks the client first, so that the rules refuse new links to it. An interrupted call can be repeated. */
+/** Unlinks and deletes a client that is marked `isDeleting`. Safe to repeat after an interruption. */
+export const purgeClient = async (firestore: Firestore, { workspaceId, id }: Client): Promise<void> => {
+    const unlinking = { filters: { workspaceId, clientId: id }, changes: { clientId: null } };
+    await updateMatchingRecords(firestore, 'projects', unlinking);
+    await updateMatchingRecords(firestore, 'opportunities', unlinking);
+    await deleteMarkedRecord(firestore, 'clients', id);
+};
+
+/** Marks the client first, so that the rules refuse new links to it. */
 export const deleteClient: OperationHandler<'deleteClient'> = async (
     { firestore, userId },
     { workspaceId, clientId },
 ) => {
     const client = await runTransaction(firestore, async (scope) => {
-        const record = await getWorkspaceRecord(scope, 'clients', { workspaceId, id: clientId });
-        assertOwner(record, userId);
-        updateRecord(scope, 'clients', { id: clientId, isDeleting: true });
+        const record = await findOwnRecord(scope, 'clients', { workspaceId, id: clientId, userId });
+        if (record !== null) updateRecord(scope, 'clients', { id: clientId, isDeleting: true });
         return record;
     });
-
-    const unlinking = { filters: { workspaceId, clientId }, changes: { clientId: null } };
-    await updateMatchingRecords(firestore, 'projects', unlinking);
-    await updateMatchingRecords(firestore, 'opportunities', unlinking);
-
-    await runTransaction(firestore, async (scope) => {
-        const actor = await getMembership(scope, { workspaceId, userId });
-        deleteRecord(scope, 'clients', clientId);
-        addActivityEvent(scope, { actor, type: 'client_deleted', targetId: clientId, targetName: client.name });
-    });
+    if (client !== null) await purgeClient(firestore, client);
     return null;
 };

@@ -1,17 +1,11 @@
-import { addActivityEvent } from '../activity/addActivityEvent';
-import { deleteRecord, runTransaction } from '../database/writeRecords';
-import { assertOwner, getMembership, getWorkspaceRecord } from '../operations/access';
+import { deleteOwnRecord } from '../operations/deleteOwnRecord';
 import type { OperationHandler } from '../operations/types';
 
-export const deleteOpportunity: OperationHandler<'deleteOpportunity'> = (
-    { firestore, userId },
-    { workspaceId, opportunityId: id },
-) =>
-    runTransaction(firestore, async (scope) => {
-        const opportunity = await getWorkspaceRecord(scope, 'opportunities', { workspaceId, id });
-        assertOwner(opportunity, userId);
-        const actor = await getMembership(scope, { workspaceId, userId });
-        deleteRecord(scope, 'opportunities', id);
-        addActivityEvent(scope, { actor, type: 'opportunity_deleted', targetId: id, targetName: opportunity.title });
-        return null;
+export const deleteOpportunity: OperationHandler<'deleteOpportunity'> = async (context, input) => {
+    await deleteOwnRecord(context, 'opportunities', {
+        workspaceId: input.workspaceId,
+        id: input.opportunityId,
+        describeDeletion: ({ title }) => ({ type: 'opportunity_deleted', targetName: title }),
     });
+    return null;
+};

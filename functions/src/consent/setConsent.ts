@@ -2,6 +2,7 @@ import { DomainError } from '@/domain/errors/DomainError';
 import { isConsentValid } from '@/domain/jobs/disclosures';
 import { getConsentId, type Consent } from '@/domain/records/consent';
 
+import { assertAccountExists } from '../accounts/assertAccountExists';
 import { runTransaction, setRecord } from '../database/writeRecords';
 import { cancelQueuedJobs } from '../jobs/cancelQueuedJobs';
 import type { OperationHandler } from '../operations/types';
@@ -23,7 +24,10 @@ export const setConsent: OperationHandler<'setConsent'> = async ({ aiProcessor, 
     }
 
     // Written first, so that no job can be queued behind the cancellation.
-    await runTransaction(firestore, async (scope) => setRecord(scope, 'consents', consent));
+    await runTransaction(firestore, async (scope) => {
+        await assertAccountExists(scope, userId);
+        setRecord(scope, 'consents', consent);
+    });
     if (!consent.granted) await cancelQueuedJobs(firestore, { ownerId: userId, useType: consent.useType });
     return null;
 };

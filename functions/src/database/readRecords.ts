@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import {
     Timestamp,
     type DocumentSnapshot,
@@ -5,6 +6,7 @@ import {
     type Query,
     type Transaction,
 } from 'firebase-admin/firestore';
+import { error as logError } from 'firebase-functions/logger';
 
 import { getRecordSchema, type CollectionName, type RecordFilters, type RecordOf } from '@/domain/collections';
 import { DomainError } from '@/domain/errors/DomainError';
@@ -21,6 +23,19 @@ export const parseSnapshot = <Name extends CollectionName>(
         ...convertTimestamps(snapshot.data() ?? {}, (value) => (value instanceof Timestamp ? value.toMillis() : value)),
         id: snapshot.id,
     });
+
+/** Returns null for a document that fails its schema, and logs it. */
+export const parseValidSnapshot = <Name extends CollectionName>(
+    collectionName: Name,
+    snapshot: DocumentSnapshot,
+): RecordOf<Name> | null => {
+    try {
+        return parseSnapshot(collectionName, snapshot);
+    } catch (error) {
+        logError(`document ${snapshot.ref.path} is invalid`, error);
+        return null;
+    }
+};
 
 export const findRecord = async <Name extends CollectionName>(
     { firestore, transaction }: Reader,
@@ -52,6 +67,7 @@ export const buildQuery = <Name extends CollectionName>(
         firestore.collection(collectionName),
     );
 
+/** Rejects when a document is invalid, because a check such as "is this the last admin?" must not overlook one. */
 export const listRecords = async <Name extends CollectionName>(
     { firestore, transaction }: Reader,
     collectionName: Name,
@@ -60,4 +76,14 @@ export const listRecords = async <Name extends CollectionName>(
     const query = buildQuery(firestore, collectionName, filters);
     const snapshot = await (transaction ? transaction.get(query) : query.get());
     return snapshot.docs.map((document) => parseSnapshot(collectionName, document));
+};
+
+/** Skips invalid documents. For work on each record that one of them must not block. */
+export const listValidRecords = async <Name extends CollectionName>(
+    firestore: Firestore,
+    collectionName: Name,
+    filters: RecordFilters<Name>,
+): Promise<RecordOf<Name>[]> => {
+    const { docs } = await buildQuery(firestore, collectionName, filters).get();
+    return compact(docs.map((document) => parseValidSnapshot(collectionName, document)));
 };

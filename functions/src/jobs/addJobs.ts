@@ -4,14 +4,13 @@ import { DomainError } from '@/domain/errors/DomainError';
 import { CREDIT_COSTS } from '@/domain/jobs/costs';
 import { MAX_ACTIVE_JOB_COUNT } from '@/domain/jobs/limits';
 import { ACTIVE_JOB_STATUSES, type GenerationJob } from '@/domain/records/generationJob';
-import { getMembershipId } from '@/domain/records/membership';
 
 import { addActivityEvent } from '../activity/addActivityEvent';
 import { assertConsent } from '../consent/assertConsent';
 import { addLedgerEntry, getCreditBalance } from '../credits/ledger';
-import { buildQuery, getRecord } from '../database/readRecords';
+import { buildQuery } from '../database/readRecords';
 import { createRecord, type TransactionScope } from '../database/writeRecords';
-import { getOpenProject } from '../operations/access';
+import { getOpenProject, getPermittedMembership } from '../operations/access';
 
 const INITIAL_STATE = {
     status: 'queued',
@@ -46,8 +45,8 @@ export const buildQueuedJob = (template: JobTemplate, variant: AddJobsOptions['v
 });
 
 /**
- * Checks the project, balance, consent and active-job limit, then writes the jobs and their charges. It reads before
- * it writes, so the caller's own reads come before it and the caller's writes after it.
+ * Checks the project, role, balance, consent and active-job limit, then writes the jobs and their charges. It reads
+ * before it writes, so the caller's own reads come before it and the caller's writes after it.
  */
 export const addJobs = async (
     scope: TransactionScope,
@@ -57,7 +56,7 @@ export const addJobs = async (
     const jobs = variants.map((variant) => buildQueuedJob(template, variant));
     const [project, actor, balance] = await Promise.all([
         getOpenProject(scope, template),
-        getRecord(scope, 'memberships', getMembershipId({ workspaceId, userId })),
+        getPermittedMembership(scope, { workspaceId, userId, permission: 'editContent' }),
         getCreditBalance(scope, userId),
     ]);
     const creditsCost = sumBy(jobs, (job) => job.creditsCost);

@@ -2,18 +2,17 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import type { UseType } from '@/domain/records/consent';
 
-import { listRecords } from '../database/readRecords';
+import { listValidRecords } from '../database/readRecords';
 import { endJobWithRefund } from './endJobWithRefund';
 
-type JobScope = { ownerId?: string; workspaceId?: string; projectId?: string };
+export type JobScope = { ownerId: string; workspaceId?: string } | { workspaceId: string } | { projectId: string };
 
-/** At least one id is required. `useType` narrows to the jobs that need that consent, and marks it as withdrawn. */
-type JobSelection = JobScope &
-    ({ ownerId: string } | { workspaceId: string } | { projectId: string }) & { useType?: UseType };
+/** `useType` narrows to the jobs that need that consent, and marks it as withdrawn. */
+type JobSelection = JobScope & { useType?: UseType };
 
 /** Cancels and refunds the matching queued jobs. One that starts meanwhile keeps running. */
 export const cancelQueuedJobs = async (firestore: Firestore, { useType, ...filters }: JobSelection): Promise<void> => {
-    const jobs = await listRecords({ firestore }, 'generationJobs', { ...filters, status: 'queued' });
+    const jobs = await listValidRecords(firestore, 'generationJobs', { ...filters, status: 'queued' });
     const errorCode = useType === undefined ? null : 'consent_withdrawn';
     // One at a time, because the refunds of one user contend for one balance.
     for (const { id: jobId, requiredUseTypes } of jobs) {

@@ -1,13 +1,12 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { DomainError } from '@/domain/errors/DomainError';
 import type { GenerationJob } from '@/domain/records/generationJob';
 import type { StoredImage } from '@/domain/records/storedImage';
 
 import { addActivityEvent } from '../activity/addActivityEvent';
-import { getRecord } from '../database/readRecords';
 import { createRecord, runTransaction, updateRecord, type TransactionScope } from '../database/writeRecords';
 import { findMembership, getOpenProject } from '../operations/access';
+import { getRunningJob } from './getRunningJob';
 
 const addVideoAsset = async (scope: TransactionScope, job: GenerationJob, video: StoredImage): Promise<void> => {
     const { id, workspaceId, projectId, sourceScanId, durationSeconds } = job;
@@ -36,9 +35,7 @@ const addVideoAsset = async (scope: TransactionScope, job: GenerationJob, video:
 /** Rejects unless the job is still running. An image waits on its job to be saved; a video is saved at once. */
 export const completeJob = (firestore: Firestore, jobId: string, resultImage: StoredImage): Promise<void> =>
     runTransaction(firestore, async (scope) => {
-        const job = await getRecord(scope, 'generationJobs', jobId);
-        if (job.status !== 'running') throw new DomainError('job_interrupted', `job ${jobId} has status ${job.status}`);
-
+        const job = await getRunningJob(scope, jobId);
         if (job.type === 'video') await addVideoAsset(scope, job, resultImage);
         updateRecord(scope, 'generationJobs', {
             id: jobId,

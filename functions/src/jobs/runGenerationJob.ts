@@ -14,6 +14,7 @@ import { deleteObjectsUnder } from '../media/deleteObjects';
 import { completeJob } from './completeJob';
 import { createProgressWriter } from './createProgressWriter';
 import { endJobWithRefund } from './endJobWithRefund';
+import { getRunningJob } from './getRunningJob';
 import { generateImage } from './image/generateImage';
 import { getResultPrefix } from './jobMedia';
 import { RUN_TIMEOUTS_MS } from './timeouts';
@@ -47,7 +48,9 @@ export const runGenerationJob = async (dependencies: Dependencies, jobId: string
     const progressWriter = createProgressWriter(firestore, jobId);
     const consentCheck = { userId: job.ownerId, useTypes: job.requiredUseTypes, processorName: aiProcessor.name };
     const controls: RequestControls = {
-        assertMaySend: () => assertConsent(dependencies, consentCheck),
+        assertMaySend: async () => {
+            await Promise.all([assertConsent(dependencies, consentCheck), getRunningJob(dependencies, jobId)]);
+        },
         onProgress: progressWriter.report,
         signal: AbortSignal.timeout(RUN_TIMEOUTS_MS[job.type]),
     };

@@ -1,9 +1,7 @@
 import { DomainError } from '@/domain/errors/DomainError';
-import { getMembershipId } from '@/domain/records/membership';
 
-import { getRecord } from '../database/readRecords';
 import { runTransaction, updateRecord } from '../database/writeRecords';
-import { getOpenProject } from '../operations/access';
+import { getMembership, getOpenProject } from '../operations/access';
 import type { OperationHandler } from '../operations/types';
 import { addVersion } from '../projects/addVersion';
 import { getOwnJob } from './getOwnJob';
@@ -20,7 +18,7 @@ export const saveRender: OperationHandler<'saveRender'> = ({ firestore, userId }
         }
         const [project, author] = await Promise.all([
             getOpenProject(scope, job),
-            getRecord(scope, 'memberships', getMembershipId({ workspaceId, userId })),
+            getMembership(scope, { workspaceId, userId }),
         ]);
         const version = addVersion(scope, {
             id: jobId,

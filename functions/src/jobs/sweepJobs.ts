@@ -2,7 +2,8 @@ import { partition } from 'es-toolkit';
 
 import { ACTIVE_JOB_STATUSES, type GenerationJob } from '@/domain/records/generationJob';
 
-import { listRecords } from '../database/readRecords';
+import { processEachRecord } from '../database/processEachRecord';
+import { listValidRecords } from '../database/readRecords';
 import type { Dependencies } from '../dependencies';
 import { deleteObjectsUnder } from '../media/deleteObjects';
 import { endJobWithRefund } from './endJobWithRefund';
@@ -15,14 +16,14 @@ const getDeadline = ({ status, type, statusChangedAt }: GenerationJob): number =
 
 /** Fails and refunds overdue jobs, and enqueues again those whose task may have been lost. */
 export const sweepJobs = async ({ firestore, jobQueue, objectStore }: Dependencies, now: number): Promise<void> => {
-    const jobs = await listRecords({ firestore }, 'generationJobs', { status: ACTIVE_JOB_STATUSES });
+    const jobs = await listValidRecords(firestore, 'generationJobs', { status: ACTIVE_JOB_STATUSES });
     const [overdueJobs, currentJobs] = partition(jobs, (job) => getDeadline(job) < now);
 
     await enqueueJobs(
         jobQueue,
         currentJobs.filter((job) => job.status === 'queued' && job.statusChangedAt + REENQUEUE_DELAY_MS < now),
     );
-    for (const job of overdueJobs) {
+    await processEachRecord(overdueJobs, async (job) => {
         const status = await endJobWithRefund(firestore, {
             jobId: job.id,
             expectedStatus: job.status === 'queued' ? 'queued' : 'running',
@@ -30,5 +31,5 @@ export const sweepJobs = async ({ firestore, jobQueue, objectStore }: Dependenci
             errorCode: 'job_interrupted',
         });
         if (status === 'failed') await deleteObjectsUnder(objectStore, getResultPrefix(job));
-    }
+    });
 };

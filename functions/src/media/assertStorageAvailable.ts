@@ -1,25 +1,34 @@
 import { sum } from 'es-toolkit';
-import { AggregateField, type Firestore } from 'firebase-admin/firestore';
+import { AggregateField, type Firestore, type Query } from 'firebase-admin/firestore';
 
 import type { CollectionWith } from '@/domain/collections';
 import { DomainError } from '@/domain/errors/DomainError';
 import { MAX_STORED_BYTES } from '@/domain/photos/limits';
 
-import { buildQuery } from '../database/readRecords';
+import { buildQuery, listRecords } from '../database/readRecords';
 
 const METERED_COLLECTIONS: CollectionWith<{ ownerId: string; byteSize: number }>[] = ['assets', 'moodboards', 'scans'];
 
-/** Sums the records themselves, so no counter has to follow deletions and changes of owner. */
-const getStoredByteCount = async (firestore: Firestore, ownerId: string): Promise<number> => {
-    const snapshots = await Promise.all(
-        METERED_COLLECTIONS.map((collectionName) =>
-            buildQuery(firestore, collectionName, { ownerId })
-                .aggregate({ byteCount: AggregateField.sum('byteSize') })
-                .get(),
-        ),
-    );
-    return sum(snapshots.map((snapshot) => snapshot.data().byteCount));
+const sumField = async (query: Query, fieldPath: string): Promise<number> =>
+    (await query.aggregate({ total: AggregateField.sum(fieldPath) }).get()).data().total;
+
+/** A job keeps its owner, who cannot delete it after leaving its workspace, so only current workspaces count. */
+const getUnsavedResultByteCount = async (firestore: Firestore, ownerId: string): Promise<number> => {
+    const memberships = await listRecords({ firestore }, 'memberships', { userId: ownerId });
+    if (memberships.length === 0) return 0;
+
+    const filters = { ownerId, resultAssetId: null, workspaceId: memberships.map(({ workspaceId }) => workspaceId) };
+    return sumField(buildQuery(firestore, 'generationJobs', filters), 'resultImage.byteSize');
 };
+
+/** Sums the records themselves, so no counter has to follow deletions and changes of owner. */
+const getStoredByteCount = async (firestore: Firestore, ownerId: string): Promise<number> =>
+    sum(
+        await Promise.all([
+            ...METERED_COLLECTIONS.map((name) => sumField(buildQuery(firestore, name, { ownerId }), 'byteSize')),
+            getUnsavedResultByteCount(firestore, ownerId),
+        ]),
+    );
 
 /** Throws `storage_full` unless the user has room for `addedByteCount` more bytes. Call it outside a transaction. */
 export const assertStorageAvailable = async (

@@ -1,13 +1,21 @@
-import { memoize } from 'es-toolkit';
+import { memoize, sumBy } from 'es-toolkit';
 
 import type { MEDIA_OPERATIONS } from '@/domain/operations/mediaOperations';
-import { CATALOG_PREFIX, getWorkspaceIdOfKey } from '@/domain/storageKeys';
+import { CATALOG_PREFIX, getUploadPrefix, getWorkspaceIdOfKey } from '@/domain/storageKeys';
 
 import { assertOwnUpload, findMembership } from '../operations/access';
 import type { OperationHandler, OperationHandlers } from '../operations/types';
+import { assertStorageAvailable } from './assertStorageAvailable';
 
-const signUploadUrl: OperationHandler<'signUploadUrl'> = async ({ objectStore, userId }, upload) => {
+/** Uploads count toward the storage limit until they are committed or deleted. */
+const signUploadUrl: OperationHandler<'signUploadUrl'> = async (context, upload) => {
+    const { objectStore, userId } = context;
     assertOwnUpload(upload.key, userId);
+    const otherUploads = (await objectStore.list(getUploadPrefix(userId))).filter(({ key }) => key !== upload.key);
+    await assertStorageAvailable(
+        context,
+        sumBy([upload, ...otherUploads], ({ byteSize }) => byteSize),
+    );
     return { url: await objectStore.signUploadUrl(upload) };
 };
 

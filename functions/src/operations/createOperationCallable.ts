@@ -3,6 +3,7 @@ import { HttpsError, onCall, type CallableFunction, type FunctionsErrorCode } fr
 
 import { DomainError } from '@/domain/errors/DomainError';
 import type { ErrorCode } from '@/domain/errors/errorMessages';
+import { MAX_OPERATION_SECONDS } from '@/domain/operations/timeouts';
 
 import type { Dependencies } from '../dependencies';
 import { executeOperation } from './executeOperation';
@@ -20,7 +21,7 @@ const HTTPS_CODES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
 export const createOperationCallable = (
     getDependencies: () => Dependencies,
 ): CallableFunction<unknown, Promise<unknown>> =>
-    onCall({ memory: '2GiB', concurrency: 16, timeoutSeconds: 540 }, async ({ auth, data }) => {
+    onCall({ memory: '2GiB', concurrency: 16, timeoutSeconds: MAX_OPERATION_SECONDS }, async ({ auth, data }) => {
         const signedInAt = auth && secondsToMilliseconds(auth.token.auth_time);
         try {
             return await executeOperation(getDependencies(), { userId: auth?.uid, signedInAt, data });

@@ -2,16 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { DomainError } from '@/domain/errors/DomainError';
 import type { OperationInput } from '@/domain/operations/operations';
-import { getMembershipId } from '@/domain/records/membership';
 import type { StoredImage } from '@/domain/records/storedImage';
 import { getProjectPrefix } from '@/domain/storageKeys';
 
 import { addActivityEvent } from '../activity/addActivityEvent';
-import { findRecord, getRecord } from '../database/readRecords';
+import { findRecord } from '../database/readRecords';
 import { createRecord, runTransaction, updateRecord } from '../database/writeRecords';
 import { deleteObjectsUnder } from '../media/deleteObjects';
 import { storeUploadedImage } from '../media/storeUploadedImage';
-import { assertOwnUpload, getOpenProject, getWorkspaceRecord } from '../operations/access';
+import { assertOwnUpload, getMembership, getOpenProject, getWorkspaceRecord } from '../operations/access';
 import type { OperationContext, OperationHandler } from '../operations/types';
 
 type AddPhotoInput = OperationInput<'addPhoto'>;
@@ -24,7 +23,7 @@ const commitPhoto = (
 ): Promise<void> =>
     runTransaction(firestore, async (scope) => {
         const project = await getOpenProject(scope, { workspaceId, projectId });
-        const actor = await getRecord(scope, 'memberships', getMembershipId({ workspaceId, userId }));
+        const actor = await getMembership(scope, { workspaceId, userId });
         if ((await findRecord(scope, 'assets', assetId)) !== null) return;
 
         const createdAt = Date.now();

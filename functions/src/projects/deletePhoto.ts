@@ -1,12 +1,11 @@
 import { DomainError } from '@/domain/errors/DomainError';
 import type { Asset } from '@/domain/records/asset';
-import { getMembershipId } from '@/domain/records/membership';
 
 import { addActivityEvent } from '../activity/addActivityEvent';
-import { buildQuery, findRecord, getRecord } from '../database/readRecords';
+import { buildQuery } from '../database/readRecords';
 import { deleteRecord, runTransaction, updateRecord, type TransactionScope } from '../database/writeRecords';
 import { deleteObjects } from '../media/deleteObjects';
-import { assertOwner, getOpenProject } from '../operations/access';
+import { findOwnRecord, getMembership, getOpenProject } from '../operations/access';
 import type { OperationHandler } from '../operations/types';
 import { findAutomaticCover } from './findAutomaticCover';
 
@@ -23,7 +22,7 @@ const isUsedAsSource = async ({ firestore, transaction }: TransactionScope, { id
 const deletePhotoRecord = async (scope: TransactionScope, photo: Asset): Promise<string[]> => {
     const { id, workspaceId, projectId, ownerId } = photo;
     const project = await getOpenProject(scope, photo);
-    const actor = await getRecord(scope, 'memberships', getMembershipId({ workspaceId, userId: ownerId }));
+    const actor = await getMembership(scope, { workspaceId, userId: ownerId });
     const isSource = await isUsedAsSource(scope, photo);
     const coverChanges = project.cover?.storageKey === photo.storageKey && {
         coverAssetId: null,
@@ -39,10 +38,8 @@ const deletePhotoRecord = async (scope: TransactionScope, photo: Asset): Promise
 /** The files of a photo that a proposal was made from stay as its "Before", and go with the project. */
 export const deletePhoto: OperationHandler<'deletePhoto'> = async (context, { workspaceId, assetId }) => {
     const unusedKeys = await runTransaction(context.firestore, async (scope) => {
-        const asset = await findRecord(scope, 'assets', assetId);
-        if (asset?.workspaceId !== workspaceId) return [];
-
-        assertOwner(asset, context.userId);
+        const asset = await findOwnRecord(scope, 'assets', { workspaceId, id: assetId, userId: context.userId });
+        if (asset === null) return [];
         if (asset.kind !== 'photo') throw new DomainError('invalid_input', `asset ${assetId} has kind ${asset.kind}`);
         return deletePhotoRecord(scope, asset);
     });

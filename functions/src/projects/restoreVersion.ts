@@ -1,11 +1,10 @@
 import { pick } from 'es-toolkit';
 
 import { DomainError } from '@/domain/errors/DomainError';
-import { getMembershipId } from '@/domain/records/membership';
 
-import { findRecord, getRecord } from '../database/readRecords';
+import { findRecord } from '../database/readRecords';
 import { runTransaction } from '../database/writeRecords';
-import { getOpenProject, getWorkspaceRecord } from '../operations/access';
+import { getMembership, getOpenProject, getWorkspaceRecord } from '../operations/access';
 import type { OperationHandler } from '../operations/types';
 import { addVersion } from './addVersion';
 
@@ -13,11 +12,10 @@ import { addVersion } from './addVersion';
 export const restoreVersion: OperationHandler<'restoreVersion'> = async (context, input) => {
     const { workspaceId, versionId, newVersionId } = input;
     const original = await getWorkspaceRecord(context, 'versions', { workspaceId, id: versionId });
-    const { sourceScanId } = await getRecord(context, 'assets', original.assetId);
 
     return runTransaction(context.firestore, async (scope) => {
         const project = await getOpenProject(scope, original);
-        const author = await getRecord(scope, 'memberships', getMembershipId({ workspaceId, userId: context.userId }));
+        const author = await getMembership(scope, { workspaceId, userId: context.userId });
 
         if ((await findRecord(scope, 'assets', newVersionId)) !== null) {
             const existingVersion = await findRecord(scope, 'versions', newVersionId);
@@ -28,11 +26,10 @@ export const restoreVersion: OperationHandler<'restoreVersion'> = async (context
         }
 
         const { number } = addVersion(scope, {
-            ...pick(original, ['image', 'sourceAssetId', 'sourceImage', 'jobId', 'prompt', 'note']),
+            ...pick(original, ['image', 'sourceAssetId', 'sourceImage', 'sourceScanId', 'jobId', 'prompt', 'note']),
             id: newVersionId,
             project,
             author,
-            sourceScanId,
             parentVersionId: original.id,
             restoredFromNumber: original.number,
         });

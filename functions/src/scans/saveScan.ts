@@ -7,6 +7,7 @@ import { isRoleAllowed } from '@/domain/permissions';
 import type { Scan } from '@/domain/records/scan';
 import { getProjectPrefix } from '@/domain/storageKeys';
 
+import { addActivityEvent } from '../activity/addActivityEvent';
 import { findRecord, listRecords } from '../database/readRecords';
 import {
     createRecord,
@@ -18,7 +19,6 @@ import {
 import { deleteObjects } from '../media/deleteObjects';
 import { assertOwnUpload, getMembership, getOpenProject } from '../operations/access';
 import type { OperationHandler } from '../operations/types';
-import { recordScanActivity } from './recordScanActivity';
 import { deleteScanFiles, storeScanFiles } from './scanFiles';
 
 /** Includes the user, so that one user's `localId` can never name another user's scan. */
@@ -51,7 +51,13 @@ const commitScan = async (scope: TransactionScope, scan: Scan): Promise<Scan[]> 
     supersededScans.forEach(({ id }) => deleteRecord(scope, 'scans', id));
     createRecord(scope, 'scans', scan);
     updateRecord(scope, 'projects', { id: scan.projectId, updatedAt: scan.createdAt });
-    recordScanActivity(scope, { type: 'scan_added', actor, scan });
+    addActivityEvent(scope, {
+        actor,
+        type: 'scan_added',
+        targetId: scan.id,
+        targetName: scan.name,
+        projectId: scan.projectId,
+    });
     return supersededScans;
 };
 

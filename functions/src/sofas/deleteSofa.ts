@@ -1,20 +1,11 @@
-import { addActivityEvent } from '../activity/addActivityEvent';
-import { deleteRecord, runTransaction } from '../database/writeRecords';
-import { assertOwner, getMembership, getWorkspaceRecord } from '../operations/access';
+import { deleteOwnRecord } from '../operations/deleteOwnRecord';
 import type { OperationHandler } from '../operations/types';
 
-export const deleteSofa: OperationHandler<'deleteSofa'> = ({ firestore, userId }, { workspaceId, sofaId: id }) =>
-    runTransaction(firestore, async (scope) => {
-        const sofa = await getWorkspaceRecord(scope, 'sofaConfigs', { workspaceId, id });
-        assertOwner(sofa, userId);
-        const actor = await getMembership(scope, { workspaceId, userId });
-        deleteRecord(scope, 'sofaConfigs', id);
-        addActivityEvent(scope, {
-            actor,
-            type: 'sofa_deleted',
-            targetId: id,
-            targetName: sofa.name,
-            projectId: sofa.projectId,
-        });
-        return null;
+export const deleteSofa: OperationHandler<'deleteSofa'> = async (context, { workspaceId, sofaId }) => {
+    await deleteOwnRecord(context, 'sofaConfigs', {
+        workspaceId,
+        id: sofaId,
+        describeDeletion: ({ name, projectId }) => ({ type: 'sofa_deleted', targetName: name, projectId }),
     });
+    return null;
+};

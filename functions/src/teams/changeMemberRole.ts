@@ -1,24 +1,26 @@
 import { DomainError } from '@/domain/errors/DomainError';
+import { isRoleAllowed } from '@/domain/permissions';
 
 import { addActivityEvent } from '../activity/addActivityEvent';
 import { listRecords } from '../database/readRecords';
 import { runTransaction, updateRecord } from '../database/writeRecords';
+import { endActiveJobs } from '../jobs/endActiveJobs';
 import type { OperationHandler } from '../operations/types';
 import { findSuccessor } from './findSuccessor';
 import { assertNotLastAdmin, getAdmin } from './members';
 import { revokeAdminRights } from './revokeAdminRights';
 
 /** The transaction reads every membership of the workspace, so simultaneous changes cannot both take its last admins. */
-export const changeMemberRole: OperationHandler<'changeMemberRole'> = (
+export const changeMemberRole: OperationHandler<'changeMemberRole'> = async (
     { firestore, userId },
     { workspaceId, memberId, role },
-) =>
-    runTransaction(firestore, async (scope) => {
+) => {
+    await runTransaction(firestore, async (scope) => {
         const members = await listRecords(scope, 'memberships', { workspaceId });
         const actor = getAdmin(members, userId);
         const member = members.find((candidate) => candidate.userId === memberId);
         if (!member) throw new DomainError('not_found', `user ${memberId} is not in workspace ${workspaceId}`);
-        if (member.role === role) return null;
+        if (member.role === role) return;
 
         assertNotLastAdmin(members, memberId);
         const successor = findSuccessor(members, { userId: memberId, preferredId: userId });
@@ -33,5 +35,7 @@ export const changeMemberRole: OperationHandler<'changeMemberRole'> = (
             targetName: member.memberName,
             detail: role,
         });
-        return null;
     });
+    if (!isRoleAllowed(role, 'editContent')) await endActiveJobs(firestore, { workspaceId, ownerId: memberId });
+    return null;
+};

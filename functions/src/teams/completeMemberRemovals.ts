@@ -4,7 +4,7 @@ import type { RecordFilters } from '@/domain/collections';
 import type { MemberRemoval } from '@/domain/records/cleanup';
 
 import { listRecords } from '../database/readRecords';
-import { cancelQueuedJobs } from '../jobs/cancelQueuedJobs';
+import { endActiveJobs } from '../jobs/endActiveJobs';
 import { findSuccessor } from './findSuccessor';
 import { transferDocuments } from './workspaceDocuments';
 
@@ -20,14 +20,18 @@ const transferToSuccessor = async (firestore: Firestore, removal: MemberRemoval)
     await transferToSuccessor(firestore, { ...removal, userId: successor.userId });
 };
 
-/** Cancels each removed member's queued jobs and passes on their documents. Safe to repeat after an interruption. */
+/** Refunds the removed member's active jobs and passes on their documents. Safe to repeat after an interruption. */
+export const completeMemberRemoval = async (firestore: Firestore, removal: MemberRemoval): Promise<void> => {
+    await endActiveJobs(firestore, { workspaceId: removal.workspaceId, ownerId: removal.userId });
+    await transferToSuccessor(firestore, removal);
+    await firestore.collection('memberRemovals').doc(removal.id).delete();
+};
+
 export const completeMemberRemovals = async (
     firestore: Firestore,
     filters: RecordFilters<'memberRemovals'>,
 ): Promise<void> => {
     for (const removal of await listRecords({ firestore }, 'memberRemovals', filters)) {
-        await cancelQueuedJobs(firestore, { workspaceId: removal.workspaceId, ownerId: removal.userId });
-        await transferToSuccessor(firestore, removal);
-        await firestore.collection('memberRemovals').doc(removal.id).delete();
+        await completeMemberRemoval(firestore, removal);
     }
 };

@@ -7,9 +7,9 @@ import { INVITATION_LIFETIME_DAYS, MAX_OPEN_INVITATIONS } from '@/domain/teams/l
 
 import { findRecord, listRecords } from '../database/readRecords';
 import { deleteRecord, runTransaction, setRecord } from '../database/writeRecords';
+import { getPermittedMembership } from '../operations/access';
 import type { OperationHandler } from '../operations/types';
 import { generateInvitationCode, hashInvitationCode } from './invitationCodes';
-import { getAdmin } from './members';
 
 /** Also deletes the workspace's expired invitations, which keeps their number bounded. */
 export const createInvitation: OperationHandler<'createInvitation'> = (
@@ -17,7 +17,7 @@ export const createInvitation: OperationHandler<'createInvitation'> = (
     { workspaceId, id, role },
 ) =>
     runTransaction(firestore, async (scope) => {
-        getAdmin(await listRecords(scope, 'memberships', { workspaceId, userId }), userId);
+        await getPermittedMembership(scope, { workspaceId, userId, permission: 'manageTeam' });
         const existing = await findRecord(scope, 'invitations', id);
         if (existing && (existing.workspaceId !== workspaceId || existing.ownerId !== userId || existing.redeemerId)) {
             throw new DomainError('invalid_input', `invitation id ${id} is already in use`);

@@ -4,6 +4,7 @@ import { DomainError } from '@/domain/errors/DomainError';
 import type { Invitation } from '@/domain/records/invitation';
 import { MAX_FAILED_REDEMPTIONS, MAX_MEMBERS_PER_WORKSPACE, REDEMPTION_WINDOW_MINUTES } from '@/domain/teams/limits';
 
+import { assertAccountExists } from '../accounts/assertAccountExists';
 import { addActivityEvent } from '../activity/addActivityEvent';
 import { findRecord, listRecords } from '../database/readRecords';
 import { runTransaction, setRecord, updateRecord, type TransactionScope } from '../database/writeRecords';
@@ -57,6 +58,7 @@ const joinWorkspace = async (scope: TransactionScope, invitation: Invitation, us
 
 export const redeemInvitation: OperationHandler<'redeemInvitation'> = async ({ firestore, userId }, { code }) => {
     const invitation = await runTransaction(firestore, async (scope) => {
+        await assertAccountExists(scope, userId);
         const foundInvitation = await findInvitationByCode(scope, { userId, code });
         if (foundInvitation !== null) await joinWorkspace(scope, foundInvitation, userId);
         return foundInvitation;

@@ -1,54 +1,44 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { drainQuery } from '../database/changeMatchingRecords';
+import type { CollectionWith } from '@/domain/collections';
 
-/** A job's `ownerId` names who paid and who consented, so jobs and their requests never change owner. */
-const TRANSFERABLE_COLLECTIONS = [
-    'activityEvents',
-    'assets',
-    'clients',
-    'moodboards',
-    'opportunities',
-    'projects',
-    'scans',
-    'shopLookResults',
-    'sofaConfigs',
-    'versions',
-];
+import { deleteMatchingRecords, updateMatchingRecords } from '../database/changeMatchingRecords';
 
-const WORKSPACE_COLLECTIONS = [
-    ...TRANSFERABLE_COLLECTIONS,
-    'generationJobs',
-    'jobRequests',
-    'invitations',
-    'memberRemovals',
-];
+type OwnedCollection = CollectionWith<{ workspaceId: string; ownerId: string }>;
+
+/**
+ * Every collection of owned workspace documents; the type makes a missing one a compile error. The `ownerId` of a job
+ * and its request names who paid and consented, so it never changes. Invitations end with their owner's membership.
+ */
+const OWNED_COLLECTIONS: Record<OwnedCollection, { isTransferred: boolean }> = {
+    activityEvents: { isTransferred: true },
+    assets: { isTransferred: true },
+    clients: { isTransferred: true },
+    generationJobs: { isTransferred: false },
+    invitations: { isTransferred: false },
+    jobRequests: { isTransferred: false },
+    moodboards: { isTransferred: true },
+    opportunities: { isTransferred: true },
+    projects: { isTransferred: true },
+    scans: { isTransferred: true },
+    shopLookResults: { isTransferred: true },
+    sofaConfigs: { isTransferred: true },
+    versions: { isTransferred: true },
+};
+
+const OWNED_COLLECTION_NAMES = Object.keys(OWNED_COLLECTIONS) as OwnedCollection[];
 
 /** `successorId` must differ from `userId`. */
 export const transferDocuments = async (
     firestore: Firestore,
     { workspaceId, userId, successorId }: { workspaceId: string; userId: string; successorId: string },
 ): Promise<void> => {
-    await Promise.all(
-        TRANSFERABLE_COLLECTIONS.map((collectionName) =>
-            drainQuery(
-                firestore
-                    .collection(collectionName)
-                    .where('workspaceId', '==', workspaceId)
-                    .where('ownerId', '==', userId),
-                (batch, reference) => batch.update(reference, { ownerId: successorId }),
-            ),
-        ),
-    );
+    const transfer = { filters: { workspaceId, ownerId: userId }, changes: { ownerId: successorId } };
+    const collectionNames = OWNED_COLLECTION_NAMES.filter((name) => OWNED_COLLECTIONS[name].isTransferred);
+    await Promise.all(collectionNames.map((name) => updateMatchingRecords(firestore, name, transfer)));
 };
 
 export const deleteWorkspaceDocuments = async (firestore: Firestore, workspaceId: string): Promise<void> => {
-    await Promise.all(
-        WORKSPACE_COLLECTIONS.map((collectionName) =>
-            drainQuery(
-                firestore.collection(collectionName).where('workspaceId', '==', workspaceId),
-                (batch, reference) => batch.delete(reference),
-            ),
-        ),
-    );
+    const collectionNames = [...OWNED_COLLECTION_NAMES, 'memberRemovals' as const];
+    await Promise.all(collectionNames.map((name) => deleteMatchingRecords(firestore, name, { workspaceId })));
 };

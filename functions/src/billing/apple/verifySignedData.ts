@@ -2,6 +2,7 @@ import { X509Certificate } from 'node:crypto';
 
 import { AsnConvert } from '@peculiar/asn1-schema';
 import { Certificate } from '@peculiar/asn1-x509';
+import { attempt } from 'es-toolkit';
 import { compactVerify, decodeJwt, decodeProtectedHeader } from 'jose';
 import { z } from 'zod';
 
@@ -11,7 +12,11 @@ import { DomainError } from '@/domain/errors/DomainError';
 const RECEIPT_SIGNER_OID = '1.2.840.113635.100.6.11.1';
 const INTERMEDIATE_AUTHORITY_OID = '1.2.840.113635.100.6.2.1';
 
-const certificateSchema = z.string().transform((base64) => new X509Certificate(Buffer.from(base64, 'base64')));
+export const certificateSchema = z
+    .string()
+    .transform((base64) => attempt(() => new X509Certificate(Buffer.from(base64, 'base64')))[1])
+    .pipe(z.instanceof(X509Certificate, { error: 'expected a Base64 X.509 certificate' }));
+
 /** The third certificate is the sender's copy of the root, which proves nothing. */
 const headerSchema = z.object({ x5c: z.tuple([certificateSchema, certificateSchema, z.string()]) });
 const payloadSchema = z.looseObject({ signedDate: z.number() });

@@ -1,0 +1,31 @@
+import { onSchedule, type ScheduleFunction } from 'firebase-functions/v2/scheduler';
+
+import type { CollectionName, RecordFilters, RecordOf } from '@/domain/collections';
+
+import { completeAccountDeletion } from '../accounts/deleteAccount';
+import { purgeClient } from '../clients/deleteClient';
+import { processEachRecord } from '../database/processEachRecord';
+import { listValidRecords } from '../database/readRecords';
+import type { Dependencies } from '../dependencies';
+import { purgeProject } from '../projects/purgeProject';
+import { completeMemberRemoval } from '../teams/completeMemberRemovals';
+
+/** Completes every deletion and member removal that was interrupted. */
+export const resumeCleanups = async (dependencies: Dependencies): Promise<void> => {
+    const { firestore } = dependencies;
+    const resumeEach = async <Name extends CollectionName>(
+        collectionName: Name,
+        filters: RecordFilters<Name>,
+        complete: (record: RecordOf<Name>) => Promise<void>,
+    ): Promise<void> => processEachRecord(await listValidRecords(firestore, collectionName, filters), complete);
+
+    await resumeEach('accountDeletions', { isComplete: false }, ({ id }) => completeAccountDeletion(dependencies, id));
+    await resumeEach('memberRemovals', {}, (removal) => completeMemberRemoval(firestore, removal));
+    await resumeEach('projects', { isDeleting: true }, (project) => purgeProject(dependencies, project));
+    await resumeEach('clients', { isDeleting: true }, (client) => purgeClient(firestore, client));
+};
+
+export const createCleanupSchedule = (getDependencies: () => Dependencies): ScheduleFunction =>
+    onSchedule({ schedule: 'every 15 minutes', timeoutSeconds: 540, memory: '512MiB' }, () =>
+        resumeCleanups(getDependencies()),
+    );
