@@ -8,6 +8,7 @@ import { getStackAddress } from './stack/environment';
 import { EXPO_ENVIRONMENT, stopProcess, waitForExit } from './stack/processes';
 import { runCommand } from './stack/runCommand';
 import { startBackend } from './stack/startBackend';
+import { warmUpCallable } from './stack/warmUpCallable';
 
 const findNetworkHost = (): string => {
     const networkInterface = Object.values(networkInterfaces())
@@ -35,6 +36,7 @@ void runCommand(async (addCleanup) => {
     console.log('Starting the emulators and seeding them…');
     await startBackend(addCleanup);
     await seedEmulators();
+    await warmUpCallable();
 
     const { host, ports } = getStackAddress();
     const metro = spawn(
