@@ -31,10 +31,17 @@ const RequestSummary = ({ jobId }: { jobId: string | null }): ReactNode => {
                     : 'References'}
             </AppText>
             {marks.length > 0 && (
-                <View style={[styles.picture, { aspectRatio, maxWidth: MAX_PICTURE_HEIGHT * aspectRatio }]}>
-                    <StoredImageView image={sourceImage} label="Source with marks" style={StyleSheet.absoluteFill} />
-                    <MarksOverlay marks={marks} imageSize={sourceImage} />
-                    <CropOverlay imageSize={sourceImage} aspect={aspect} />
+                // Yoga derives the height from the width before `maxWidth` limits it, so the two are on separate views.
+                <View style={{ maxWidth: MAX_PICTURE_HEIGHT * aspectRatio }}>
+                    <View style={[styles.picture, { aspectRatio }]}>
+                        <StoredImageView
+                            image={sourceImage}
+                            label="Source with marks"
+                            style={StyleSheet.absoluteFill}
+                        />
+                        <MarksOverlay marks={marks} imageSize={sourceImage} />
+                        <CropOverlay imageSize={sourceImage} aspect={aspect} />
+                    </View>
                 </View>
             )}
             {request.references.map(({ name, image }) => (
