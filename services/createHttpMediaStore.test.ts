@@ -1,6 +1,7 @@
-import { createHttpMediaStore } from './createHttpMediaStore';
-
 jest.mock('@/api/callOperation', () => ({ callOperation: async () => ({ url: 'signed-url' }) }));
+
+// The unit tests' transformer does not hoist `jest.mock` above imports.
+const { createHttpMediaStore } = jest.requireActual('./createHttpMediaStore');
 
 test('sends nothing for an upload that is aborted while its URL is being signed', async () => {
     const uploadFile = jest.fn(async () => 200);
