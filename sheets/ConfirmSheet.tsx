@@ -5,7 +5,7 @@ import { useOpenSheet, type CloseSheet } from '@/context/sheets';
 import SheetActions from './SheetActions';
 import SheetLayout from './SheetLayout';
 
-type Confirmation = {
+export type Confirmation = {
     title: string;
     text: string;
     notice?: ReactNode;

@@ -9,7 +9,7 @@ import { IMAGE_KIND_NAMES, type ImageKind } from '@/components/projects/imageKin
 import QueryStateView from '@/components/shell/QueryStateView';
 import type { CloseSheet } from '@/context/sheets';
 import type { Project } from '@/domain/records/project';
-import { useSetProjectCover } from '@/hooks/mutations/useSetProjectCover';
+import { useOperationMutation } from '@/hooks/mutations/useOperationMutation';
 import { useAssetsQuery } from '@/hooks/queries/useAssetsQuery';
 
 import SheetLayout from './SheetLayout';
@@ -22,7 +22,7 @@ const KIND_OPTIONS = [
 const CoverSheet = ({ project, onClose }: { project: Project; onClose: CloseSheet }): ReactNode => {
     const [kind, setKind] = useState<ImageKind>(project.latestVersionNumber > 0 ? 'render' : 'photo');
     const result = useAssetsQuery(project.id, kind);
-    const setCover = useSetProjectCover();
+    const setCover = useOperationMutation('setProjectCover');
     const chooseCover = (assetId: string | null): void =>
         setCover.mutate({ projectId: project.id, assetId }, { onSuccess: () => onClose() });
 

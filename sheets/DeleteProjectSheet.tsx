@@ -9,7 +9,7 @@ import ErrorNotice from '@/components/primitives/ErrorNotice';
 import InlineNotice from '@/components/primitives/InlineNotice';
 import type { CloseSheet } from '@/context/sheets';
 import type { Project } from '@/domain/records/project';
-import { useDeleteProject } from '@/hooks/mutations/useDeleteProject';
+import { useOperationMutation } from '@/hooks/mutations/useOperationMutation';
 import { useProjectItemCountsQuery } from '@/hooks/queries/useProjectItemCountsQuery';
 import { formatCount } from '@/util/text';
 import { showSuccessToast } from '@/util/toasts';
@@ -24,7 +24,7 @@ type DeleteProjectSheetProps = { project: Project; onClose: CloseSheet<DeletePro
 /** Delete stays disabled until the counts are known, so that nobody removes a teammate's work unwarned. */
 const DeleteProjectSheet = ({ project, onClose }: DeleteProjectSheetProps): ReactNode => {
     const { data: counts, error: countError, isFetching, refetch } = useProjectItemCountsQuery(project.id);
-    const deletion = useDeleteProject({ isErrorInline: true });
+    const deletion = useOperationMutation('deleteProject', { isErrorInline: true });
 
     const finishDeletion = (): void => {
         showSuccessToast('Project deleted');

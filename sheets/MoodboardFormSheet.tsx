@@ -16,12 +16,11 @@ import ProjectChooser from '@/components/projects/ProjectChooser';
 import type { CloseSheet } from '@/context/sheets';
 import { moodboardFormSchema } from '@/domain/forms/moodboardForms';
 import type { Moodboard } from '@/domain/records/moodboard';
-import { useCreateMoodboard } from '@/hooks/mutations/useCreateMoodboard';
-import { useUpdateMoodboard } from '@/hooks/mutations/useUpdateMoodboard';
+import { useSaveOwnedRecord } from '@/hooks/mutations/useSaveOwnedRecord';
 import { useProjectQuery } from '@/hooks/queries/useProjectQuery';
 import { spacing } from '@/theme/tokens';
 
-import SheetActions from './SheetActions';
+import SaveActions from './SaveActions';
 import SheetLayout from './SheetLayout';
 
 type ProjectFieldProps = { projectId: string | null; onChange: (projectId: string | null) => void };
@@ -56,28 +55,22 @@ const MoodboardFormSheet = ({ moodboard, onClose }: MoodboardFormSheetProps): Re
         defaultValues: { title: moodboard?.title ?? '', projectId: moodboard?.projectId ?? null },
     });
     const projectField = useController({ control, name: 'projectId' }).field;
-    const createMoodboard = useCreateMoodboard();
-    const updateMoodboard = useUpdateMoodboard();
-    const isSaving = createMoodboard.isPending || updateMoodboard.isPending;
+    const saveMoodboard = useSaveOwnedRecord('moodboards');
 
     const submitForm = handleSubmit((values) => {
-        if (isSaving) return;
-        if (!moodboard) return createMoodboard.mutate(values, { onSuccess: (createdId) => onClose(createdId) });
+        if (saveMoodboard.isPending) return;
         // An unchanged field is not sent, so it cannot undo what another tab saved while this sheet was open.
-        const changes = pickBy(values, (value, fieldName) => value !== moodboard[fieldName]);
-        updateMoodboard.mutate({ ...changes, id: moodboard.id }, { onSuccess: () => onClose(moodboard.id) });
+        const fields = moodboard
+            ? { ...pickBy(values, (value, fieldName) => value !== moodboard[fieldName]), id: moodboard.id }
+            : { ...values, items: [], slides: [], revision: 0 };
+        saveMoodboard.mutate(fields, { onSuccess: (savedId) => onClose(savedId) });
     });
 
     return (
         <SheetLayout title={moodboard ? 'Board details' : 'New moodboard'} hasUnsavedInput={formState.isDirty}>
             <ControlledTextField control={control} name="title" label="Title" autoFocus onSubmitEditing={submitForm} />
             <ProjectField projectId={projectField.value} onChange={projectField.onChange} />
-            <SheetActions
-                confirmLabel={moodboard ? 'Save' : 'Create'}
-                isBusy={isSaving}
-                onConfirm={submitForm}
-                onCancel={onClose}
-            />
+            <SaveActions isNew={!moodboard} isSaving={saveMoodboard.isPending} onSave={submitForm} onClose={onClose} />
         </SheetLayout>
     );
 };

@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import ControlledTextField from '@/components/primitives/ControlledTextField';
-import type { CloseSheet } from '@/context/sheets';
+import { useOpenSheet, type CloseSheet } from '@/context/sheets';
 import { nameSchema } from '@/domain/records/fields';
 
 import SheetActions from './SheetActions';
@@ -14,17 +14,17 @@ import SheetLayout from './SheetLayout';
 
 const nameFormSchema = z.object({ name: nameSchema });
 
-type NameSheetProps = {
+type NameRequest = {
     title: string;
     fieldLabel: string;
     confirmLabel?: string;
     initialName?: string;
     /** Reports its own failure. The sheet then stays open with the typed name. */
     onSubmit: (name: string) => Promise<unknown>;
-    onClose: CloseSheet;
 };
 
-/** Asks for one name, to create or rename something. */
+type NameSheetProps = NameRequest & { onClose: CloseSheet };
+
 const NameSheet = ({
     title,
     fieldLabel,
@@ -61,4 +61,8 @@ const NameSheet = ({
     );
 };
 
-export default NameSheet;
+/** Returns a function that asks for one name, to create or rename something, and resolves once its sheet has closed. */
+export const useAskName = (): ((request: NameRequest) => Promise<void>) => {
+    const openSheet = useOpenSheet();
+    return (request) => openSheet((close) => <NameSheet {...request} onClose={close} />);
+};

@@ -9,7 +9,7 @@ import ErrorNotice from '@/components/primitives/ErrorNotice';
 import type { CloseSheet } from '@/context/sheets';
 import type { OperationOutput } from '@/domain/operations/operations';
 import { versionNoteSchema } from '@/domain/records/version';
-import { useSaveRender } from '@/hooks/mutations/useSaveRender';
+import { useOperationMutation } from '@/hooks/mutations/useOperationMutation';
 
 import SheetActions from './SheetActions';
 import SheetLayout from './SheetLayout';
@@ -23,7 +23,7 @@ const SaveRenderSheet = ({ jobId, onClose }: { jobId: string; onClose: CloseShee
         resolver: zodResolver(noteFormSchema),
         defaultValues: { note: '' },
     });
-    const saveRender = useSaveRender({ isErrorInline: true });
+    const saveRender = useOperationMutation('saveRender', { isErrorInline: true });
     const submitForm = handleSubmit(({ note }) => {
         if (!saveRender.isPending) saveRender.mutate({ jobId, note }, { onSuccess: (saved) => onClose(saved) });
     });

@@ -13,10 +13,9 @@ import OptionPicker from '@/components/primitives/OptionPicker';
 import RowGroup from '@/components/primitives/RowGroup';
 import DetailScreen from '@/components/shell/DetailScreen';
 import TwoColumnPage from '@/components/shell/TwoColumnPage';
-import { useOpenSheet } from '@/context/sheets';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { useUpdateProfile } from '@/hooks/mutations/useUpdateProfile';
-import NameSheet from '@/sheets/NameSheet';
+import { useAskName } from '@/sheets/NameSheet';
 
 import ProfileSummary from './ProfileSummary';
 import SignOutRow from './SignOutRow';
@@ -29,18 +28,15 @@ const UNIT_OPTIONS = [
 const AccountScreen = (): ReactNode => {
     const { profile } = useCurrentWorkspace();
     const updateProfile = useUpdateProfile();
-    const openSheet = useOpenSheet();
+    const askName = useAskName();
 
     const editName = (): Promise<void> =>
-        openSheet((close) => (
-            <NameSheet
-                title="Your name"
-                fieldLabel="Full name"
-                initialName={profile.name}
-                onSubmit={(name) => updateProfile.mutateAsync({ name })}
-                onClose={close}
-            />
-        ));
+        askName({
+            title: 'Your name',
+            fieldLabel: 'Full name',
+            initialName: profile.name,
+            onSubmit: (name) => updateProfile.mutateAsync({ name }),
+        });
 
     const unitPicker = (
         <OptionPicker

@@ -6,13 +6,14 @@ import { useRenamePendingScan } from '@/hooks/mutations/useRenamePendingScan';
 import { useSavePendingScan } from '@/hooks/mutations/useSavePendingScan';
 import { useConfirm } from '@/sheets/ConfirmSheet';
 import MoveScanSheet from '@/sheets/MoveScanSheet';
-import NameSheet from '@/sheets/NameSheet';
+import { useAskName } from '@/sheets/NameSheet';
 
 type PendingScanPrompts = Record<'promptRename' | 'promptMove' | 'promptDiscard', () => Promise<void>>;
 
 /** Each function asks in a sheet, and then changes the scan. */
 export const usePendingScanPrompts = (scan: PendingScan): PendingScanPrompts => {
     const openSheet = useOpenSheet();
+    const askName = useAskName();
     const confirm = useConfirm();
     const rename = useRenamePendingScan(scan.id);
     const save = useSavePendingScan(scan.id);
@@ -21,16 +22,13 @@ export const usePendingScanPrompts = (scan: PendingScan): PendingScanPrompts => 
 
     return {
         promptRename: () =>
-            openSheet((close) => (
-                <NameSheet
-                    title="Name this scan"
-                    fieldLabel="Scan name"
-                    confirmLabel="Done"
-                    initialName={name}
-                    onSubmit={rename.mutateAsync}
-                    onClose={close}
-                />
-            )),
+            askName({
+                title: 'Name this scan',
+                fieldLabel: 'Scan name',
+                confirmLabel: 'Done',
+                initialName: name,
+                onSubmit: rename.mutateAsync,
+            }),
         promptMove: async () => {
             const project = await openSheet<Project>((close) => <MoveScanSheet onClose={close} />);
             if (project !== undefined) save.mutate(getScanDestination(project));

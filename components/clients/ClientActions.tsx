@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 
 import IconButton from '@/components/primitives/IconButton';
+import { useConfirmDeletion } from '@/components/shell/useConfirmDeletion';
 import { useOpenSheet } from '@/context/sheets';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { canChangeRecord } from '@/domain/permissions';
@@ -11,27 +12,28 @@ import type { Client } from '@/domain/records/client';
 import { useOperationMutation } from '@/hooks/mutations/useOperationMutation';
 import { useGoBack } from '@/hooks/useGoBack';
 import ClientFormSheet from '@/sheets/ClientFormSheet';
-import { useConfirm } from '@/sheets/ConfirmSheet';
 
 import NewOpportunityButton from './NewOpportunityButton';
 
 const ClientActions = ({ client }: { client: Client }): ReactNode => {
     const isOwner = canChangeRecord(useCurrentWorkspace(), client);
     const openSheet = useOpenSheet();
-    const confirm = useConfirm();
+    const confirmDeletion = useConfirmDeletion();
     const goBack = useGoBack('/clients');
     const deleteClient = useOperationMutation('deleteClient');
 
     const openForm = (): Promise<unknown> =>
         openSheet<string>((close) => <ClientFormSheet client={client} onClose={close} />);
 
-    const confirmDeletion = async (): Promise<void> => {
-        const text =
-            'Their contact and notes are deleted for good. Their projects and opportunities stay, without a client.';
-        if (!(await confirm({ title: `Delete ${client.name}?`, text, confirmLabel: 'Delete' }))) return;
-        // These buttons unmount when the client disappears, which would drop a callback given to `mutate`.
-        await deleteClient.mutateAsync({ clientId: client.id }).then(goBack, () => undefined);
-    };
+    const confirmClientDeletion = (): Promise<void> =>
+        confirmDeletion({
+            title: `Delete “${client.name}”?`,
+            text: 'Their contact and notes are deleted for good. Their projects and opportunities stay, without a client.',
+            confirmLabel: 'Delete',
+            deleteRecord: () => deleteClient.mutateAsync({ clientId: client.id }),
+            successText: 'Client deleted',
+            leaveScreen: goBack,
+        });
 
     return (
         <>
@@ -40,7 +42,7 @@ const ClientActions = ({ client }: { client: Client }): ReactNode => {
                     label="Delete client"
                     icon={Trash}
                     isBusy={deleteClient.isPending}
-                    onPress={confirmDeletion}
+                    onPress={confirmClientDeletion}
                 />
             )}
             {isOwner && (

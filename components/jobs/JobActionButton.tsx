@@ -7,7 +7,7 @@ import ActionButton from '@/components/primitives/ActionButton';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { canChangeRecord } from '@/domain/permissions';
 import { isJobRetryable, type GenerationJob } from '@/domain/records/generationJob';
-import { useCancelJob } from '@/hooks/mutations/useCancelJob';
+import { useOperationMutation } from '@/hooks/mutations/useOperationMutation';
 import { useRetryJob } from '@/hooks/mutations/useRetryJob';
 import { formatCount } from '@/util/text';
 import { showSuccessToast } from '@/util/toasts';
@@ -17,7 +17,7 @@ import { useGeneration } from './useGeneration';
 type JobActionButtonProps = { job: GenerationJob; onRetried?: (newJobId: string) => void };
 
 const CancelButton = ({ job }: JobActionButtonProps): ReactNode => {
-    const { mutateAsync: cancelJob, isPending } = useCancelJob();
+    const { mutateAsync: cancelJob, isPending } = useOperationMutation('cancelJob');
     // The button unmounts when the job changes, which can be before the reply. The mutation shows its own error.
     const cancelWithToast = (): void =>
         void cancelJob({ jobId: job.id }).then(

@@ -5,9 +5,9 @@ import { useOpenSheet } from '@/context/sheets';
 import { DomainError } from '@/domain/errors/DomainError';
 import type { UseType } from '@/domain/records/consent';
 import { useGenerationAccess } from '@/hooks/queries/useGenerationAccess';
-import { showErrorToast } from '@/util/toasts';
 import ConsentSheet from '@/sheets/ConsentSheet';
 import NotEnoughCreditsSheet from '@/sheets/NotEnoughCreditsSheet';
+import { showErrorToast } from '@/util/toasts';
 
 export type GenerationRequirements = { creditsCost: number; useTypes: UseType[] };
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { noop } from 'es-toolkit';
 import { useRouter } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -9,6 +8,7 @@ import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 
 import IconButton from '@/components/primitives/IconButton';
+import { useConfirmDeletion } from '@/components/shell/useConfirmDeletion';
 import { useOpenSheet } from '@/context/sheets';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { canChangeRecord } from '@/domain/permissions';
@@ -16,7 +16,6 @@ import type { Moodboard } from '@/domain/records/moodboard';
 import { useDeleteMoodboard } from '@/hooks/mutations/useDeleteMoodboard';
 import { useDuplicateMoodboard } from '@/hooks/mutations/useDuplicateMoodboard';
 import { useExportMoodboard } from '@/hooks/mutations/useExportMoodboard';
-import { useConfirm } from '@/sheets/ConfirmSheet';
 import { useOpenMenu } from '@/sheets/MenuSheet';
 import MoodboardFormSheet from '@/sheets/MoodboardFormSheet';
 import { formatCount } from '@/util/text';
@@ -33,7 +32,7 @@ const MoodboardMenuButton = ({ moodboard, canDuplicate = true }: MoodboardMenuBu
     const router = useRouter();
     const openSheet = useOpenSheet();
     const openMenu = useOpenMenu();
-    const confirm = useConfirm();
+    const confirmDeletion = useConfirmDeletion();
     const duplicateMoodboard = useDuplicateMoodboard();
     const deleteMoodboard = useDeleteMoodboard();
     const exportMoodboard = useExportMoodboard();
@@ -48,19 +47,17 @@ const MoodboardMenuButton = ({ moodboard, canDuplicate = true }: MoodboardMenuBu
         router.push(`/moodboards/${copyId}/edit`);
     };
 
-    const leaveDeletedBoard = (): void => {
-        showSuccessToast('Moodboard deleted');
-        router.dismissTo('/moodboards');
-    };
+    const contentsText = `${formatCount(items.length, 'item')} and ${formatCount(slides.length, 'slide')}`;
 
-    const confirmDeletion = async (): Promise<void> => {
-        const contents = `${formatCount(items.length, 'item')} and ${formatCount(slides.length, 'slide')}`;
-        const text = `Its ${contents} go for everyone in the workspace. Project images stay in their projects.`;
-        if (!(await confirm({ title: `Delete “${title}”?`, text, confirmLabel: 'Delete' }))) return;
-        // This button unmounts with the record, and then a callback passed to `mutate` would not run.
-        // The mutation reports its own failure.
-        await deleteMoodboard.mutateAsync(id).then(leaveDeletedBoard, noop);
-    };
+    const confirmBoardDeletion = (): Promise<void> =>
+        confirmDeletion({
+            title: `Delete “${title}”?`,
+            text: `Its ${contentsText} go for everyone in the workspace. Project images stay in their projects.`,
+            confirmLabel: 'Delete',
+            deleteRecord: () => deleteMoodboard.mutateAsync(id),
+            successText: 'Moodboard deleted',
+            leaveScreen: () => router.dismissTo('/moodboards'),
+        });
 
     const showMenu = (): Promise<void> =>
         openMenu({
@@ -77,7 +74,7 @@ const MoodboardMenuButton = ({ moodboard, canDuplicate = true }: MoodboardMenuBu
                     icon: Copy,
                     onSelect: () => duplicateMoodboard.mutate(moodboard, { onSuccess: openCopy }),
                 },
-                isOwner && { label: 'Delete', icon: Trash2, isDanger: true, onSelect: confirmDeletion },
+                isOwner && { label: 'Delete', icon: Trash2, isDanger: true, onSelect: confirmBoardDeletion },
             ],
         });
 

@@ -8,12 +8,12 @@ import MessageView from '@/components/primitives/MessageView';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { canChangeRecord } from '@/domain/permissions';
 import type { Project } from '@/domain/records/project';
-import { useDeleteProject } from '@/hooks/mutations/useDeleteProject';
+import { useOperationMutation } from '@/hooks/mutations/useOperationMutation';
 import { useGoBack } from '@/hooks/useGoBack';
 
 const DeletingProjectView = ({ project }: { project: Project }): ReactNode => {
     const canDelete = canChangeRecord(useCurrentWorkspace(), project);
-    const deleteProject = useDeleteProject();
+    const deleteProject = useOperationMutation('deleteProject');
     const goBack = useGoBack();
 
     const finishButton = canDelete && (

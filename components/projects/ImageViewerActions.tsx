@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { noop } from 'es-toolkit';
 import { useRouter } from 'expo-router';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import PenTool from 'lucide-react-native/icons/pen-tool';
@@ -9,41 +8,36 @@ import Trash from 'lucide-react-native/icons/trash';
 
 import ActionButton from '@/components/primitives/ActionButton';
 import IconButton from '@/components/primitives/IconButton';
+import { useConfirmDeletion } from '@/components/shell/useConfirmDeletion';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { canChangeRecord, hasPermission } from '@/domain/permissions';
 import type { Asset } from '@/domain/records/asset';
 import type { Project } from '@/domain/records/project';
-import { useDeletePhoto } from '@/hooks/mutations/useDeletePhoto';
+import { useOperationMutation } from '@/hooks/mutations/useOperationMutation';
 import { useShareImage } from '@/hooks/mutations/useShareImage';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { useConfirm } from '@/sheets/ConfirmSheet';
-import { showSuccessToast } from '@/util/toasts';
 
 type ImageViewerActionsProps = { project: Project; asset: Asset; name: string };
 
 const ImageViewerActions = ({ project, asset, name }: ImageViewerActionsProps): ReactNode => {
     const router = useRouter();
     const actor = useCurrentWorkspace();
-    const confirm = useConfirm();
+    const confirmDeletion = useConfirmDeletion();
     const goBack = useGoBack(`/projects/${project.id}`);
     const shareImage = useShareImage();
-    const deletePhoto = useDeletePhoto();
+    const deletePhoto = useOperationMutation('deletePhoto');
     const StudioButton = useWindowLayout().isWide ? ActionButton : IconButton;
 
-    const confirmDeletion = async (): Promise<void> => {
-        const isConfirmed = await confirm({
+    const confirmPhotoDeletion = (): Promise<void> =>
+        confirmDeletion({
             title: 'Delete this photo?',
             text: 'It leaves the project for everyone. Proposals made from it keep it as their “Before”.',
             confirmLabel: 'Delete',
+            deleteRecord: () => deletePhoto.mutateAsync({ assetId: asset.id }),
+            successText: 'Photo deleted',
+            leaveScreen: goBack,
         });
-        if (!isConfirmed) return;
-        // The live list can unmount this component before the call returns, which would drop an `onSuccess`.
-        await deletePhoto.mutateAsync({ assetId: asset.id }).then(() => {
-            showSuccessToast('Photo deleted');
-            goBack();
-        }, noop);
-    };
 
     return (
         <>
@@ -55,7 +49,7 @@ const ImageViewerActions = ({ project, asset, name }: ImageViewerActionsProps): 
                     label="Delete photo"
                     icon={Trash}
                     isBusy={deletePhoto.isPending}
-                    onPress={confirmDeletion}
+                    onPress={confirmPhotoDeletion}
                 />
             )}
             <IconButton

@@ -1,22 +1,19 @@
 import type { ReactNode } from 'react';
 
-import { noop } from 'es-toolkit';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 
 import IconButton from '@/components/primitives/IconButton';
-import { useOpenSheet } from '@/context/sheets';
+import { useConfirmDeletion } from '@/components/shell/useConfirmDeletion';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { canChangeRecord } from '@/domain/permissions';
 import type { Scan } from '@/domain/records/scan';
 import { useOperationMutation } from '@/hooks/mutations/useOperationMutation';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useConfirm } from '@/sheets/ConfirmSheet';
 import { useOpenMenu } from '@/sheets/MenuSheet';
-import NameSheet from '@/sheets/NameSheet';
-import { showSuccessToast } from '@/util/toasts';
+import { useAskName } from '@/sheets/NameSheet';
 
 import { useScanExportMenu } from './useScanExportMenu';
 
@@ -28,33 +25,26 @@ const SyncedScanActions = ({ scan, projectName }: SyncedScanActionsProps): React
     const renameScan = useOperationMutation('renameScan');
     const deleteScan = useOperationMutation('deleteScan');
     const openMenu = useOpenMenu();
-    const openSheet = useOpenSheet();
-    const confirm = useConfirm();
+    const askName = useAskName();
+    const confirmDeletion = useConfirmDeletion();
     const goBack = useGoBack(`/projects/${scan.projectId}?tab=scans`);
 
     const openRenameSheet = () =>
-        openSheet((close) => (
-            <NameSheet
-                title="Rename scan"
-                fieldLabel="Scan name"
-                initialName={scan.name}
-                onSubmit={(name) => renameScan.mutateAsync({ scanId: scan.id, name })}
-                onClose={close}
-            />
-        ));
-    const confirmDeletion = async (): Promise<void> => {
-        const isConfirmed = await confirm({
+        askName({
+            title: 'Rename scan',
+            fieldLabel: 'Scan name',
+            initialName: scan.name,
+            onSubmit: (name) => renameScan.mutateAsync({ scanId: scan.id, name }),
+        });
+    const confirmScanDeletion = (): Promise<void> =>
+        confirmDeletion({
             title: 'Delete this scan?',
             text: `“${scan.name}”, its measurements and its 3D model will be deleted for everyone. This can’t be undone.`,
             confirmLabel: 'Delete scan',
+            deleteRecord: () => deleteScan.mutateAsync({ scanId: scan.id }),
+            successText: 'Scan deleted',
+            leaveScreen: goBack,
         });
-        if (!isConfirmed) return;
-        // The listener can unmount this component before the reply, and `mutate` callbacks would then not run.
-        await deleteScan.mutateAsync({ scanId: scan.id }).then(() => {
-            showSuccessToast('Scan deleted');
-            goBack();
-        }, noop);
-    };
 
     const model = scan.modelKey === null ? null : { storageKey: scan.modelKey };
     return (
@@ -75,7 +65,7 @@ const SyncedScanActions = ({ scan, projectName }: SyncedScanActionsProps): React
                             title: 'Scan options',
                             items: [
                                 { label: 'Rename', icon: Pencil, onSelect: openRenameSheet },
-                                { label: 'Delete', icon: Trash, isDanger: true, onSelect: confirmDeletion },
+                                { label: 'Delete', icon: Trash, isDanger: true, onSelect: confirmScanDeletion },
                             ],
                         })
                     }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { noop } from 'es-toolkit';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -8,6 +7,7 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 
 import IconButton from '@/components/primitives/IconButton';
+import { useConfirmDeletion } from '@/components/shell/useConfirmDeletion';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { canChangeRecord, hasPermission } from '@/domain/permissions';
 import { pickSofaDesign, type SofaConfig, type SofaDesign } from '@/domain/records/sofaConfig';
@@ -17,13 +17,11 @@ import { useOperationMutation } from '@/hooks/mutations/useOperationMutation';
 import { useSaveOwnedRecord } from '@/hooks/mutations/useSaveOwnedRecord';
 import { useShareOrderSheet } from '@/hooks/mutations/useShareOrderSheet';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useConfirm } from '@/sheets/ConfirmSheet';
 import { useOpenMenu } from '@/sheets/MenuSheet';
+import { useAskName } from '@/sheets/NameSheet';
 import { formatFullDate } from '@/util/dates';
 import { joinDetails } from '@/util/text';
-import { showSuccessToast } from '@/util/toasts';
 
-import { useAskSofaName } from './useAskSofaName';
 import { useCreateSofa } from './useCreateSofa';
 
 type SofaMenuButtonProps = {
@@ -39,28 +37,32 @@ const SofaMenuButton = ({ sofa, design, onBeforeLeave }: SofaMenuButtonProps): R
     const saveSofa = useSaveOwnedRecord('sofaConfigs');
     const deleteSofa = useOperationMutation('deleteSofa');
     const createSofa = useCreateSofa(sofa.projectId, onBeforeLeave);
-    const askName = useAskSofaName();
+    const askName = useAskName();
     const openMenu = useOpenMenu();
-    const confirm = useConfirm();
+    const confirmDeletion = useConfirmDeletion();
     const goBack = useGoBack(`/projects/${sofa.projectId}?tab=sofas`);
 
     const renameSofa = (): Promise<void> =>
         askName({
             title: 'Rename sofa',
+            fieldLabel: 'Sofa name',
             initialName: sofa.name,
             onSubmit: (name) => saveSofa.mutateAsync({ id: sofa.id, name }),
         });
     const duplicateSofa = (): Promise<void> =>
         createSofa({ title: 'Duplicate sofa', initialName: `${sofa.name} copy`, design: pickSofaDesign(design) });
-    const confirmDeletion = async (): Promise<void> => {
-        const text = `“${sofa.name}” will be deleted for everyone. This can’t be undone.`;
-        if (!(await confirm({ title: 'Delete this sofa?', text, confirmLabel: 'Delete sofa' }))) return;
-        await deleteSofa.mutateAsync({ sofaId: sofa.id }).then(() => {
-            showSuccessToast('Sofa deleted');
-            onBeforeLeave?.();
-            goBack();
-        }, noop);
-    };
+    const confirmSofaDeletion = (): Promise<void> =>
+        confirmDeletion({
+            title: 'Delete this sofa?',
+            text: `“${sofa.name}” will be deleted for everyone. This can’t be undone.`,
+            confirmLabel: 'Delete sofa',
+            deleteRecord: () => deleteSofa.mutateAsync({ sofaId: sofa.id }),
+            successText: 'Sofa deleted',
+            leaveScreen: () => {
+                onBeforeLeave?.();
+                goBack();
+            },
+        });
 
     const openOptions = (): Promise<void> =>
         openMenu({
@@ -68,7 +70,7 @@ const SofaMenuButton = ({ sofa, design, onBeforeLeave }: SofaMenuButtonProps): R
             items: [
                 canChange && { label: 'Rename', icon: Pencil, onSelect: renameSofa },
                 { label: 'Duplicate', icon: Copy, onSelect: duplicateSofa },
-                canChange && { label: 'Delete', icon: Trash, isDanger: true, onSelect: confirmDeletion },
+                canChange && { label: 'Delete', icon: Trash, isDanger: true, onSelect: confirmSofaDeletion },
             ],
         });
     return <IconButton label="Sofa options" icon={Ellipsis} isBusy={deleteSofa.isPending} onPress={openOptions} />;

@@ -3,9 +3,8 @@ import { useRouter } from 'expo-router';
 import type { SofaDesign } from '@/domain/records/sofaConfig';
 import { getDesignFields } from '@/domain/sofas/layOutSofa';
 import { useSaveOwnedRecord } from '@/hooks/mutations/useSaveOwnedRecord';
+import { useAskName } from '@/sheets/NameSheet';
 import { showSuccessToast } from '@/util/toasts';
-
-import { useAskSofaName } from './useAskSofaName';
 
 type CreateRequest = { title: string; initialName: string; design: SofaDesign };
 
@@ -15,13 +14,14 @@ export const useCreateSofa = (
     onBeforeLeave?: () => void,
 ): ((request: CreateRequest) => Promise<void>) => {
     const router = useRouter();
-    const askName = useAskSofaName();
+    const askName = useAskName();
     const saveSofa = useSaveOwnedRecord('sofaConfigs');
 
     return async ({ design, ...nameRequest }) => {
         let sofaId: string | undefined;
         await askName({
             ...nameRequest,
+            fieldLabel: 'Sofa name',
             onSubmit: async (name) => {
                 sofaId = await saveSofa.mutateAsync({ ...getDesignFields(design), name, projectId });
             },

@@ -6,7 +6,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 
 import ListRow from '@/components/primitives/ListRow';
 import RowGroup from '@/components/primitives/RowGroup';
-import { useOpenSheet } from '@/context/sheets';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { canChangeRecord } from '@/domain/permissions';
 import type { Membership } from '@/domain/records/membership';
@@ -15,26 +14,23 @@ import { isLastAdmin } from '@/domain/teams/roles';
 import { useOperationMutation } from '@/hooks/mutations/useOperationMutation';
 import { useRenameWorkspace } from '@/hooks/mutations/useRenameWorkspace';
 import { useConfirm } from '@/sheets/ConfirmSheet';
-import NameSheet from '@/sheets/NameSheet';
+import { useAskName } from '@/sheets/NameSheet';
 
 const WorkspaceSettings = ({ workspace, members }: { workspace: Workspace; members: Membership[] }): ReactNode => {
     const actor = useCurrentWorkspace();
     const renameWorkspace = useRenameWorkspace();
     const leaveWorkspace = useOperationMutation('leaveWorkspace');
-    const openSheet = useOpenSheet();
+    const askName = useAskName();
     const confirm = useConfirm();
     const isOnlyAdmin = isLastAdmin(members, actor.userId);
 
     const editName = (): Promise<void> =>
-        openSheet((close) => (
-            <NameSheet
-                title="Rename workspace"
-                fieldLabel="Workspace name"
-                initialName={workspace.name}
-                onSubmit={renameWorkspace.mutateAsync}
-                onClose={close}
-            />
-        ));
+        askName({
+            title: 'Rename workspace',
+            fieldLabel: 'Workspace name',
+            initialName: workspace.name,
+            onSubmit: renameWorkspace.mutateAsync,
+        });
 
     const confirmLeaving = async (): Promise<void> => {
         const isConfirmed = await confirm({

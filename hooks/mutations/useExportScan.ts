@@ -1,12 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { exportScan } from '@/api/actions/exportScan';
 import { resolveMediaUri } from '@/api/queries/resolveMediaUri';
 import { useServices } from '@/context/services';
 import { useCurrentWorkspace } from '@/context/workspace';
 import type { ScanExport } from '@/domain/scans/export/scanExport';
-import { showErrorToast } from '@/util/toasts';
 
+import { useDeviceMutation } from './useDeviceMutation';
 import type { Mutation } from './useOnlineMutation';
 
 /** The USDZ of a synced scan is in the object store; that of a pending scan is a file on the device. */
@@ -23,16 +21,11 @@ export const useExportScan = (): Mutation<ExportRequest> => {
     const resolveModelUri = async (model: ScanModelSource): Promise<string> =>
         'uri' in model ? model.uri : resolveMediaUri(services, { userId, workspaceId, ...model });
 
-    return useMutation({
-        mutationFn: async (request: ExportRequest) =>
-            exportScan(
-                services,
-                { ...request.scan, unitSystem: profile.unitSystem },
-                request.format === 'usdz'
-                    ? { format: 'usdz', modelUri: await resolveModelUri(request.model) }
-                    : request,
-            ),
-        networkMode: 'always',
-        onError: (error) => showErrorToast(error),
-    });
+    return useDeviceMutation(async (request: ExportRequest) =>
+        exportScan(
+            services,
+            { ...request.scan, unitSystem: profile.unitSystem },
+            request.format === 'usdz' ? { format: 'usdz', modelUri: await resolveModelUri(request.model) } : request,
+        ),
+    );
 };

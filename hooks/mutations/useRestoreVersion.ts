@@ -1,24 +1,20 @@
-import { useState } from 'react';
-
-import { randomUUID } from 'expo-crypto';
-
 import { callOperation } from '@/api/callOperation';
 import { useServices } from '@/context/services';
 import type { Version } from '@/domain/records/version';
 
+import { useRequestId } from '../useRequestId';
 import { useOnlineMutation, type Mutation } from './useOnlineMutation';
 
-/** Resolves to the new version. Its id is kept until a restore succeeds, so a retry adds no second copy. */
+/** Resolves to the new version. */
 export const useRestoreVersion = ({ workspaceId, id }: Version): Mutation<void, Pick<Version, 'id' | 'number'>> => {
     const services = useServices();
-    const [newVersionId, setNewVersionId] = useState(() => randomUUID());
-    return useOnlineMutation(async () => {
-        const { number } = await callOperation(services, 'restoreVersion', {
-            workspaceId,
-            versionId: id,
-            newVersionId,
-        });
-        setNewVersionId(randomUUID());
-        return { id: newVersionId, number };
-    });
+    const runWithRequestId = useRequestId();
+
+    return useOnlineMutation(() =>
+        runWithRequestId(id, async (newVersionId) => {
+            const input = { workspaceId, versionId: id, newVersionId };
+            const { number } = await callOperation(services, 'restoreVersion', input);
+            return { id: newVersionId, number };
+        }),
+    );
 };

@@ -1,11 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { updatePendingScan } from '@/api/pendingScans/pendingScanList';
 import { useIsOffline } from '@/context/connection';
 import { useLiveQueryStore } from '@/context/liveQueries';
 import type { ScanDestination } from '@/domain/pendingScans/pendingScan';
-import { showErrorToast, showSuccessToast } from '@/util/toasts';
+import { showSuccessToast } from '@/util/toasts';
 
+import { useDeviceMutation } from './useDeviceMutation';
 import type { Mutation } from './useOnlineMutation';
 import { useUploadPendingScan } from './useUploadPendingScan';
 
@@ -14,10 +13,9 @@ export const useSavePendingScan = (localId: string): Mutation<ScanDestination> =
     const store = useLiveQueryStore();
     const isOffline = useIsOffline();
     const upload = useUploadPendingScan();
-    return useMutation({
-        mutationFn: (destination) =>
-            updatePendingScan(store, localId, { destination, status: 'pending', uploadErrorCode: null }),
-        onSuccess: () => (isOffline ? showSuccessToast('Saved on this device') : upload.mutate(localId)),
-        onError: (error) => showErrorToast(error),
+    return useDeviceMutation(async (destination) => {
+        await updatePendingScan(store, localId, { destination, status: 'pending', uploadErrorCode: null });
+        if (isOffline) showSuccessToast('Saved on this device');
+        else upload.mutate(localId);
     });
 };

@@ -1,18 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { shareImage } from '@/api/actions/shareImage';
 import { useServices } from '@/context/services';
 import { useCurrentWorkspace } from '@/context/workspace';
-import { showErrorToast } from '@/util/toasts';
 
+import { useDeviceMutation } from './useDeviceMutation';
 import type { Mutation } from './useOnlineMutation';
 
 /** Works offline for an image that is on the device. `name` becomes the file's name. */
 export const useShareImage = (): Mutation<{ storageKey: string; name: string }> => {
     const services = useServices();
     const { userId, workspaceId } = useCurrentWorkspace();
-    return useMutation({
-        mutationFn: (image) => shareImage(services, { ...image, userId, workspaceId }),
-        onError: (error) => showErrorToast(error),
-    });
+    return useDeviceMutation((image) => shareImage(services, { ...image, userId, workspaceId }));
 };

@@ -1,18 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { sharePendingScanFile } from '@/api/pendingScans/sharePendingScanFile';
 import { useServices } from '@/context/services';
 import { useCurrentWorkspace } from '@/context/workspace';
-import { showErrorToast } from '@/util/toasts';
 
+import { useDeviceMutation } from './useDeviceMutation';
 import type { Mutation } from './useOnlineMutation';
 
 /** Takes one of the scan's `fileNames`. */
 export const useSharePendingScanFile = (localId: string): Mutation<string> => {
     const services = useServices();
     const { userId } = useCurrentWorkspace();
-    return useMutation({
-        mutationFn: (fileName) => sharePendingScanFile(services, { userId, localId }, fileName),
-        onError: (error) => showErrorToast(error),
-    });
+    return useDeviceMutation((fileName) => sharePendingScanFile(services, { userId, localId }, fileName));
 };

@@ -1,11 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { resolveMediaUri } from '@/api/queries/resolveMediaUri';
 import { useServices } from '@/context/services';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { createFileName } from '@/util/fileNames';
-import { showErrorToast } from '@/util/toasts';
 
+import { useDeviceMutation } from './useDeviceMutation';
 import type { Mutation } from './useOnlineMutation';
 
 type SharedVideo = { storageKey: string; name: string };
@@ -14,13 +12,11 @@ type SharedVideo = { storageKey: string; name: string };
 export const useShareVideo = (): Mutation<SharedVideo> => {
     const services = useServices();
     const { userId, workspaceId } = useCurrentWorkspace();
-    return useMutation({
-        mutationFn: async ({ storageKey, name }: SharedVideo) =>
-            services.fileExporter.shareFile({
-                fileName: createFileName(name, 'mp4'),
-                contentType: 'video/mp4',
-                uri: await resolveMediaUri(services, { userId, workspaceId, storageKey }),
-            }),
-        onError: (error) => showErrorToast(error),
-    });
+    return useDeviceMutation(async ({ storageKey, name }: SharedVideo) =>
+        services.fileExporter.shareFile({
+            fileName: createFileName(name, 'mp4'),
+            contentType: 'video/mp4',
+            uri: await resolveMediaUri(services, { userId, workspaceId, storageKey }),
+        }),
+    );
 };

@@ -1,11 +1,11 @@
 import { useRouter } from 'expo-router';
 
+import { useGeneration } from '@/components/jobs/useGeneration';
 import { CREDIT_COSTS } from '@/domain/jobs/costs';
 import { getRequiredUseTypes } from '@/domain/jobs/disclosures';
 import type { Asset } from '@/domain/records/asset';
 import { isRestUnchanged, type DraftContent } from '@/domain/studio/draft';
 import { useCreateImageJobs } from '@/hooks/mutations/useCreateImageJobs';
-import { useGeneration } from '@/components/jobs/useGeneration';
 
 type ImageGeneration = { creditsCost: number; isPending: boolean; startGeneration: () => void };
 

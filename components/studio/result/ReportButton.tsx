@@ -4,13 +4,13 @@ import Flag from 'lucide-react-native/icons/flag';
 
 import IconButton from '@/components/primitives/IconButton';
 import type { GenerationJob } from '@/domain/records/generationJob';
-import { useReportResult } from '@/hooks/mutations/useReportResult';
+import { useOperationMutation } from '@/hooks/mutations/useOperationMutation';
 import { useConfirm } from '@/sheets/ConfirmSheet';
 import { showSuccessToast } from '@/util/toasts';
 
 const ReportButton = ({ job }: { job: GenerationJob }): ReactNode => {
     const confirm = useConfirm();
-    const reportResult = useReportResult();
+    const reportResult = useOperationMutation('reportResult');
 
     const reportJob = async (): Promise<void> => {
         const isConfirmed = await confirm({

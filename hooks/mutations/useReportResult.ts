@@ -1,3 +1,0 @@
-import { useOperationMutation, type OperationMutation } from './useOperationMutation';
-
-export const useReportResult = (): OperationMutation<'reportResult'> => useOperationMutation('reportResult');

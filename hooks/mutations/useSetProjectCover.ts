@@ -1,3 +1,0 @@
-import { useOperationMutation, type OperationMutation } from './useOperationMutation';
-
-export const useSetProjectCover = (): OperationMutation<'setProjectCover'> => useOperationMutation('setProjectCover');
