@@ -25,7 +25,13 @@ const SofaPanes = ({ stage, heading, options, details, footer }: SofaPanesProps)
     return (
         <View style={[styles.panes, isSideBySide && styles.row, { paddingBottom: bottom + spacing.md }]}>
             <View style={styles.stage}>{stage}</View>
-            <View style={[styles.panel, isSideBySide ? styles.sidePanel : styles.bottomPanel]}>
+            <View
+                style={[
+                    styles.panel,
+                    isSideBySide ? styles.sidePanel : styles.bottomPanel,
+                    hasColumns && styles.columnPanel,
+                ]}
+            >
                 <ScrollView contentContainerStyle={[styles.content, hasColumns && styles.columns]}>
                     <View style={[styles.sections, hasColumns && styles.column]}>
                         {heading}
@@ -48,9 +54,10 @@ const styles = StyleSheet.create({
     panel: { borderRadius: radii.card, backgroundColor: colors.card },
     sidePanel: { width: SIDE_PANEL_WIDTH },
     bottomPanel: { height: '42%' },
-    content: { gap: spacing.md, padding: spacing.lg },
+    columnPanel: { height: '37%' },
+    content: { gap: spacing.lg, padding: spacing.lg },
     columns: { flexDirection: 'row', gap: spacing.xxl },
-    sections: { gap: spacing.md },
+    sections: { gap: spacing.lg },
     column: { flex: 1 },
     footer: { padding: spacing.md, paddingTop: spacing.xs },
 });

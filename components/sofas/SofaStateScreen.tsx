@@ -5,6 +5,7 @@ import SkeletonBlock from '@/components/primitives/SkeletonBlock';
 import DetailScreen from '@/components/shell/DetailScreen';
 import QueryStateView from '@/components/shell/QueryStateView';
 import type { QueryResult } from '@/hooks/live/types';
+import { colors, sizes } from '@/theme/tokens';
 
 import SofaPanes from './SofaPanes';
 
@@ -13,11 +14,21 @@ const SofaStateScreen = ({ title, result }: { title: string; result: QueryResult
     <DetailScreen title={title}>
         <QueryStateView
             result={result}
-            skeleton={<SofaPanes stage={<SkeletonBlock style={styles.stage} />} heading={null} details={null} />}
+            skeleton={
+                <SofaPanes
+                    stage={<SkeletonBlock style={styles.stage} />}
+                    heading={<SkeletonBlock style={styles.heading} />}
+                    details={<SkeletonBlock style={styles.details} />}
+                />
+            }
         />
     </DetailScreen>
 );
 
 export default SofaStateScreen;
 
-const styles = StyleSheet.create({ stage: { flex: 1 } });
+const styles = StyleSheet.create({
+    stage: { flex: 1 },
+    heading: { height: sizes.row, backgroundColor: colors.input },
+    details: { height: 3 * sizes.row, backgroundColor: colors.input },
+});

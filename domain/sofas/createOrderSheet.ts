@@ -8,7 +8,7 @@ import { scalePoint } from '../scans/geometry/vectors';
 import { formatDimensions } from '../units';
 import { describeSeating, formatSofaSize, listParts } from './describeSofa';
 import { drawSofaDimensions, SOFA_MARGIN_EM } from './drawing/drawDimensions';
-import { drawClearances, getPoseTransform } from './drawing/drawFit';
+import { drawClearances, drawDoorNames, getPoseTransform } from './drawing/drawFit';
 import { drawSofa, OUTLINE_WIDTH_CM, type SofaRect } from './drawing/drawSofa';
 import { frameSofa } from './drawing/frameSofa';
 import { describeDelivery, describeFit, listClearanceRows, listDoorRows, type FactRow } from './fit/describeFit';
@@ -19,6 +19,7 @@ import { getFinish, SOFA_LINES } from './lines';
 const DRAWING_FRAME = { widthPt: 523, heightPt: 330 };
 const PLAN_FRAME = { widthPt: 523, heightPt: 440 };
 const FONT_SIZE_PT = 9;
+const PLAN_FONT_SIZE_PT = 7;
 const MAX_SCALE = 1.5;
 /** The rows that fit under the plan. Doors that are too small come first. */
 const MAX_DOOR_ROWS = 6;
@@ -98,8 +99,9 @@ const renderFitPage = ({ design, unitSystem }: OrderSheet, placedSofa: PlacedSof
         ({ corners }) =>
             markup`<polygon points="${formatSvgPoints(corners.map((corner) => scalePoint(corner, scale)))}" fill="none" stroke="${PRINT_COLORS.accent}" stroke-dasharray="3"/>`,
     );
-    const clearances = renderPlanShapes(drawClearances(fit, { scale, unitSystem, fontSize: FONT_SIZE_PT }));
-    const overlay = markup`${renderSofa(design, getPoseTransform(layout, placement, scale))}${doorZones}${clearances}`;
+    const options = { scale, unitSystem, fontSize: PLAN_FONT_SIZE_PT };
+    const labels = renderPlanShapes([...drawDoorNames(plan, options), ...drawClearances(fit, options)]);
+    const overlay = markup`${renderSofa(design, getPoseTransform(layout, placement, scale))}${doorZones}${labels}`;
     const clearanceRows = listClearanceRows(placedSofa, unitSystem);
     const doorRows = listDoorRows(delivery, unitSystem).sort((a, b) => Number(b.isProblem) - Number(a.isProblem));
     const doorsTitle = doorRows.length > MAX_DOOR_ROWS ? `Doors (${MAX_DOOR_ROWS} of ${doorRows.length})` : 'Doors';

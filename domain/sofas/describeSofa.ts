@@ -15,7 +15,7 @@ export const listParts = (design: SofaDesign): PartRow[] => {
     return uniq(parts).map((part) => ({ ...part, quantity: pieces.filter((piece) => piece.part === part).length }));
 };
 
-export const countSeats = ({ line, modules }: SofaDesign): number =>
+const countSeats = ({ line, modules }: SofaDesign): number =>
     sumBy(modules, (type) => SOFA_LINES[line].modules[type].seatCount);
 
 const describeShape = ({ modules }: SofaDesign): string => {

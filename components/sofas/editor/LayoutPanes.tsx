@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 
-import IconButton from '@/components/primitives/IconButton';
 import PillButton from '@/components/primitives/PillButton';
 import { mirrorDesign, STARTING_LAYOUTS } from '@/domain/sofas/designEdits';
 import type { PlacedSofa } from '@/domain/sofas/fit/placeSofa';
@@ -31,7 +30,7 @@ const LayoutPanes = ({ editor, placedSofa }: LayoutPanesProps): ReactNode => {
                 {Object.entries(STARTING_LAYOUTS).map(([name, modules]) => (
                     <PillButton key={name} label={name} onPress={() => editDesign({ modules })} />
                 ))}
-                <IconButton label="Mirror" icon={FlipHorizontal2} onPress={() => editDesign(mirrorDesign(design))} />
+                <PillButton label="Mirror" icon={ArrowLeftRight} onPress={() => editDesign(mirrorDesign(design))} />
             </EditorToolbar>
             <SofaDrawing
                 design={design}

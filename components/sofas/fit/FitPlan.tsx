@@ -12,7 +12,7 @@ import type { SofaDesign } from '@/domain/records/sofaConfig';
 import { scalePoint } from '@/domain/scans/geometry/vectors';
 import { DIMENSION_MARGIN_EM } from '@/domain/scans/plan/dimensions';
 import { drawStructure } from '@/domain/scans/plan/drawStructure';
-import { drawClearances, drawOuterDimensions } from '@/domain/sofas/drawing/drawFit';
+import { drawClearances, drawDoorNames, drawOuterDimensions } from '@/domain/sofas/drawing/drawFit';
 import { framePlan } from '@/domain/sofas/drawing/framePlan';
 import type { PlacedSofa } from '@/domain/sofas/fit/placeSofa';
 import { CM_PER_METER } from '@/domain/sofas/fit/pose';
@@ -34,8 +34,9 @@ const FitLayers = ({ design, placedSofa, onMove, size }: FitPlanProps & { size: 
     const { gesture, sofaStyle, measurementStyle } = usePoseGesture({ pose: placement, center, scale, onMove });
 
     const [floorShapes, wallShapes] = useMemo(() => {
-        const dimensions = drawOuterDimensions(plan, { scale, fontSize, unitSystem });
-        return partition([...drawStructure(plan, { scale }), ...dimensions], ({ role }) => role === 'floor');
+        const [floors, walls] = partition(drawStructure(plan, { scale }), ({ role }) => role === 'floor');
+        const options = { scale, fontSize, unitSystem };
+        return [[...floors, ...drawOuterDimensions(plan, options), ...drawDoorNames(plan, options)], walls];
     }, [plan, scale, fontSize, unitSystem]);
     const frame = { size, center: scalePoint(center, scale) };
     const sofaScale = scale / CM_PER_METER;

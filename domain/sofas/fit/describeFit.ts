@@ -9,7 +9,7 @@ import { CM_PER_METER } from './pose';
 
 const SIDE_ORDER: Side[] = ['left', 'right', 'front', 'back'];
 
-export const DELIVERY_CAVEAT = 'Stairs, elevators and turns in hallways are not checked.';
+const DELIVERY_CAVEAT = 'Stairs, elevators and turns in hallways are not checked.';
 
 export type FactRow = { label: string; value: string; isProblem?: boolean };
 

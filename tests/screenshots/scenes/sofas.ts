@@ -1,4 +1,5 @@
 import { FOUR_ROOM_APARTMENT } from '@/dev/scans/layouts';
+import { getStackAddress } from '@/dev/stack/environment';
 
 import { appBackend } from '../../support/backends';
 import { clickButton } from '../../support/browser/devices';
@@ -87,6 +88,17 @@ export const scenes = [
             await capture('door');
             await choose(page, 'Apartment');
             await capture('narrow-door');
+        },
+    },
+    {
+        name: 'sofas-unanswered',
+        sizes: ['smallPhone', ...TABLETS],
+        run: async ({ page, goTo, capture }) => {
+            await page.route(`**:${getStackAddress().ports.firestore}/**`, () => {});
+            await goTo('/sofas/loft-chaise');
+            await capture('loading');
+            await page.getByText('Needs internet').waitFor();
+            await capture('offline');
         },
     },
     {
