@@ -1,6 +1,5 @@
+import type { Point } from '@/domain/geometry/vectors';
 import type { Size } from '@/hooks/useMeasuredSize';
-
-export type Point = { x: number; y: number };
 
 /** Content centered in a viewport is scaled about its center, then moved by `x` and `y`. */
 export type ZoomTransform = { scale: number; x: number; y: number };

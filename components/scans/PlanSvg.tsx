@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 
 import Svg, { Polygon, Polyline, Text } from 'react-native-svg';
 
-import type { Point } from '@/domain/scans/geometry/vectors';
+import type { Point } from '@/domain/geometry/vectors';
 import { formatSvgPoints, formatViewBox, getTextTransform, type PlanShape } from '@/domain/scans/plan/planShapes';
 import type { Size } from '@/hooks/useMeasuredSize';
 import { planColors } from '@/theme/scanColors';

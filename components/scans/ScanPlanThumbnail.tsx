@@ -1,8 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { getBoundsCenter } from '@/domain/scans/geometry/polygons';
-import { scalePoint } from '@/domain/scans/geometry/vectors';
+import { getBoundsCenter } from '@/domain/geometry/polygons';
+import { scalePoint } from '@/domain/geometry/vectors';
 import { drawStructure } from '@/domain/scans/plan/drawStructure';
 import { getFitScale } from '@/domain/scans/plan/planShapes';
 import { getStoryPlan } from '@/domain/scans/plan/storyPlan';

@@ -6,9 +6,9 @@ import Animated from 'react-native-reanimated';
 
 import { useZoomGesture } from '@/components/media/useZoomGesture';
 import { applyPan, convertToContentPoint } from '@/components/media/zoomTransform';
+import { getBoundsCenter } from '@/domain/geometry/polygons';
+import { getMidpoint, movePoint, scalePoint, subtractPoints, type Point } from '@/domain/geometry/vectors';
 import type { UnitSystem } from '@/domain/records/user';
-import { getBoundsCenter } from '@/domain/scans/geometry/polygons';
-import { getMidpoint, movePoint, scalePoint, subtractPoints, type Point } from '@/domain/scans/geometry/vectors';
 import { DIMENSION_MARGIN_EM } from '@/domain/scans/plan/dimensions';
 import { drawAnnotations } from '@/domain/scans/plan/drawAnnotations';
 import { drawStructure } from '@/domain/scans/plan/drawStructure';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { partition } from 'es-toolkit';
 import Svg, { Defs, G, Mask, Rect } from 'react-native-svg';
 
-import type { ImageSize } from '@/domain/marks/aspectRatio';
+import type { Size } from '@/domain/fitSize';
 import type { Mark } from '@/domain/marks/mark';
 import { getMaskPaint } from '@/domain/marks/markShapes';
 import { colors } from '@/theme/tokens';
@@ -17,7 +17,7 @@ const ARROW_OUTLINE_WIDTH_FACTOR = 1.7;
 type MarksOverlayProps = {
     marks: Mark[];
     /** The uncropped image that the marks were drawn on. */
-    imageSize: ImageSize;
+    imageSize: Size;
     /** Must match the `contentFit` of the image underneath. */
     contentFit?: 'cover' | 'contain';
 };

@@ -1,4 +1,4 @@
-import { getBounds, getEdges, isPointInPolygon } from '@/domain/scans/geometry/polygons';
+import { getBounds, getEdges, isPointInPolygon } from '@/domain/geometry/polygons';
 import {
     getDirection,
     getDistance,
@@ -6,7 +6,7 @@ import {
     getMidpoint,
     type Point,
     type Segment,
-} from '@/domain/scans/geometry/vectors';
+} from '@/domain/geometry/vectors';
 import type { OpeningType } from '@/domain/scans/roomData';
 
 import type { CaptureLayout, Corner, RoomLayout } from './captureLayout';

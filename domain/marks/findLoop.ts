@@ -1,5 +1,6 @@
+import { getBounds } from '../geometry/polygons';
 import type { Mark } from './mark';
-import { getMarkBounds, getMarkPoints } from './markPoints';
+import { getMarkPoints } from './markPoints';
 
 const MIN_LOOP_POINT_COUNT = 4;
 /** The fraction of a stroke's points, at each end, in which it may meet itself. This allows for an overshoot. */
@@ -24,8 +25,8 @@ export const findLoop = (mark: Mark): number[] | null => {
         }),
     );
 
-    const { left, top, right, bottom } = getMarkBounds(mark);
-    const maxGap = Math.max(mark.width, Math.hypot(right - left, bottom - top) * MAX_GAP_FRACTION);
+    const { minX, minY, maxX, maxY } = getBounds(points);
+    const maxGap = Math.max(mark.width, Math.hypot(maxX - minX, maxY - minY) * MAX_GAP_FRACTION);
     if (nearest.squaredGap > maxGap ** 2) return null;
     return mark.coordinates.slice(nearest.firstIndex * 2, (nearest.lastIndex + 1) * 2);
 };

@@ -1,15 +1,11 @@
 import { clamp, minBy, range } from 'es-toolkit';
 
+import type { Rectangle } from '../geometry/rectangles';
+
 const UNEVEN_ROW_PENALTY = 0.3;
 
-export type Frame = { x: number; y: number; width: number; height: number };
-
-export const insetFrame = ({ x, y, width, height }: Frame, inset: number): Frame => ({
-    x: x + inset,
-    y: y + inset,
-    width: width - 2 * inset,
-    height: height - 2 * inset,
-});
+/** A part of a slide or a collage. */
+export type Frame = Rectangle;
 
 /** Cuts `frame` into an upper part of `upperHeight` and the rest. */
 export const splitVertically = (frame: Frame, upperHeight: number): [Frame, Frame] => [

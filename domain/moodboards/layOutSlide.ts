@@ -1,15 +1,9 @@
 import { sumBy, zip } from 'es-toolkit';
 
+import type { Size } from '../fitSize';
+import { insetRectangle } from '../geometry/rectangles';
 import type { MoodboardItem, Slide, SlideLayout } from '../records/moodboard';
-import {
-    insetFrame,
-    limitCrop,
-    splitHorizontally,
-    splitIntoGrid,
-    splitVertically,
-    type Frame,
-    type GridShape,
-} from './frames';
+import { limitCrop, splitHorizontally, splitIntoGrid, splitVertically, type Frame, type GridShape } from './frames';
 import { getItemImage } from './items';
 import { getSlideItems } from './slides';
 
@@ -84,7 +78,7 @@ const fitItem = (item: MoodboardItem, frame: Frame, maxCrop: number | null): Fra
     return maxCrop === null ? frame : limitCrop(frame, image ? image.width / image.height : 1, maxCrop);
 };
 
-const isLandscape = ({ width, height }: { width: number; height: number }): boolean => width > height;
+const isLandscape = ({ width, height }: Size): boolean => width > height;
 
 /** An image with the orientation of `area` is cropped to fill it. Any other is shown whole. */
 const fitFullImage = (item: MoodboardItem, area: Frame): Frame =>
@@ -107,7 +101,7 @@ const layOutTitle = ({ title, caption }: Slide, item: MoodboardItem | undefined,
         { text: title, styleName: titleStyleName, maxLineCount: 7 },
         { text: caption, styleName: 'caption', maxLineCount: 7 },
     ];
-    const frame = insetFrame(item ? textFrame : canvas, MARGIN);
+    const frame = insetRectangle(item ? textFrame : canvas, MARGIN);
     const text = { kind: 'text', frame, paragraphs, isCentered: true } as const;
     return item ? [text, { kind: 'item', frame: imageFrame, item, isRounded: false }] : [text];
 };
@@ -139,17 +133,13 @@ const layOutCells = (layout: keyof typeof CELL_SHAPES, items: MoodboardItem[], a
 };
 
 /** Positions a slide's content on a canvas of `size` in slide units. The screen and the PDF both draw the result. */
-export const layOutSlide = (
-    slide: Slide,
-    boardItems: MoodboardItem[],
-    size: { width: number; height: number },
-): SlideElement[] => {
+export const layOutSlide = (slide: Slide, boardItems: MoodboardItem[], size: Size): SlideElement[] => {
     const canvas = { x: 0, y: 0, ...size };
     const items = getSlideItems(slide, boardItems);
     if (slide.layout === 'title') return layOutTitle(slide, items[0], canvas);
     if (slide.layout === 'image') return layOutFullImage(slide, items[0], canvas);
 
-    const content = insetFrame(canvas, MARGIN);
+    const content = insetRectangle(canvas, MARGIN);
     const paragraphs = createHeading(slide, content.width);
     const [header, body] = splitVertically(content, paragraphs.length === 0 ? 0 : getTextHeight(paragraphs) + GAP);
     return [{ kind: 'text', frame: header, paragraphs, isCentered: false }, ...layOutCells(slide.layout, items, body)];

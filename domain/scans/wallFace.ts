@@ -1,8 +1,8 @@
 import { sumBy } from 'es-toolkit';
 import polygonClipping, { type Polygon, type Ring } from 'polygon-clipping';
 
-import { getBoundsCorners, getPolygonArea } from './geometry/polygons';
-import type { Point } from './geometry/vectors';
+import { getBoundsCorners, getPolygonArea } from '../geometry/polygons';
+import type { Point } from '../geometry/vectors';
 import type { Opening, Wall } from './roomData';
 
 /** Snapping to this grid merges edges that differ only by RoomPlan's 32-bit rounding. */

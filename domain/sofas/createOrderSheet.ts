@@ -4,7 +4,7 @@ import type { SofaDesign } from '../records/sofaConfig';
 import type { UnitSystem } from '../records/user';
 import { getPrintFitScale, renderPlanShapes, renderPlanSvg, renderSvgFrame } from '../scans/export/renderPlanSvg';
 import { formatSvgPoints } from '../scans/plan/planShapes';
-import { scalePoint } from '../scans/geometry/vectors';
+import { scalePoint } from '../geometry/vectors';
 import { formatDimensions } from '../units';
 import { describeSeating, formatSofaSize, listParts } from './describeSofa';
 import { drawSofaDimensions, SOFA_MARGIN_EM } from './drawing/drawDimensions';

@@ -1,7 +1,7 @@
 import { windowed } from 'es-toolkit';
 
 import type { ModuleType, SofaDesign } from '../records/sofaConfig';
-import { areBoundsWithin } from '../scans/geometry/polygons';
+import { areBoundsWithin } from '../geometry/polygons';
 import { layOutSofa } from './layOutSofa';
 import { MAX_SOFA_CORNERS, MAX_SOFA_MODULES } from './limits';
 

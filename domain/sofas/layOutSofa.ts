@@ -1,8 +1,8 @@
 import { sumBy } from 'es-toolkit';
 
 import type { ArmType, ModuleType, SofaDesign } from '../records/sofaConfig';
-import { getBounds, getBoundsCorners, type Bounds } from '../scans/geometry/polygons';
-import { getLeftNormal, movePoint, scalePoint, subtractPoints, type Point } from '../scans/geometry/vectors';
+import { getBounds, getBoundsCorners, type Bounds } from '../geometry/polygons';
+import { getLeftNormal, movePoint, scalePoint, subtractPoints, type Point } from '../geometry/vectors';
 import { SOFA_LINES, type Part } from './lines';
 
 /** `moduleIndex` is the index in `SofaDesign.modules`, or null for an arm. */

@@ -32,7 +32,7 @@ test('keeps the prompt when a mark is undone', () => {
 });
 
 test('adds no undo step for an eraser that has nothing to erase', () => {
-    expect(runActions([{ type: 'addMark', mark: { ...buildDot(1), kind: 'eraser' } }]).undoStack).toEqual([]);
+    expect(runActions([{ type: 'addMark', mark: { ...buildDot(1), kind: 'eraser' } }]).markHistory.past).toEqual([]);
 });
 
 test.each([

@@ -1,16 +1,15 @@
+import { createHistory, recordEdit, redoEdit, undoEdit, type EditHistory } from '../editHistory';
 import { applyMark } from '../marks/applyMark';
 import { MAX_MARK_COUNT, MAX_MARK_POINT_COUNT } from '../marks/limits';
 import { countPoints, type Mark } from '../marks/mark';
 import type { DraftContent } from './draft';
 
-const MAX_UNDO_STEP_COUNT = 100;
-
 type LimitErrorCode = 'too_many_marks' | 'too_many_mark_points';
 
 export type EditorState = {
     draft: DraftContent;
-    undoStack: Mark[][];
-    redoStack: Mark[][];
+    /** Its `present` is always `draft.marks`. */
+    markHistory: EditHistory<Mark[]>;
     /** Why the last mark was refused. The next action clears it. */
     limitErrorCode: LimitErrorCode | null;
 };
@@ -25,8 +24,7 @@ export type EditorAction =
 
 export const createEditorState = (draft: DraftContent): EditorState => ({
     draft,
-    undoStack: [],
-    redoStack: [],
+    markHistory: createHistory(draft.marks),
     limitErrorCode: null,
 });
 
@@ -35,31 +33,18 @@ const findExceededLimit = (marks: Mark[]): LimitErrorCode | null => {
     return countPoints(marks) > MAX_MARK_POINT_COUNT ? 'too_many_mark_points' : null;
 };
 
+const applyHistory = (state: EditorState, markHistory: EditHistory<Mark[]>): EditorState =>
+    markHistory === state.markHistory
+        ? state
+        : { draft: { ...state.draft, marks: markHistory.present }, markHistory, limitErrorCode: null };
+
 const changeMarks = (state: EditorState, marks: Mark[]): EditorState => {
-    const { draft, undoStack } = state;
+    const { draft, markHistory } = state;
     const limitErrorCode = findExceededLimit(marks);
     const isUnchanged = marks.length === draft.marks.length && marks.at(-1) === draft.marks.at(-1);
     if (limitErrorCode !== null || isUnchanged) return { ...state, limitErrorCode };
 
-    const nextUndoStack = [...undoStack, draft.marks].slice(-MAX_UNDO_STEP_COUNT);
-    return { draft: { ...draft, marks }, undoStack: nextUndoStack, redoStack: [], limitErrorCode };
-};
-
-/** Moves one step through the history: the top of `source` becomes current, and the current marks go on `target`. */
-const stepHistory = (
-    state: EditorState,
-    source: 'undoStack' | 'redoStack',
-    target: 'undoStack' | 'redoStack',
-): EditorState => {
-    const marks = state[source].at(-1);
-    if (marks === undefined) return state;
-    return {
-        ...state,
-        draft: { ...state.draft, marks },
-        [source]: state[source].slice(0, -1),
-        [target]: [...state[target], state.draft.marks],
-        limitErrorCode: null,
-    };
+    return applyHistory(state, recordEdit(markHistory, marks, null));
 };
 
 export const reduceEditorState = (state: EditorState, action: EditorAction): EditorState => {
@@ -69,9 +54,9 @@ export const reduceEditorState = (state: EditorState, action: EditorAction): Edi
         case 'clearMarks':
             return changeMarks(state, []);
         case 'undo':
-            return stepHistory(state, 'undoStack', 'redoStack');
+            return applyHistory(state, undoEdit(state.markHistory));
         case 'redo':
-            return stepHistory(state, 'redoStack', 'undoStack');
+            return applyHistory(state, redoEdit(state.markHistory));
         case 'changeFields':
             return { ...state, draft: { ...state.draft, ...action.fields }, limitErrorCode: null };
         case 'replaceDraft':

@@ -2,13 +2,11 @@ import { useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Play from 'lucide-react-native/icons/play';
-import Redo2 from 'lucide-react-native/icons/redo-2';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import ActionButton from '@/components/primitives/ActionButton';
-import IconButton from '@/components/primitives/IconButton';
 import KeyboardScope, { type KeyboardScopeHandle } from '@/components/primitives/KeyboardScope';
 import OptionPicker from '@/components/primitives/OptionPicker';
+import UndoRedoButtons from '@/components/primitives/UndoRedoButtons';
 import DetailScreen from '@/components/shell/DetailScreen';
 import { removeItem } from '@/domain/moodboards/itemEdits';
 import { removeSlide } from '@/domain/moodboards/slideEdits';
@@ -83,8 +81,7 @@ const MoodboardEditor = ({ moodboard, store }: { moodboard: Moodboard; store: Ed
     const toolbar = (
         <View style={[styles.toolbar, !isWide && styles.toolbarBelowTitle]}>
             <SaveStatusBadge status={status} />
-            <IconButton label="Undo" icon={Undo2} isDisabled={history.past.length === 0} onPress={store.undo} />
-            <IconButton label="Redo" icon={Redo2} isDisabled={history.future.length === 0} onPress={store.redo} />
+            <UndoRedoButtons history={history} onUndo={store.undo} onRedo={store.redo} />
             <OptionPicker label="View" options={MODE_OPTIONS} value={mode} onChange={setMode} />
             <MoodboardMenuButton moodboard={{ ...moodboard, ...content }} canDuplicate={status === 'saved'} />
             <ActionButton

@@ -2,9 +2,8 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import type { View } from 'react-native';
 
 import { createRequiredContext } from '@/context/createRequiredContext';
+import type { Point } from '@/domain/geometry/vectors';
 import type { Frame } from '@/domain/moodboards/frames';
-
-type Point = { x: number; y: number };
 
 type Reordering = {
     /** The tile under the pointer during a drag. */

@@ -15,8 +15,8 @@ import {
     type Material,
 } from 'three';
 
-import { getEdges } from '@/domain/scans/geometry/polygons';
-import { getDirection, type Point } from '@/domain/scans/geometry/vectors';
+import { getEdges } from '@/domain/geometry/polygons';
+import { getDirection, type Point } from '@/domain/geometry/vectors';
 import { WALL_THICKNESS_M, type PlanWall, type StoryPlan } from '@/domain/scans/plan/storyPlan';
 import type { Floor, RoomObject } from '@/domain/scans/roomData';
 import { getOpeningOutline, getWallRegions, type WallRegion } from '@/domain/scans/wallFace';

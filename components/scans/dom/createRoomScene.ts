@@ -12,7 +12,7 @@ import {
 } from 'three';
 import { OrbitControls } from 'three/addons/controls/OrbitControls.js';
 
-import { getDotProduct, getMidpoint, subtractPoints } from '@/domain/scans/geometry/vectors';
+import { getDotProduct, getMidpoint, subtractPoints } from '@/domain/geometry/vectors';
 import type { StoryPlan } from '@/domain/scans/plan/storyPlan';
 import { modelColors } from '@/theme/scanColors';
 

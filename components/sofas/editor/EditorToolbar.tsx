@@ -1,10 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Redo2 from 'lucide-react-native/icons/redo-2';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-
-import IconButton from '@/components/primitives/IconButton';
+import UndoRedoButtons from '@/components/primitives/UndoRedoButtons';
 import { spacing } from '@/theme/tokens';
 
 import type { DesignEditor } from './useDesignEditor';
@@ -12,8 +9,7 @@ import type { DesignEditor } from './useDesignEditor';
 /** Undo and redo, followed by the controls of the open view. */
 const EditorToolbar = ({ editor, children }: PropsWithChildren<{ editor: DesignEditor }>): ReactNode => (
     <View role="toolbar" style={styles.toolbar}>
-        <IconButton label="Undo" icon={Undo2} isDisabled={!editor.canUndo} onPress={editor.undo} />
-        <IconButton label="Redo" icon={Redo2} isDisabled={!editor.canRedo} onPress={editor.redo} />
+        <UndoRedoButtons history={editor.history} onUndo={editor.undo} onRedo={editor.redo} />
         <View style={styles.controls}>{children}</View>
     </View>
 );

@@ -11,8 +11,7 @@ export type DesignEditor = {
     /** The index in `design.modules`. */
     selectedIndex: number | null;
     isChanged: boolean;
-    canUndo: boolean;
-    canRedo: boolean;
+    history: EditHistory<SofaDesign>;
     selectModule: (index: number | null) => void;
     /** Records one undo step, and selects the module at `selectedIndex` or none. */
     editDesign: (changes: Partial<SofaDesign>, selectedIndex?: number) => void;
@@ -40,8 +39,7 @@ export const useDesignEditor = (savedDesign: SofaDesign): DesignEditor => {
         design,
         selectedIndex,
         isChanged: !isEqual(design, savedDesign),
-        canUndo: history.past.length > 0,
-        canRedo: history.future.length > 0,
+        history,
         selectModule,
         editDesign,
         undo: () => changeHistory(undoEdit(history)),

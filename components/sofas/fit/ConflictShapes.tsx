@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { G, Polygon, Polyline } from 'react-native-svg';
 
-import { scalePoint, type Point } from '@/domain/scans/geometry/vectors';
+import { scalePoint, type Point } from '@/domain/geometry/vectors';
 import { getWallWidth } from '@/domain/scans/plan/drawStructure';
 import { formatSvgPoints } from '@/domain/scans/plan/planShapes';
 import type { SofaFit } from '@/domain/sofas/fit/assessFit';

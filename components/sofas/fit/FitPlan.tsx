@@ -8,8 +8,8 @@ import Svg from 'react-native-svg';
 
 import PlanSvg from '@/components/scans/PlanSvg';
 import { useCurrentWorkspace } from '@/context/workspace';
+import { scalePoint } from '@/domain/geometry/vectors';
 import type { SofaDesign } from '@/domain/records/sofaConfig';
-import { scalePoint } from '@/domain/scans/geometry/vectors';
 import { DIMENSION_MARGIN_EM } from '@/domain/scans/plan/dimensions';
 import { drawStructure } from '@/domain/scans/plan/drawStructure';
 import { drawClearances, drawDoorNames, drawOuterDimensions } from '@/domain/sofas/drawing/drawFit';

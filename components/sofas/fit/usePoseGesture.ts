@@ -5,7 +5,7 @@ import { Gesture, type SimultaneousGesture } from 'react-native-gesture-handler'
 import { useAnimatedStyle, useSharedValue, type AnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Point } from '@/domain/scans/geometry/vectors';
+import type { Point } from '@/domain/geometry/vectors';
 import type { Pose } from '@/domain/sofas/fit/pose';
 
 const SNAP_REACH_M = 0.2;

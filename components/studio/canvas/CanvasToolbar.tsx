@@ -5,11 +5,10 @@ import { selectionAsync } from 'expo-haptics';
 import Brush from 'lucide-react-native/icons/brush';
 import Eraser from 'lucide-react-native/icons/eraser';
 import MoveUpRight from 'lucide-react-native/icons/move-up-right';
-import Redo2 from 'lucide-react-native/icons/redo-2';
 import Trash from 'lucide-react-native/icons/trash';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import IconButton from '@/components/primitives/IconButton';
+import UndoRedoButtons from '@/components/primitives/UndoRedoButtons';
 import ValueSlider from '@/components/primitives/ValueSlider';
 import type { DraftEditor } from '@/hooks/useDraftEditor';
 import { colors, radii, spacing } from '@/theme/tokens';
@@ -24,7 +23,7 @@ const TOOL_BUTTONS = [
 ] as const;
 
 const CanvasToolbar = ({ tools, editor }: { tools: CanvasTools; editor: DraftEditor }): ReactNode => {
-    const { draft, undoStack, redoStack, dispatch } = editor;
+    const { draft, markHistory, dispatch } = editor;
     return (
         <ScrollView showsVerticalScrollIndicator={false} style={styles.column} contentContainerStyle={styles.content}>
             <View role="toolbar" aria-label="Marks" style={styles.toolbar}>
@@ -50,17 +49,10 @@ const CanvasToolbar = ({ tools, editor }: { tools: CanvasTools; editor: DraftEdi
                     onDragChange={tools.setIsResizingBrush}
                     style={styles.slider}
                 />
-                <IconButton
-                    label="Undo"
-                    icon={Undo2}
-                    isDisabled={undoStack.length === 0}
-                    onPress={() => dispatch({ type: 'undo' })}
-                />
-                <IconButton
-                    label="Redo"
-                    icon={Redo2}
-                    isDisabled={redoStack.length === 0}
-                    onPress={() => dispatch({ type: 'redo' })}
+                <UndoRedoButtons
+                    history={markHistory}
+                    onUndo={() => dispatch({ type: 'undo' })}
+                    onRedo={() => dispatch({ type: 'redo' })}
                 />
                 <IconButton
                     label="Clear marks"

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getCropRectangle, type AspectRatio, type ImageSize } from '@/domain/marks/aspectRatio';
+import type { Size } from '@/domain/fitSize';
+import { getCropRectangle, type AspectRatio } from '@/domain/marks/aspectRatio';
 import { colors } from '@/theme/tokens';
 
 /** Dims the parts of the image that `aspect` leaves out. */
-const CropOverlay = ({ imageSize, aspect }: { imageSize: ImageSize; aspect: AspectRatio }): ReactNode => {
+const CropOverlay = ({ imageSize, aspect }: { imageSize: Size; aspect: AspectRatio }): ReactNode => {
     const crop = getCropRectangle(imageSize, aspect);
     const isNarrower = crop.width < imageSize.width;
     if (!isNarrower && crop.height === imageSize.height) return null;

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedProps, useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import type { ImageSize } from '@/domain/marks/aspectRatio';
+import type { Size } from '@/domain/fitSize';
 import type { Mark, MarkKind } from '@/domain/marks/mark';
 import { buildArrowPath, buildStrokePath } from '@/domain/marks/markPaths';
 import { colors } from '@/theme/tokens';
@@ -21,7 +21,7 @@ type LiveStrokeProps = {
     kind: MarkKind;
     stroke: SharedValue<Mark | null>;
     isDrawing: SharedValue<boolean>;
-    imageSize: ImageSize;
+    imageSize: Size;
 };
 
 /** The stroke in progress, in an SVG of its own, so that a pointer move redraws none of the finished marks. */

@@ -1,13 +1,9 @@
-import {
-    convertToContentPoint,
-    type Point,
-    type ZoomBounds,
-    type ZoomTransform,
-} from '@/components/media/zoomTransform';
-import type { ImageSize } from '@/domain/marks/aspectRatio';
+import { convertToContentPoint, type ZoomBounds, type ZoomTransform } from '@/components/media/zoomTransform';
+import type { Size } from '@/domain/fitSize';
+import type { Point } from '@/domain/geometry/vectors';
 import { MAX_COORDINATE, MIN_COORDINATE } from '@/domain/marks/mark';
 
-export type CanvasGeometry = { imageSize: ImageSize; bounds: ZoomBounds; transform: ZoomTransform };
+export type CanvasGeometry = { imageSize: Size; bounds: ZoomBounds; transform: ZoomTransform };
 
 const roundCoordinate = (value: number): number => {
     'worklet';

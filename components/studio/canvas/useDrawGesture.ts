@@ -3,7 +3,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { ZoomBounds, ZoomTransform } from '@/components/media/zoomTransform';
-import type { ImageSize } from '@/domain/marks/aspectRatio';
+import type { Size } from '@/domain/fitSize';
 import type { Mark } from '@/domain/marks/mark';
 
 import { extendStroke, isStrokeComplete, startStroke, type DrawingTool } from './stroke';
@@ -11,7 +11,7 @@ import { extendStroke, isStrokeComplete, startStroke, type DrawingTool } from '.
 type DrawGestureOptions = {
     /** Null while one pointer pans. */
     tool: DrawingTool | null;
-    imageSize: ImageSize;
+    imageSize: Size;
     bounds: ZoomBounds;
     transform: SharedValue<ZoomTransform>;
     /** Set while a pointer draws. */

@@ -10,10 +10,10 @@ import {
 } from '@tarikjabiri/dxf';
 
 import { METERS_PER_INCH } from '../../units';
-import { scalePoint, type Point, type Segment } from '../geometry/vectors';
+import { getAngleDeg, scalePoint, type Point, type Segment } from '../../geometry/vectors';
 import { getStories, getStoryName } from '../measureScan';
 import { drawAnnotations } from '../plan/drawAnnotations';
-import { getTextAngleDeg, scaleSegment } from '../plan/planShapes';
+import { scaleSegment } from '../plan/planShapes';
 import { getObjectOutline, getOpeningSpan, getStoryPlan, type StoryPlan } from '../plan/storyPlan';
 import type { ScanExport } from './scanExport';
 
@@ -86,7 +86,7 @@ const addStory = (writer: DxfWriter, plan: StoryPlan, { unitSystem, roomData }: 
             escapeText(shape.text),
             {
                 layerName: (shape.role === 'dimensionText' ? 'DIMENSIONS' : 'ROOMS') + suffix,
-                rotation: -getTextAngleDeg(shape),
+                rotation: -getAngleDeg(shape.direction),
                 horizontalAlignment: TextHorizontalAlignment.Center,
                 verticalAlignment: TextVerticalAlignment.Middle,
                 secondAlignmentPoint: center,

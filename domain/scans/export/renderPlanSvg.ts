@@ -1,8 +1,8 @@
 import { markup, type Markup } from '../../print/markup';
 import { PRINT_COLORS } from '../../print/printDocument';
 import type { UnitSystem } from '../../records/user';
-import { getBoundsCenter } from '../geometry/polygons';
-import { scalePoint, type Point } from '../geometry/vectors';
+import { getBoundsCenter } from '../../geometry/polygons';
+import { scalePoint, type Point } from '../../geometry/vectors';
 import { DIMENSION_MARGIN_EM } from '../plan/dimensions';
 import { drawAnnotations } from '../plan/drawAnnotations';
 import { drawStructure } from '../plan/drawStructure';

@@ -1,7 +1,7 @@
 import { minBy, sumBy } from 'es-toolkit';
 
-import { getConvexHull, getInteriorPoint, getPolygonArea, getSignedArea } from '../geometry/polygons';
-import { getDistanceToSegment, getOffsetAlong } from '../geometry/vectors';
+import { getConvexHull, getInteriorPoint, getPolygonArea, getSignedArea } from '../../geometry/polygons';
+import { getDistanceToSegment, getOffsetAlong } from '../../geometry/vectors';
 import { MAX_FLOOR_CORNERS, MAX_SCAN_IDENTIFIER_LENGTH } from '../limits';
 import type { Floor, Opening, OpeningType, Room, RoomObject, Wall } from '../roomData';
 import type { CapturedFloor, CapturedObject, CapturedOpening, CapturedRoom, CapturedWall } from './captureSchema';

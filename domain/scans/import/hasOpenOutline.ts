@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
-import { subtractIntervals, type Interval } from '../geometry/intervals';
-import { areBoundsWithin, getBounds, getEdges } from '../geometry/polygons';
+import { subtractIntervals, type Interval } from '../../geometry/intervals';
+import { areBoundsWithin, getBounds, getEdges } from '../../geometry/polygons';
 import {
     getCrossProduct,
     getDirection,
@@ -10,7 +10,7 @@ import {
     subtractPoints,
     type Point,
     type Segment,
-} from '../geometry/vectors';
+} from '../../geometry/vectors';
 import type { Floor, Wall } from '../roomData';
 
 const WALL_REACH_M = 0.1;

@@ -1,7 +1,7 @@
 import { maxBy, sumBy } from 'es-toolkit';
 
-import { getBounds, getBoundsCenter } from '../geometry/polygons';
-import { getCrossProduct, getDotProduct, scalePoint, type Point } from '../geometry/vectors';
+import { getBounds, getBoundsCenter } from '../../geometry/polygons';
+import { getCrossProduct, getDotProduct, scalePoint, type Point } from '../../geometry/vectors';
 import type { CapturedWall } from './captureSchema';
 import { getWorldBottom, getWorldCenter, getWorldDirection, getWorldSegment } from './worldGeometry';
 

@@ -1,7 +1,7 @@
 import { minBy } from 'es-toolkit';
 
-import { getEdges } from '../geometry/polygons';
-import { getDistanceToSegment, getMidpoint, getOffsetAlong, type Segment } from '../geometry/vectors';
+import { getEdges } from '../../geometry/polygons';
+import { getDistanceToSegment, getMidpoint, getOffsetAlong, type Segment } from '../../geometry/vectors';
 import type { Floor, Wall } from '../roomData';
 
 const MAX_OUTLINE_GAP_M = 0.2;

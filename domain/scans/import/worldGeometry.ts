@@ -1,5 +1,5 @@
-import { getBoundsCorners } from '../geometry/polygons';
-import { getDirection, movePoint, type Point, type Segment } from '../geometry/vectors';
+import { getBoundsCorners } from '../../geometry/polygons';
+import { getDirection, movePoint, type Point, type Segment } from '../../geometry/vectors';
 import type { CapturedBox, CapturedFloor } from './captureSchema';
 
 // RoomPlan's world has +y up. Its (x, z) plane is the plan's (x, y).

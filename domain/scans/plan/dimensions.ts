@@ -8,7 +8,7 @@ import {
     shiftSegment,
     type Point,
     type Segment,
-} from '../geometry/vectors';
+} from '../../geometry/vectors';
 import { formatWallLength } from '../measureScan';
 import { getWallWidth } from './drawStructure';
 import { getTextWidth, scaleSegment, type LineShape, type TextShape } from './planShapes';

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { createRowOfRooms, FOUR_ROOM_APARTMENT, L_SHAPED_ROOM } from '@/dev/scans/layouts';
 import { buildCapture, buildRoomData } from '@/tests/support/fixtures/captures';
 
-import { createSegmentBox, isBoxClear } from '../geometry/overlap';
+import { createSegmentBox, isBoxClear } from '../../geometry/overlap';
 import { drawAnnotations } from './drawAnnotations';
 import { getTextBox, scaleSegment } from './planShapes';
 import { getStoryPlan } from './storyPlan';

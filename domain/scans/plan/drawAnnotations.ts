@@ -1,7 +1,7 @@
 import { without } from 'es-toolkit';
 
-import { createSegmentBox, isBoxClear, type Box } from '../geometry/overlap';
-import { getDirection, getDistance, getOffsetAlong, movePoint, type Segment } from '../geometry/vectors';
+import { createSegmentBox, isBoxClear, type Box } from '../../geometry/overlap';
+import { getDirection, getDistance, getOffsetAlong, movePoint, type Segment } from '../../geometry/vectors';
 import { drawDimension, listDimensions, type Dimension, type DimensionOptions } from './dimensions';
 import { getWallWidth } from './drawStructure';
 import { getTextBox, scaleSegment, type PlanShape, type TextShape } from './planShapes';

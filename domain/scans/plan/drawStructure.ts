@@ -1,6 +1,6 @@
 import { clamp, partition } from 'es-toolkit';
 
-import { subtractIntervals } from '../geometry/intervals';
+import { subtractIntervals } from '../../geometry/intervals';
 import {
     getDirection,
     getLeftNormal,
@@ -9,7 +9,7 @@ import {
     shiftSegment,
     type Point,
     type Segment,
-} from '../geometry/vectors';
+} from '../../geometry/vectors';
 import type { Floor, Opening } from '../roomData';
 import { scaleSegment, type LineShape, type PlanRole, type PlanShape, type PolygonShape } from './planShapes';
 import { getOpeningSpan, getWallSpan, WALL_THICKNESS_M, type PlanWall, type StoryPlan } from './storyPlan';

@@ -1,6 +1,7 @@
-import { createBox, type Box } from '../geometry/overlap';
-import type { Bounds } from '../geometry/polygons';
-import { scalePoint, type Point, type Segment } from '../geometry/vectors';
+import type { Size } from '../../fitSize';
+import { createBox, type Box } from '../../geometry/overlap';
+import type { Bounds } from '../../geometry/polygons';
+import { getAngleDeg, scalePoint, type Point, type Segment } from '../../geometry/vectors';
 
 /** An upper estimate for digits and sentence-case text in a semibold system font. */
 const CHARACTER_WIDTH_EM = 0.56;
@@ -44,7 +45,7 @@ export const scaleSegment = ({ start, end }: Segment, scale: number): Segment =>
 });
 
 /** The greatest scale, in drawing units per meter, at which `bounds` fits in `size` with `margin` on every side. */
-export const getFitScale = (bounds: Bounds, size: { width: number; height: number }, margin: number): number =>
+export const getFitScale = (bounds: Bounds, size: Size, margin: number): number =>
     Math.min(
         Math.max(1, size.width - 2 * margin) / Math.max(MIN_EXTENT_M, bounds.maxX - bounds.minX),
         Math.max(1, size.height - 2 * margin) / Math.max(MIN_EXTENT_M, bounds.maxY - bounds.minY),
@@ -56,15 +57,12 @@ export const getTextWidth = (text: string, fontSize: number): number =>
 export const getTextBox = ({ text, center, direction, fontSize }: TextShape): Box =>
     createBox(center, direction, getTextWidth(text, fontSize), fontSize * LINE_HEIGHT_EM);
 
-export const getTextAngleDeg = ({ direction }: TextShape): number =>
-    (Math.atan2(direction.y, direction.x) * 180) / Math.PI;
-
 /** Centers SVG text that is anchored in its middle at the origin. */
 export const getTextTransform = (shape: TextShape): string =>
-    `translate(${shape.center.x} ${shape.center.y}) rotate(${getTextAngleDeg(shape)}) translate(0 ${shape.fontSize * BASELINE_OFFSET_EM})`;
+    `translate(${shape.center.x} ${shape.center.y}) rotate(${getAngleDeg(shape.direction)}) translate(0 ${shape.fontSize * BASELINE_OFFSET_EM})`;
 
 export const formatSvgPoints = (points: Point[]): string => points.map(({ x, y }) => `${x},${y}`).join(' ');
 
 /** An SVG `viewBox` of `size` with `center` in its middle. */
-export const formatViewBox = (center: Point, { width, height }: { width: number; height: number }): string =>
+export const formatViewBox = (center: Point, { width, height }: Size): string =>
     `${center.x - width / 2} ${center.y - height / 2} ${width} ${height}`;

@@ -1,6 +1,6 @@
 import type { UnitSystem } from '../../records/user';
 import { formatArea } from '../../units';
-import { movePoint, scalePoint, type Point } from '../geometry/vectors';
+import { movePoint, scalePoint, type Point } from '../../geometry/vectors';
 import { getIdentifiedSections, getSectionName, type NamedRoom } from '../measureScan';
 import type { TextShape } from './planShapes';
 

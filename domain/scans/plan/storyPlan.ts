@@ -1,7 +1,7 @@
 import { minBy } from 'es-toolkit';
 
-import { createBox } from '../geometry/overlap';
-import { getBounds, isPointInPolygon, type Bounds } from '../geometry/polygons';
+import { createBox } from '../../geometry/overlap';
+import { getBounds, isPointInPolygon, type Bounds } from '../../geometry/polygons';
 import {
     getDirection,
     getDistanceToSegment,
@@ -11,7 +11,7 @@ import {
     scalePoint,
     type Point,
     type Segment,
-} from '../geometry/vectors';
+} from '../../geometry/vectors';
 import { getStories, nameRooms, numberWalls, type NamedRoom, type NumberedWall } from '../measureScan';
 import type { Floor, Opening, RoomData, RoomObject, Wall } from '../roomData';
 

@@ -1,6 +1,6 @@
 import type { UnitSystem } from '../../records/user';
-import { getBounds, getBoundsCorners } from '../../scans/geometry/polygons';
-import { getDirection, getDistance, getMidpoint, type Segment } from '../../scans/geometry/vectors';
+import { getBounds, getBoundsCorners } from '../../geometry/polygons';
+import { getDirection, getDistance, getMidpoint, type Segment } from '../../geometry/vectors';
 import { drawDimension, getReadingDirection } from '../../scans/plan/dimensions';
 import { getTextWidth, type PlanShape } from '../../scans/plan/planShapes';
 import { formatDimensions } from '../../units';

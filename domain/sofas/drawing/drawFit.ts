@@ -1,4 +1,4 @@
-import { getDirection, getLeftNormal, getMidpoint, movePoint } from '../../scans/geometry/vectors';
+import { getDirection, getLeftNormal, getMidpoint, movePoint } from '../../geometry/vectors';
 import { getReadingDirection } from '../../scans/plan/dimensions';
 import { drawAnnotations } from '../../scans/plan/drawAnnotations';
 import { scaleSegment, type PlanShape } from '../../scans/plan/planShapes';

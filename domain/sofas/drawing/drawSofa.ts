@@ -1,3 +1,4 @@
+import { insetRectangle, type Rectangle } from '../../geometry/rectangles';
 import type { SofaDesign } from '../../records/sofaConfig';
 import { layOutSofa, type SofaPiece } from '../layOutSofa';
 import { getFinish, SOFA_LINES, type SofaLine } from '../lines';
@@ -13,7 +14,6 @@ export const OUTLINE_WIDTH_CM = 0.5;
 /** Factors on the finish's color. */
 const BRIGHTNESS = { outline: 0.66, frame: 0.8, shadow: 0.86, backCushion: 0.93, seat: 1, highlight: 1.035 };
 
-type Rectangle = { x: number; y: number; width: number; height: number };
 type Surface = keyof typeof BRIGHTNESS;
 type Panel = Rectangle & { surface: Surface };
 
@@ -27,13 +27,6 @@ const scaleColor = (hexColor: string, factor: number): string => {
     const channels = [1, 3, 5].map((offset) => parseInt(hexColor.slice(offset, offset + 2), 16));
     return `rgb(${channels.map((channel) => Math.min(255, Math.round(channel * factor))).join(',')})`;
 };
-
-const insetRectangle = ({ x, y, width, height }: Rectangle, inset: number): Rectangle => ({
-    x: x + inset,
-    y: y + inset,
-    width: width - 2 * inset,
-    height: height - 2 * inset,
-});
 
 /** A padded surface: the cushion, and the light on its crown. */
 const drawCushion = (rectangle: Rectangle, surface: Surface, crown: Surface): Panel[] => [

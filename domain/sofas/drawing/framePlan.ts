@@ -1,8 +1,8 @@
 import { clamp } from 'es-toolkit';
 
 import type { Size } from '../../fitSize';
-import type { Bounds } from '../../scans/geometry/polygons';
-import type { Point } from '../../scans/geometry/vectors';
+import type { Bounds } from '../../geometry/polygons';
+import type { Point } from '../../geometry/vectors';
 import { getFitScale } from '../../scans/plan/planShapes';
 
 /** Points per meter below which a sofa is too small to place. */

@@ -1,5 +1,5 @@
 import type { Size } from '../../fitSize';
-import type { Point } from '../../scans/geometry/vectors';
+import type { Point } from '../../geometry/vectors';
 import { getFitScale } from '../../scans/plan/planShapes';
 import type { SofaLayout } from '../layOutSofa';
 

@@ -1,7 +1,7 @@
-import { subtractIntervals } from '../../scans/geometry/intervals';
-import { createSegmentBox, isBoxClear, type Box } from '../../scans/geometry/overlap';
-import { getBoundsCenter, isPointInPolygon } from '../../scans/geometry/polygons';
-import { getDirection, getLeftNormal, shiftSegment, type Segment } from '../../scans/geometry/vectors';
+import { subtractIntervals } from '../../geometry/intervals';
+import { createSegmentBox, isBoxClear, type Box } from '../../geometry/overlap';
+import { getBoundsCenter, isPointInPolygon } from '../../geometry/polygons';
+import { getDirection, getLeftNormal, shiftSegment, type Segment } from '../../geometry/vectors';
 import { getWallSpan, type PlanWall, type StoryPlan } from '../../scans/plan/storyPlan';
 import type { SofaLayout } from '../layOutSofa';
 import { CONTACT_TOLERANCE_M, measureGaps, type Gap } from './measureGaps';

@@ -1,7 +1,7 @@
 import { clamp, sortBy } from 'es-toolkit';
 
-import type { Box } from '../../scans/geometry/overlap';
-import { getEdges } from '../../scans/geometry/polygons';
+import type { Box } from '../../geometry/overlap';
+import { getEdges } from '../../geometry/polygons';
 import {
     getDirection,
     getDistance,
@@ -12,7 +12,7 @@ import {
     subtractPoints,
     type Point,
     type Segment,
-} from '../../scans/geometry/vectors';
+} from '../../geometry/vectors';
 
 /** Distances below this count as contact. A scan is not more exact. */
 export const CONTACT_TOLERANCE_M = 0.005;

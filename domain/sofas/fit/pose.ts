@@ -1,14 +1,12 @@
 import type { Placement, SofaDesign } from '../../records/sofaConfig';
-import { createBox, type Box } from '../../scans/geometry/overlap';
-import { getBoundsCenter, type Bounds } from '../../scans/geometry/polygons';
-import { getLeftNormal, movePoint, type Point } from '../../scans/geometry/vectors';
+import { createBox, type Box } from '../../geometry/overlap';
+import { getBoundsCenter, type Bounds } from '../../geometry/polygons';
+import { getLeftNormal, movePoint, type Point } from '../../geometry/vectors';
 import { layOutSofa, type SofaLayout } from '../layOutSofa';
 
 export const CM_PER_METER = 100;
 
 export type Pose = Pick<Placement, 'x' | 'y' | 'angleDeg'>;
-
-export const getAngleDeg = ({ x, y }: Point): number => (Math.atan2(y, x) * 180) / Math.PI;
 
 /** The unit vector from the sofa's left end to its right end. */
 const getWidthAxis = ({ angleDeg }: Pose): Point => {

@@ -1,10 +1,10 @@
 import { clamp, minBy } from 'es-toolkit';
 
-import { getDirection, getDistanceToSegment, movePoint } from '../../scans/geometry/vectors';
+import { getAngleDeg, getDirection, getDistanceToSegment, movePoint } from '../../geometry/vectors';
 import type { StoryPlan } from '../../scans/plan/storyPlan';
 import type { SofaLayout } from '../layOutSofa';
 import { measureGaps, type Side } from './measureGaps';
-import { getAngleDeg, placeBounds, type Pose } from './pose';
+import { placeBounds, type Pose } from './pose';
 
 const SNAP_ANGLE_DEG = 7;
 const AXES: Side[][] = [

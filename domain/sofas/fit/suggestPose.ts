@@ -1,9 +1,9 @@
-import { getBoundsCenter } from '../../scans/geometry/polygons';
-import { getDirection, movePoint } from '../../scans/geometry/vectors';
+import { getBoundsCenter } from '../../geometry/polygons';
+import { getAngleDeg, getDirection, movePoint } from '../../geometry/vectors';
 import type { PlanWall, StoryPlan } from '../../scans/plan/storyPlan';
 import type { SofaLayout } from '../layOutSofa';
 import { assessFit } from './assessFit';
-import { CM_PER_METER, getAngleDeg, moveBackward, type Pose } from './pose';
+import { CM_PER_METER, moveBackward, type Pose } from './pose';
 
 const MAX_CANDIDATE_WALLS = 12;
 

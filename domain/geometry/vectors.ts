@@ -24,6 +24,8 @@ export const getDirection = ({ start, end }: Segment): Point => {
     return length === 0 ? { x: 1, y: 0 } : { x: (end.x - start.x) / length, y: (end.y - start.y) / length };
 };
 
+export const getAngleDeg = ({ x, y }: Point): number => (Math.atan2(y, x) * 180) / Math.PI;
+
 /** `direction` turned a quarter turn counterclockwise, with y pointing down. */
 export const getLeftNormal = (direction: Point): Point => ({ x: direction.y, y: -direction.x });
 

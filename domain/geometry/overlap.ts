@@ -30,7 +30,7 @@ const hasSeparatingEdge = (box: Box, other: Box): boolean =>
         other.corners.every((corner) => getCrossProduct(subtractPoints(end, start), subtractPoints(corner, start)) < 0),
     );
 
-export const areBoxesOverlapping = (a: Box, b: Box): boolean =>
+const areBoxesOverlapping = (a: Box, b: Box): boolean =>
     areBoundsWithin(a.bounds, b.bounds, 0) && !hasSeparatingEdge(a, b) && !hasSeparatingEdge(b, a);
 
 export const isBoxClear = (box: Box, obstacles: Box[]): boolean =>
