@@ -97,7 +97,7 @@ export const scenes = [
             await page.route(`**:${getStackAddress().ports.firestore}/**`, () => {});
             await goTo('/sofas/loft-chaise');
             await capture('loading');
-            await page.getByText('Needs internet').waitFor();
+            await page.getByRole('heading', { name: 'Needs internet' }).waitFor();
             await capture('offline');
         },
     },
