@@ -55,6 +55,8 @@ const SCHEMAS = {
 };
 
 export type CollectionName = keyof typeof SCHEMAS;
+export const COLLECTION_NAMES = Object.keys(SCHEMAS) as CollectionName[];
+
 type Records = { [Name in CollectionName]: z.infer<(typeof SCHEMAS)[Name]> };
 export type RecordOf<Name extends CollectionName> = Records[Name];
 

@@ -1,5 +1,5 @@
 import { DomainError } from '../errors/DomainError';
-import type { Size } from '../fitSize';
+import { limitSize, type Size } from '../fitSize';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_SIDE_PX } from '../limits';
 import { MAX_PHOTO_MEGAPIXELS } from './limits';
 
@@ -38,10 +38,7 @@ export const assertPhotoPixelCount = ({ width, height }: Size): void => {
 };
 
 /** Scales the longest side down to the limit, and never enlarges. */
-export const getImportedSize = ({ width, height }: Size): Size => {
-    const scale = Math.min(1, MAX_PHOTO_SIDE_PX / Math.max(width, height));
-    return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
-};
+export const getImportedSize = (size: Size): Size => limitSize(size, MAX_PHOTO_SIDE_PX);
 
 /** A `catch` handler for a decoder: keeps a named cause, and reports anything else as a damaged file. */
 export const throwUnreadableImage = (error: unknown): never => {

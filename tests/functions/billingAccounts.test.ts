@@ -1,4 +1,5 @@
 import { deleteBillingData } from '@/functions/src/billing/deleteBillingData';
+import { saveSubscription } from '@/functions/src/billing/saveSubscription';
 import { listRecords } from '@/functions/src/database/readRecords';
 
 import { handlerBackend } from '../support/backends';
@@ -28,4 +29,20 @@ test('grants nothing for a purchase that names a deleted account', async () => {
     await buyProduct(buyer, 'credits_20');
 
     expect(await getBalance(buyer)).toBe(0);
+});
+
+test('stores no subscription for an account that was deleted after its grant', async () => {
+    const { userId } = await createBuyer(handlerBackend);
+    const times = { periodStartedAt: 0, expiresAt: 1, reportedAt: 0 };
+    const subscription = { ...times, subscriptionId: userId, replacedSubscriptionId: null, willRenew: true };
+    await deleteBillingData(handlerBackend.firestore, userId);
+
+    await saveSubscription(handlerBackend.firestore, {
+        store: 'apple',
+        userId,
+        productId: 'practice_plan',
+        subscription,
+    });
+
+    expect(await listRecords(handlerBackend, 'subscriptions', { userId })).toEqual([]);
 });

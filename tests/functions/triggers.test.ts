@@ -1,6 +1,7 @@
+import { createActivityTriggers } from '@/functions/src/activity/createActivityTriggers';
 import { getRecord } from '@/functions/src/database/readRecords';
 
-import { appBackend } from '../support/backends';
+import { appBackend, handlerBackend } from '../support/backends';
 import { createAdmin } from '../support/fixtures/accounts';
 import { createProject } from '../support/fixtures/projects';
 import { listActivityEvents } from '../support/fixtures/teams';
@@ -53,4 +54,12 @@ test("copies a user's new name to their memberships", async () => {
     await updateDocument(`users/${admin.userId}`, { name: 'Maya Ortega' });
 
     expect(await waitUntil(getChangedName)).toBe('Maya Ortega');
+});
+
+test('does not ask for a retry of an event whose document is invalid', async () => {
+    const reference = await handlerBackend.firestore.collection('moodboards').add({ items: 'not a list' });
+    const data = { before: { exists: false }, after: await reference.get() };
+    const { recordMoodboardActivity } = createActivityTriggers(() => handlerBackend);
+
+    await expect(recordMoodboardActivity.run({ data })).resolves.toBeUndefined();
 });

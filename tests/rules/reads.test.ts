@@ -1,5 +1,7 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
+import { COLLECTION_NAMES } from '@/domain/collections';
+
 import { getFirestoreAs, seedDocument, USER_IDS, WORKSPACE_ID } from '../support/rules';
 
 const MEMBER_IDS = ['viewer', 'otherDesigner', 'owner', 'admin'];
@@ -39,6 +41,10 @@ const COLLECTIONS = [
     ),
 ];
 
+test('the cases cover every collection', () => {
+    expect(COLLECTIONS.map(({ name }) => name).sort()).toEqual([...COLLECTION_NAMES].sort());
+});
+
 describe.each(COLLECTIONS)('$name', ({ name, readerIds, id = 'document', filter }) => {
     const cases = USER_IDS.map((userId) => [userId, readerIds.includes(userId) ? 'can' : 'cannot']);
     const assertOutcome = (outcome, request) => (outcome === 'can' ? assertSucceeds(request) : assertFails(request));
@@ -66,3 +72,9 @@ test('a user lists their own memberships across workspaces', () =>
 
 test("a user cannot list a teammate's memberships across workspaces", () =>
     assertFails(getFirestoreAs('admin').collection('memberships').where('userId', '==', 'viewer').get()));
+
+test('a signed-in user can tell that a project does not exist', () =>
+    assertSucceeds(getFirestoreAs('viewer').doc('projects/missing').get()));
+
+test('a signed-out user cannot tell that a project does not exist', () =>
+    assertFails(getFirestoreAs('signedOut').doc('projects/missing').get()));

@@ -21,6 +21,8 @@ export const saveSubscription = async (firestore: Firestore, purchase: OwnedPurc
     const id = getStoreRecordId(store, subscriptionId);
 
     await runTransaction(firestore, async (scope) => {
+        // The account may have been deleted since the grant.
+        if ((await findRecord(scope, 'billingAccounts', userId)) === null) return;
         const stored = await findRecord(scope, 'subscriptions', id);
         if (stored !== null && isOutdated(state, stored)) return;
 

@@ -1,31 +1,22 @@
 import { getMoodboardPrefix } from '@/domain/moodboards/storageKeys';
-import { getMembershipId } from '@/domain/records/membership';
 
-import { addActivityEvent } from '../activity/addActivityEvent';
-import { findRecord, getRecord } from '../database/readRecords';
-import { deleteRecord, runTransaction } from '../database/writeRecords';
 import { deleteObjectsUnder } from '../media/deleteObjects';
-import { assertOwner } from '../operations/access';
+import { findOwnRecord } from '../operations/access';
+import { deleteOwnRecord } from '../operations/deleteOwnRecord';
 import type { OperationHandler } from '../operations/types';
 
 /** The files go first, so that an interrupted deletion leaves a board that its owner can delete again. */
 export const deleteMoodboard: OperationHandler<'deleteMoodboard'> = async (context, { workspaceId, moodboardId }) => {
-    const { firestore, objectStore, userId } = context;
-    const moodboard = await findRecord(context, 'moodboards', moodboardId);
-    if (moodboard?.workspaceId !== workspaceId) return null;
-    assertOwner(moodboard, userId);
+    const target = { workspaceId, id: moodboardId };
+    if ((await findOwnRecord(context, 'moodboards', { ...target, userId: context.userId })) === null) return null;
 
-    await deleteObjectsUnder(objectStore, getMoodboardPrefix(moodboard));
-    await runTransaction(firestore, async (scope) => {
-        const actor = await getRecord(scope, 'memberships', getMembershipId({ workspaceId, userId }));
-        if ((await findRecord(scope, 'moodboards', moodboardId)) === null) return;
-        deleteRecord(scope, 'moodboards', moodboardId);
-        addActivityEvent(scope, {
-            actor,
-            type: 'moodboard_deleted',
-            targetId: moodboardId,
-            targetName: moodboard.title,
-        });
+    const prefix = getMoodboardPrefix(target);
+    await deleteObjectsUnder(context.objectStore, prefix);
+    await deleteOwnRecord(context, 'moodboards', {
+        ...target,
+        describeDeletion: ({ title }) => ({ type: 'moodboard_deleted', targetName: title }),
     });
+    // Another tab may have stored an image since the files were listed.
+    await deleteObjectsUnder(context.objectStore, prefix);
     return null;
 };

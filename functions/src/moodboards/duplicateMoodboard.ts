@@ -5,15 +5,15 @@ import { sumBy } from 'es-toolkit';
 import { DomainError } from '@/domain/errors/DomainError';
 import { getItemImage } from '@/domain/moodboards/items';
 import { getMoodboardPrefix } from '@/domain/moodboards/storageKeys';
-import type { MoodboardItem } from '@/domain/records/moodboard';
+import type { Moodboard, MoodboardItem } from '@/domain/records/moodboard';
 
 import { findRecord } from '../database/readRecords';
-import { createRecord, runTransaction } from '../database/writeRecords';
+import { createRecord, runTransaction, type TransactionScope } from '../database/writeRecords';
 import { assertStorageAvailable } from '../media/assertStorageAvailable';
 import { copyStoredImage } from '../media/copyStoredImage';
 import { deleteObjectsUnder } from '../media/deleteObjects';
 import type { ObjectStore } from '../media/ObjectStore';
-import { getWorkspaceRecord } from '../operations/access';
+import { getPermittedMembership, getWorkspaceRecord } from '../operations/access';
 import type { OperationHandler } from '../operations/types';
 import { assertOwnImages } from './assertOwnImages';
 
@@ -35,6 +35,20 @@ const copyItems = async (
     return copiedItems;
 };
 
+/** Copying takes long enough for the owner to be removed, or for the linked project to be deleted. */
+const commitCopy = async (scope: TransactionScope, copy: Moodboard): Promise<void> => {
+    const { workspaceId, ownerId: userId, projectId } = copy;
+    await getPermittedMembership(scope, { workspaceId, userId, permission: 'editMoodboards' });
+    const project = projectId === null ? null : await findRecord(scope, 'projects', projectId);
+    createRecord(scope, 'moodboards', {
+        ...copy,
+        projectId: project === null || project.isDeleting ? null : projectId,
+    });
+};
+
+const hasImageUnder = ({ items }: Moodboard, prefix: string): boolean =>
+    items.some((item) => getItemImage(item)?.storageKey.startsWith(prefix));
+
 export const duplicateMoodboard: OperationHandler<'duplicateMoodboard'> = async (context, input) => {
     const { firestore, objectStore, userId } = context;
     const { workspaceId, moodboardId, copyId, title } = input;
@@ -53,11 +67,11 @@ export const duplicateMoodboard: OperationHandler<'duplicateMoodboard'> = async 
         const items = await copyItems(objectStore, original.items, prefix);
         const createdAt = Date.now();
         const copy = { ...original, id: copyId, ownerId: userId, title, items, byteSize, revision: 0, createdAt };
-        await runTransaction(firestore, async (scope) =>
-            createRecord(scope, 'moodboards', { ...copy, updatedAt: createdAt }),
-        );
+        await runTransaction(firestore, (scope) => commitCopy(scope, { ...copy, updatedAt: createdAt }));
     } catch (error) {
-        await deleteObjectsUnder(objectStore, prefix);
+        // A commit can succeed although its reply is lost, and then the files must stay.
+        const storedCopy = await findRecord(context, 'moodboards', copyId);
+        if (storedCopy === null || !hasImageUnder(storedCopy, prefix)) await deleteObjectsUnder(objectStore, prefix);
         throw error;
     }
     return null;

@@ -1,5 +1,6 @@
 import type { OverlayOptions } from 'sharp';
 
+import { limitSize } from '@/domain/fitSize';
 import type { CropRectangle, ImageSize } from '@/domain/marks/aspectRatio';
 import { hasBrushMarks, type Mark } from '@/domain/marks/mark';
 import { renderArrowsSvg } from '@/domain/marks/marksSvg';
@@ -7,7 +8,7 @@ import { renderArrowsSvg } from '@/domain/marks/marksSvg';
 import type { ImageEditRequest } from '../../ai/AiProcessor';
 import { loadSharp } from '../../media/loadSharp';
 import { openMask, rasterizeMask, type Mask } from './masks';
-import { decodeRgb, limitSize, openRgb, type RgbImage } from './rgbImage';
+import { decodeRgb, openRgb, type RgbImage } from './rgbImage';
 
 const MAX_REQUEST_SIDE_PX = 2048;
 const JPEG_QUALITY = 92;

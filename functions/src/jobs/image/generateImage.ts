@@ -1,3 +1,4 @@
+import { fitSize, limitSize } from '@/domain/fitSize';
 import { MAX_PHOTO_SIDE_PX } from '@/domain/limits';
 import { getCropRectangle, type ImageSize } from '@/domain/marks/aspectRatio';
 import type { GenerationJob } from '@/domain/records/generationJob';
@@ -12,17 +13,15 @@ import { loadSharp } from '../../media/loadSharp';
 import { getResultPrefix, readJobInput } from '../jobMedia';
 import { buildEditImages } from './buildEditImages';
 import { blendEdit, computeEditWeights } from './compositeMasked';
-import { decodeRgb, limitSize } from './rgbImage';
+import { decodeRgb } from './rgbImage';
 import { storeResult } from './storeResult';
 
 /** The part of the progress bar that the processor's work fills. */
 const PROCESSOR_PROGRESS_SHARE = 0.95;
 
 /** The largest size with the proportions of `crop` that fits in `result`, so that a result is never enlarged. */
-const getWholeImageSize = (crop: ImageSize, result: ImageSize): ImageSize => {
-    const scale = Math.min(result.width / crop.width, result.height / crop.height);
-    return limitSize({ width: crop.width * scale, height: crop.height * scale }, MAX_PHOTO_SIDE_PX);
-};
+const getWholeImageSize = (crop: ImageSize, result: ImageSize): ImageSize =>
+    limitSize(fitSize(crop, result), MAX_PHOTO_SIDE_PX);
 
 export const generateImage = async (
     { aiProcessor, firestore, objectStore }: Dependencies,

@@ -1,11 +1,11 @@
 import type { Sharp } from 'sharp';
 
+import { limitSize } from '@/domain/fitSize';
 import type { CropRectangle, ImageSize } from '@/domain/marks/aspectRatio';
 import type { Mark } from '@/domain/marks/mark';
 import { renderMaskSvg } from '@/domain/marks/marksSvg';
 
 import { loadSharp } from '../../media/loadSharp';
-import { limitSize } from './rgbImage';
 
 const EMPTINESS_CHECK_SIDE_PX = 512;
 

@@ -20,9 +20,3 @@ export const decodeRgb = async (pipeline: Sharp): Promise<RgbImage> => {
 
 export const openRgb = async ({ pixels, width, height }: RgbImage): Promise<Sharp> =>
     (await loadSharp())(pixels, { raw: { width, height, channels: RGB_CHANNEL_COUNT } });
-
-/** The largest size with the proportions of `size` whose longest side is at most `maxSidePx`. Never enlarges. */
-export const limitSize = ({ width, height }: ImageSize, maxSidePx: number): ImageSize => {
-    const scale = Math.min(1, maxSidePx / Math.max(width, height));
-    return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
-};
