@@ -17,7 +17,7 @@ const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, backgrou
 
 void preventAutoHideAsync();
 
-const RootLayout = (): ReactNode => {
+const RootNavigator = (): ReactNode => {
     const { userId } = useAuth();
     const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
     const isReady = userId !== undefined && (areFontsLoaded || fontError !== null);
@@ -47,4 +47,4 @@ const RootLayout = (): ReactNode => {
     );
 };
 
-export default RootLayout;
+export default RootNavigator;

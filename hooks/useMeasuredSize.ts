@@ -3,8 +3,6 @@ import type { LayoutChangeEvent } from 'react-native';
 
 import type { Size } from '@/domain/fitSize';
 
-export type { Size };
-
 /** Returns a view's size, zero until it is measured, and the `onLayout` handler that measures it. */
 export const useMeasuredSize = (): [Size, (event: LayoutChangeEvent) => void] => {
     const [size, setSize] = useState<Size>({ width: 0, height: 0 });

@@ -7,6 +7,7 @@ import StoredImageView from '@/components/media/StoredImageView';
 import SelectableTile from '@/components/moodboards/editor/SelectableTile';
 import ActionButton from '@/components/primitives/ActionButton';
 import AppText from '@/components/primitives/AppText';
+import { IMAGE_KIND_NAMES, type ImageKind } from '@/components/projects/imageKinds';
 import ProjectChooser from '@/components/projects/ProjectChooser';
 import QueryStateView from '@/components/shell/QueryStateView';
 import type { CloseSheet } from '@/context/sheets';
@@ -18,20 +19,18 @@ import { formatCount } from '@/util/text';
 import SheetActions from './SheetActions';
 import SheetLayout from './SheetLayout';
 
-const KIND_NAMES = { render: 'Render', photo: 'Photo' };
-
-type AssetGridProps = {
+type ImageChoiceGridProps = {
     projectId: string;
-    kind: keyof typeof KIND_NAMES;
+    kind: ImageKind;
     selectedIds: string[];
     onToggle: (assetId: string) => void;
 };
 
-const AssetGrid = ({ projectId, kind, selectedIds, onToggle }: AssetGridProps): ReactNode => {
+const ImageChoiceGrid = ({ projectId, kind, selectedIds, onToggle }: ImageChoiceGridProps): ReactNode => {
     const result = useAssetsQuery(projectId, kind);
     return (
         <View style={styles.section}>
-            <AppText variant="label" role="heading">{`${KIND_NAMES[kind]}s`}</AppText>
+            <AppText variant="label" role="heading">{`${IMAGE_KIND_NAMES[kind]}s`}</AppText>
             {result.data?.length === 0 && <AppText color="textSecondary">None in this project yet.</AppText>}
             <QueryStateView result={result}>
                 {(assets) => (
@@ -39,7 +38,7 @@ const AssetGrid = ({ projectId, kind, selectedIds, onToggle }: AssetGridProps): 
                         {assets.map((asset, index) => (
                             <SelectableTile
                                 key={asset.id}
-                                label={`${KIND_NAMES[kind]} ${index + 1}`}
+                                label={`${IMAGE_KIND_NAMES[kind]} ${index + 1}`}
                                 selectionIndex={selectedIds.indexOf(asset.id)}
                                 onPress={() => onToggle(asset.id)}
                                 style={styles.cell}
@@ -79,8 +78,8 @@ const ProjectImagesSheet = ({ initialProjectId, onClose }: ProjectImagesSheetPro
                         </AppText>
                         <ActionButton label="Change project" variant="link" onPress={() => setProjectId(null)} />
                     </View>
-                    <AssetGrid projectId={projectId} kind="render" {...gridProps} />
-                    <AssetGrid projectId={projectId} kind="photo" {...gridProps} />
+                    <ImageChoiceGrid projectId={projectId} kind="render" {...gridProps} />
+                    <ImageChoiceGrid projectId={projectId} kind="photo" {...gridProps} />
                 </>
             )}
             <SheetActions

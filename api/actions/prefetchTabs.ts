@@ -1,5 +1,5 @@
-import type { CollectionName } from '@/domain/collections';
 import { STAGES } from '@/domain/clients/stages';
+import type { CollectionName } from '@/domain/collections';
 import { hasPermission, isDeviceAllowed, type Actor } from '@/domain/permissions';
 import type { Membership } from '@/domain/records/membership';
 
@@ -20,21 +20,23 @@ type PrefetchScope = Actor & { workspaceId: string; memberships: Membership[] };
 /** Stores the first page of each tab that `scope` shows, skipping a list that an open screen has loaded already. */
 export const prefetchTabs = async (store: LiveQueryStore, scope: PrefetchScope): Promise<void> => {
     const { userId, workspaceId, deviceClass, memberships } = scope;
-    const prefetch = async <Name extends CollectionName>(query: RecordQuery<Name>): Promise<void> => {
+    const prefetchQuery = async <Name extends CollectionName>(query: RecordQuery<Name>): Promise<void> => {
         const state = store.queryClient.getQueryData<LiveState<Name>>(getLiveQueryOptions(store, query).queryKey);
         if (!state?.isConfirmed) await store.download({ ...query, limit: FIRST_PAGE_SIZE });
     };
 
     await Promise.all([
-        ...(['active', 'archived', 'all'] as const).map((status) => prefetch(getProjectsQuery(workspaceId, status))),
-        prefetch(getMoodboardsQuery(workspaceId)),
-        prefetch(getActivityQuery(workspaceId)),
-        prefetch(getJobsQuery(workspaceId)),
-        prefetch(getCreditBalanceQuery(userId)),
+        ...(['active', 'archived', 'all'] as const).map((status) =>
+            prefetchQuery(getProjectsQuery(workspaceId, status)),
+        ),
+        prefetchQuery(getMoodboardsQuery(workspaceId)),
+        prefetchQuery(getActivityQuery(workspaceId)),
+        prefetchQuery(getJobsQuery(workspaceId)),
+        prefetchQuery(getCreditBalanceQuery(userId)),
         store.load(getMembersQuery(workspaceId)),
         ...memberships.map((membership) => store.load(getWorkspaceQuery(membership.workspaceId))),
-        hasPermission(scope, 'editContent') && prefetch(getRecentPhotosQuery(workspaceId)),
+        hasPermission(scope, 'editContent') && prefetchQuery(getRecentPhotosQuery(workspaceId)),
         isDeviceAllowed(deviceClass, 'editContent') &&
-            Promise.all(STAGES.map((stage) => prefetch(getStageOpportunitiesQuery(workspaceId, stage)))),
+            Promise.all(STAGES.map((stage) => prefetchQuery(getStageOpportunitiesQuery(workspaceId, stage)))),
     ]);
 };

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { CURRENT_PASSWORD_INPUT_PROPS } from '@/components/auth/passwordInputProps';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
+import { CURRENT_PASSWORD_INPUT_PROPS } from '@/components/auth/passwordInputProps';
 import ActionButton from '@/components/primitives/ActionButton';
 import ControlledTextField from '@/components/primitives/ControlledTextField';
 import ErrorNotice from '@/components/primitives/ErrorNotice';

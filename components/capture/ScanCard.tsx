@@ -7,8 +7,8 @@ import AppText from '@/components/primitives/AppText';
 import PressableSurface from '@/components/primitives/PressableSurface';
 import ScanPlanThumbnail from '@/components/scans/ScanPlanThumbnail';
 import { useCurrentWorkspace } from '@/context/workspace';
+import { formatFloorArea } from '@/domain/scans/measureScan';
 import type { RoomData } from '@/domain/scans/roomData';
-import { formatArea } from '@/domain/units';
 import { colors, radii, spacing } from '@/theme/tokens';
 import { formatDay } from '@/util/dates';
 import { joinDetails } from '@/util/text';
@@ -40,8 +40,7 @@ const ScanCard = ({
     children,
 }: ScanCardProps): ReactNode => {
     const { unitSystem } = useCurrentWorkspace().profile;
-    const area =
-        roomData && `${roomData.isFloorAreaEstimated ? '~' : ''}${formatArea(roomData.floorAreaM2, unitSystem)}`;
+    const area = roomData && formatFloorArea(roomData, unitSystem);
     const details = joinDetails(area, formatDay(capturedAt));
 
     return (

@@ -29,7 +29,7 @@ export const useBoardDrag = (columnStride: number): BoardDrag => {
     const hoveredOffset = useSharedValue(0);
 
     const createGesture = (opportunity: Opportunity): PanGesture => {
-        const hoverOver = (columnOffset: number): void => {
+        const setTargetColumn = (columnOffset: number): void => {
             void impactAsync();
             setActive({ opportunity, targetStage: getDropStage(opportunity.stage, columnOffset) });
         };
@@ -47,14 +47,14 @@ export const useBoardDrag = (columnStride: number): BoardDrag => {
             .onStart(({ absoluteX, absoluteY, x, y }) => {
                 position.set({ x: absoluteX - x, y: absoluteY - y });
                 hoveredOffset.set(0);
-                scheduleOnRN(hoverOver, 0);
+                scheduleOnRN(setTargetColumn, 0);
             })
             .onChange(({ changeX, changeY, translationX }) => {
                 position.set({ x: position.get().x + changeX, y: position.get().y + changeY });
                 const columnOffset = Math.round(translationX / columnStride);
                 if (columnOffset === hoveredOffset.get()) return;
                 hoveredOffset.set(columnOffset);
-                scheduleOnRN(hoverOver, columnOffset);
+                scheduleOnRN(setTargetColumn, columnOffset);
             })
             .onEnd((_event, isCompleted) => scheduleOnRN(endDrag, isCompleted ? hoveredOffset.get() : 0));
     };

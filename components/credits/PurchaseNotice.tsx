@@ -1,11 +1,11 @@
-import { useEffect, type ComponentProps, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { type ComponentProps, type ReactNode } from 'react';
 
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 
 import InlineNotice from '@/components/primitives/InlineNotice';
 import { MAX_SANDBOX_CREDITS } from '@/domain/billing/limits';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { PurchaseOutcome } from '@/services/billing/types';
 import { formatAddedCredits } from '@/util/credits';
 
@@ -37,7 +37,7 @@ const PurchaseNotice = ({ outcome }: { outcome: PurchaseOutcome }): ReactNode =>
             ? { tone: 'success', icon: CircleCheck, text: formatAddedCredits(outcome.credits) }
             : NOTICES[outcome.status];
 
-    useEffect(() => AccessibilityInfo.announceForAccessibility(notice.text), [notice.text]);
+    useAnnouncement(notice.text);
     return <InlineNotice {...notice} />;
 };
 

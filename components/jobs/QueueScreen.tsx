@@ -3,18 +3,16 @@ import { StyleSheet } from 'react-native';
 
 import { router } from 'expo-router';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 
+import CreditBalancePill from '@/components/credits/CreditBalancePill';
 import ActionButton from '@/components/primitives/ActionButton';
 import MessageView from '@/components/primitives/MessageView';
-import PillButton from '@/components/primitives/PillButton';
 import DetailScreen from '@/components/shell/DetailScreen';
 import RecordList from '@/components/shell/RecordList';
 import type { GenerationJob, JobStatus } from '@/domain/records/generationJob';
-import { useCreditBalance } from '@/hooks/queries/useCreditBalance';
 import { useJobsQuery } from '@/hooks/queries/useJobsQuery';
 import { usePermission } from '@/hooks/usePermission';
-import { formatCount, joinDetails } from '@/util/text';
+import { joinDetails } from '@/util/text';
 
 import JobItem from './JobItem';
 
@@ -25,17 +23,9 @@ const describeCount = (jobs: GenerationJob[], status: JobStatus, label: string):
 
 const QueueScreen = (): ReactNode => {
     const result = useJobsQuery();
-    const balance = useCreditBalance();
     const canGenerate = usePermission('editContent');
     const jobs = result.data ?? [];
 
-    const balanceButton = balance !== undefined && (
-        <PillButton
-            label={formatCount(balance, 'credit')}
-            icon={Sparkles}
-            onPress={() => router.push('/account/credits')}
-        />
-    );
     const emptyView = (
         <MessageView
             icon={ListOrdered}
@@ -52,7 +42,7 @@ const QueueScreen = (): ReactNode => {
                 describeCount(jobs, 'running', 'generating'),
                 describeCount(jobs, 'queued', 'queued'),
             )}
-            actions={balanceButton}
+            actions={<CreditBalancePill />}
         >
             <RecordList
                 result={result}

@@ -17,7 +17,7 @@ import { colors, sizes } from '@/theme/tokens';
 
 import { describeKeepState } from './keepText';
 
-const ICONS = {
+const STATUS_ICONS = {
     notKept: Download,
     downloading: ArrowDown,
     paused: CirclePause,
@@ -44,7 +44,7 @@ const KeepButton = ({ item, variant }: { item: KeptItemSummary; variant?: 'card'
         <View>
             <IconButton
                 label={state.status === 'notKept' ? 'Keep on this device' : describeKeepState(state)}
-                icon={ICONS[state.status]}
+                icon={STATUS_ICONS[state.status]}
                 variant={variant}
                 onPress={() => openSheet((close) => <KeepSheet item={item} onClose={close} />)}
             />

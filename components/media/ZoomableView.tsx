@@ -5,8 +5,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { fitSize } from '@/domain/fitSize';
-import { useMeasuredSize, type Size } from '@/hooks/useMeasuredSize';
+import { fitSize, type Size } from '@/domain/fitSize';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 
 import { useZoomGesture } from './useZoomGesture';
 

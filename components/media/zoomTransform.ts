@@ -1,5 +1,5 @@
+import type { Size } from '@/domain/fitSize';
 import type { Point } from '@/domain/geometry/vectors';
-import type { Size } from '@/hooks/useMeasuredSize';
 
 /** Content centered in a viewport is scaled about its center, then moved by `x` and `y`. */
 export type ZoomTransform = { scale: number; x: number; y: number };

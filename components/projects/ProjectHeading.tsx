@@ -21,21 +21,21 @@ const ProjectHeading = ({ project, isStacked }: ProjectHeadingProps): ReactNode 
     const ownerName = useMemberName(project.ownerId);
     const clientName = useClientNames().get(project.clientId);
     const { isWide, height } = useWindowLayout();
-    const hasRoom = isWide && height > 600;
+    const isLargeWindow = isWide && height > 600;
 
     return (
         <View style={isStacked ? styles.column : styles.row}>
             <View style={[styles.text, !isStacked && styles.flexible]}>
                 {project.status === 'archived' && <StatusBadge label="Archived" tone="warning" />}
                 <AppText
-                    variant={hasRoom ? 'display' : 'heading'}
-                    numberOfLines={hasRoom && isStacked ? 5 : 2}
+                    variant={isLargeWindow ? 'display' : 'heading'}
+                    numberOfLines={isLargeWindow && isStacked ? 5 : 2}
                     maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 >
                     {project.name}
                 </AppText>
                 <AppText
-                    variant={hasRoom ? 'body' : 'caption'}
+                    variant={isLargeWindow ? 'body' : 'caption'}
                     numberOfLines={2}
                     maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 >

@@ -2,11 +2,11 @@ import { memo, type ReactNode } from 'react';
 
 import Svg, { Polygon, Polyline, Text } from 'react-native-svg';
 
+import type { Size } from '@/domain/fitSize';
 import type { Point } from '@/domain/geometry/vectors';
 import { formatSvgPoints, formatViewBox, getTextTransform, type PlanShape } from '@/domain/scans/plan/planShapes';
-import type { Size } from '@/hooks/useMeasuredSize';
 import { planColors } from '@/theme/scanColors';
-import { SVG_FONT_FAMILY } from '@/theme/svgFont';
+import { SVG_FONT_FAMILY, SVG_FONT_WEIGHTS } from '@/theme/svgFont';
 
 type PlanSvgProps = {
     shapes: PlanShape[];
@@ -35,7 +35,7 @@ const ShapeList = memo(function ShapeList({ shapes }: { shapes: PlanShape[] }): 
                         textAnchor="middle"
                         fontFamily={SVG_FONT_FAMILY}
                         fontSize={shape.fontSize}
-                        fontWeight={shape.role === 'roomArea' ? '400' : '600'}
+                        fontWeight={shape.role === 'roomArea' ? SVG_FONT_WEIGHTS.regular : SVG_FONT_WEIGHTS.strong}
                         fill={color}
                     >
                         {shape.text}

@@ -1,13 +1,13 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import type { Size } from '@/domain/fitSize';
 import { getBoundsCenter } from '@/domain/geometry/polygons';
 import { scalePoint } from '@/domain/geometry/vectors';
 import { drawStructure } from '@/domain/scans/plan/drawStructure';
 import { getFitScale } from '@/domain/scans/plan/planShapes';
 import { getStoryPlan } from '@/domain/scans/plan/storyPlan';
 import type { RoomData } from '@/domain/scans/roomData';
-import type { Size } from '@/hooks/useMeasuredSize';
 import { colors, radii, spacing } from '@/theme/tokens';
 
 import PlanSvg from './PlanSvg';

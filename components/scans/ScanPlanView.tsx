@@ -70,8 +70,8 @@ const ScanPlanView = ({ plan, unitSystem, selectedWallId, onSelectWall }: ScanPl
         const currentZoom = transform.get();
         const contentPoint = convertToContentPoint(viewportPoint, currentZoom, zoomBounds);
         const offset = subtractPoints(contentPoint, { x: viewport.width / 2, y: viewport.height / 2 });
-        const reachM = sizes.touchTarget / 2 / (fitScale * currentZoom.scale);
-        onSelectWall(findWallNear(plan, movePoint(planCenter, offset, 1 / fitScale), reachM)?.id ?? null);
+        const maxDistanceM = sizes.touchTarget / 2 / (fitScale * currentZoom.scale);
+        onSelectWall(findWallNear(plan, movePoint(planCenter, offset, 1 / fitScale), maxDistanceM)?.id ?? null);
     };
     const tap = Gesture.Tap()
         .maxDistance(spacing.md)

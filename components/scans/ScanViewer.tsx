@@ -6,10 +6,9 @@ import { selectionAsync } from 'expo-haptics';
 import AppText from '@/components/primitives/AppText';
 import OptionPicker from '@/components/primitives/OptionPicker';
 import { useCurrentWorkspace } from '@/context/workspace';
-import { getStories, getStoryName } from '@/domain/scans/measureScan';
+import { formatFloorArea, getStories, getStoryName } from '@/domain/scans/measureScan';
 import { getStoryPlan } from '@/domain/scans/plan/storyPlan';
 import type { RoomData } from '@/domain/scans/roomData';
-import { formatArea } from '@/domain/units';
 import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens';
 
 import MeasurementList, { type WallSelection } from './MeasurementList';
@@ -75,7 +74,7 @@ const ScanViewer = ({ roomData, footer, studioAction }: ScanViewerProps): ReactN
     const panelHeader = (
         <View style={styles.panelHeader}>
             <AppText variant="display" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-                {(roomData.isFloorAreaEstimated ? '~' : '') + formatArea(roomData.floorAreaM2, unitSystem)}
+                {formatFloorArea(roomData, unitSystem)}
             </AppText>
             <OptionPicker label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
         </View>

@@ -28,13 +28,13 @@ const toPoint = ([x, y]: Corner): Point => ({ x, y });
 
 const createEncoder = (layout: CaptureLayout, pose: WorldPose) => {
     const [cosine, sine] = [Math.cos(pose.headingRad), Math.sin(pose.headingRad)];
-    const rotate = ({ x, y }: Point): Point => ({ x: x * cosine - y * sine, y: x * sine + y * cosine });
+    const rotatePoint = ({ x, y }: Point): Point => ({ x: x * cosine - y * sine, y: x * sine + y * cosine });
     const encodePosition = (point: Point, heightM: number): number[] => {
-        const { x, y } = rotate(point);
+        const { x, y } = rotatePoint(point);
         return [x + pose.x, heightM + pose.y, y + pose.z];
     };
     const encodeTransform = (center: Point, heightM: number, direction: Point): number[] => {
-        const { x, y } = rotate(direction);
+        const { x, y } = rotatePoint(direction);
         return [x, 0, y, 0, 0, 1, 0, 0, -y, 0, x, 0, ...encodePosition(center, heightM), 1];
     };
 

@@ -15,7 +15,7 @@ export const parseBillingPeriod = (duration: string): BillingPeriod => {
     return { unit, count: Number(count) };
 };
 
-/** How much cheaper a credit is in `offer` than in the dearest of `offers`, in whole percent rounded down. */
+/** How much cheaper a credit is in `offer` than in the most expensive of `offers`, in whole percent rounded down. */
 export const getSavingPercent = (offer: Offer, offers: Offer[]): number => {
     const highestUnitPrice = Math.max(...offers.map(({ price, credits }) => price / credits));
     return Math.floor(100 * (1 - offer.price / offer.credits / highestUnitPrice));

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MAX_NAME_LENGTH } from '../limits';
 import { parseHexColor } from '../moodboards/hexColors';
-import { idSchema, nameSchema } from '../records/fields';
+import { createTextSchema, idSchema, nameSchema } from '../records/fields';
 
 export const moodboardFormSchema = z.object({ title: nameSchema, projectId: idSchema.nullable() });
 
@@ -11,7 +11,7 @@ export const colorFormSchema = z.object({
         .string()
         .transform(parseHexColor)
         .pipe(z.string({ error: 'Enter a color code such as #A8552F.' })),
-    label: z.string().trim().max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`),
+    label: createTextSchema(MAX_NAME_LENGTH),
 });
 
 export type MoodboardFormValues = z.infer<typeof moodboardFormSchema>;

@@ -4,11 +4,11 @@ import { MAX_NAME_LENGTH } from '../limits';
 
 export const idSchema = z.string().regex(/^[\w-]{1,128}$/);
 
-export const nameSchema = z
-    .string()
-    .trim()
-    .min(1, 'Enter a name.')
-    .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`);
+/** Text that a user types: trimmed, with the message that a form shows when it is too long. */
+export const createTextSchema = (maxLength: number): z.ZodString =>
+    z.string().trim().max(maxLength, `Use ${maxLength} characters or fewer.`);
+
+export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter a name.');
 
 /** Epoch milliseconds. Every top-level field whose name ends in "At" is a Firestore timestamp when stored. */
 export const timestampSchema = z.number();

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import { MAX_NOTE_LENGTH } from '../limits';
-import { idSchema, projectChildFields, timestampSchema } from './fields';
+import { createTextSchema, idSchema, projectChildFields, timestampSchema } from './fields';
 import { storedImageSchema } from './storedImage';
 
-export const versionNoteSchema = z.string().trim().max(MAX_NOTE_LENGTH, `Use ${MAX_NOTE_LENGTH} characters or fewer.`);
+export const versionNoteSchema = createTextSchema(MAX_NOTE_LENGTH);
 
 export const versionSchema = z.object({
     ...projectChildFields,

@@ -1,7 +1,7 @@
 import { groupBy, uniq } from 'es-toolkit';
 
 import type { UnitSystem } from '../records/user';
-import { formatLength } from '../units';
+import { formatArea, formatLength } from '../units';
 import type { Opening, OpeningType, Room, RoomData, SectionType, Wall } from './roomData';
 import { getNetWallArea } from './wallFace';
 
@@ -28,6 +28,9 @@ export const getIdentifiedSections = ({ sections }: Room): Room['sections'] =>
 
 export const formatWallLength = ({ lengthM, isApproximate }: Wall, unitSystem: UnitSystem): string =>
     (isApproximate ? '≈ ' : '') + formatLength(lengthM, unitSystem);
+
+export const formatFloorArea = ({ floorAreaM2, isFloorAreaEstimated }: RoomData, unitSystem: UnitSystem): string =>
+    (isFloorAreaEstimated ? '~' : '') + formatArea(floorAreaM2, unitSystem);
 
 export const getStoryName = (story: number): string => (story < 0 ? `Basement ${-story}` : `Floor ${story + 1}`);
 
@@ -60,7 +63,7 @@ export const nameRooms = ({ rooms }: RoomData): NamedRoom[] => {
     });
     const roomsByName = groupBy(namedRooms, ({ name }) => name);
     return namedRooms.map((room) => {
-        const namesakes = roomsByName[room.name] ?? [];
-        return namesakes.length > 1 ? { ...room, name: `${room.name} ${namesakes.indexOf(room) + 1}` } : room;
+        const sameNameRooms = roomsByName[room.name] ?? [];
+        return sameNameRooms.length > 1 ? { ...room, name: `${room.name} ${sameNameRooms.indexOf(room) + 1}` } : room;
     });
 };

@@ -58,6 +58,6 @@ export const createDraftFromJob = (job: GenerationJob, request: JobRequest): Dra
     keepRestChoice: request.isRestUnchanged,
 });
 
-/** Whether two drafts have the same marks and prompt, which are the parts that take work to make again. */
-export const hasSameWork = (first: DraftContent, second: DraftContent): boolean =>
+/** Compares only the parts of two drafts that take work to make again. */
+export const hasSameMarksAndPrompt = (first: DraftContent, second: DraftContent): boolean =>
     first.prompt.trim() === second.prompt.trim() && isEqual(first.marks, second.marks);

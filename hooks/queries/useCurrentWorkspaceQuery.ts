@@ -1,44 +1,30 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
-import { forgetDeletedAccount } from '@/api/actions/forgetDeletedAccount';
-import { useQuery } from '@tanstack/react-query';
-
 import { purgeFormerWorkspaces } from '@/api/actions/purgeFormerWorkspaces';
-import { callOperation } from '@/api/callOperation';
-import { getScopeKey } from '@/api/live/liveQueryOptions';
 import { getOwnMembershipsQuery, getProfileQuery } from '@/api/queries/accountQueries';
 import { updateRecord } from '@/api/writeRecords';
-import { useAuth } from '@/context/auth';
 import { useLiveQueryStore } from '@/context/liveQueries';
 import { useServices } from '@/context/services';
 import type { CurrentWorkspace } from '@/context/workspace';
-import { getErrorCode } from '@/domain/errors/DomainError';
 
 import type { QueryResult } from '../live/types';
 import { useLiveState } from '../live/useLiveState';
+import { useAccountInitialization } from './useAccountInitialization';
 
 /** Loads the user's profile and memberships and picks the open workspace. A new account gets both from the server. */
 export const useCurrentWorkspaceQuery = (): QueryResult<CurrentWorkspace> => {
     const services = useServices();
     const store = useLiveQueryStore();
     const { userId } = store;
-    const { newAccountName } = useAuth();
     const profileState = useLiveState(getProfileQuery(userId));
     const membershipState = useLiveState(getOwnMembershipsQuery(userId));
     const profile = profileState?.page?.records[0];
     const memberships = membershipState?.page?.records;
     const areMembershipsConfirmed = membershipState?.isConfirmed ?? false;
 
-    const initialization = useQuery({
-        queryKey: [...getScopeKey(userId, null), 'initializeAccount'],
-        queryFn: () => callOperation(services, 'initializeAccount', { name: newAccountName }),
-        enabled: areMembershipsConfirmed && memberships?.length === 0,
+    const initialization = useAccountInitialization({
+        isEnabled: areMembershipsConfirmed && memberships?.length === 0,
     });
-
-    const isAccountDeleted = getErrorCode(initialization.failureReason) === 'account_deleted';
-    useEffect(() => {
-        if (isAccountDeleted) forgetDeletedAccount(services, store).catch(console.warn);
-    }, [isAccountDeleted, services, store]);
 
     useEffect(() => {
         if (!areMembershipsConfirmed || memberships === undefined) return;

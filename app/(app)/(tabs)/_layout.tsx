@@ -5,7 +5,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import FloatingTabBar from '@/components/shell/FloatingTabBar';
 import TabsFrame from '@/components/shell/TabsFrame';
 
-const TabsLayout = (): ReactNode => (
+const TabNavigator = (): ReactNode => (
     <TabsFrame>
         <Tabs
             backBehavior="history"
@@ -15,4 +15,4 @@ const TabsLayout = (): ReactNode => (
     </TabsFrame>
 );
 
-export default TabsLayout;
+export default TabNavigator;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { MAX_MOODBOARD_SLIDES } from '@/domain/moodboards/limits';
 import { applyLayout, insertSlide } from '@/domain/moodboards/slideEdits';
 import { generateSlides } from '@/domain/moodboards/slides';
 import type { Slide } from '@/domain/records/moodboard';
@@ -24,7 +25,7 @@ export const useSlideActions = (): SlideActions => {
         const id = randomUUID();
         const index = slides.findIndex((otherSlide) => otherSlide.id === selectedId) + 1;
         applyEdit((current) => insertSlide(current, { ...slide, id }, index));
-        setSelectedId(id);
+        if (slides.length < MAX_MOODBOARD_SLIDES) setSelectedId(id);
     };
 
     return {

@@ -18,7 +18,7 @@ import type { MoveSofa } from '../fit/usePoseGesture';
 
 const STEP_M = 0.1;
 /** Half a step catches every wall that a step approaches, and lets the next step leave it again. */
-const SNAP_REACH_M = STEP_M / 2;
+const SNAP_DISTANCE_M = STEP_M / 2;
 
 const STEPS = [
     { label: 'Move left', icon: ArrowLeft, x: -STEP_M },
@@ -42,7 +42,7 @@ const PoseButtons = ({ pose, onMove }: { pose: Pose; onMove: MoveSofa }): ReactN
                 label={label}
                 icon={icon}
                 onPress={() =>
-                    onMove({ x: pose.x + x, y: pose.y + y, angleDeg: pose.angleDeg + angleDeg }, SNAP_REACH_M)
+                    onMove({ x: pose.x + x, y: pose.y + y, angleDeg: pose.angleDeg + angleDeg }, SNAP_DISTANCE_M)
                 }
             />
         ))}

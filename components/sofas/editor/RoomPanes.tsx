@@ -28,8 +28,8 @@ const RoomPanes = ({ editor, projectId, placedResult }: RoomPanesProps): ReactNo
     const placedSofa = placedResult.data;
 
     const renderPlan = (data: PlacedSofa): ReactNode => {
-        const moveSofa = (pose: Pose, snapReachM: number): void =>
-            editDesign({ placement: { ...data.placement, ...snapPose(data.plan, data.layout, pose, snapReachM) } });
+        const moveSofa = (pose: Pose, snapDistanceM: number): void =>
+            editDesign({ placement: { ...data.placement, ...snapPose(data.plan, data.layout, pose, snapDistanceM) } });
         return (
             <>
                 <FitPlan design={design} placedSofa={data} onMove={moveSofa} />

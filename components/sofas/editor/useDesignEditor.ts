@@ -4,7 +4,7 @@ import { isEqual } from 'es-toolkit';
 
 import { createHistory, recordEdit, redoEdit, undoEdit, type EditHistory } from '@/domain/editHistory';
 import type { SofaDesign } from '@/domain/records/sofaConfig';
-import { keepBackInPlace } from '@/domain/sofas/fit/pose';
+import { preserveBackPosition } from '@/domain/sofas/fit/pose';
 
 export type DesignEditor = {
     design: SofaDesign;
@@ -31,7 +31,7 @@ export const useDesignEditor = (savedDesign: SofaDesign): DesignEditor => {
         selectModule(nextSelectedIndex);
     };
     const editDesign: DesignEditor['editDesign'] = (changes, nextSelectedIndex) => {
-        const nextDesign = keepBackInPlace(design, { ...design, ...changes });
+        const nextDesign = preserveBackPosition(design, { ...design, ...changes });
         changeHistory(isEqual(nextDesign, design) ? history : recordEdit(history, nextDesign, null), nextSelectedIndex);
     };
 

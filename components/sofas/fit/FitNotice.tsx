@@ -6,7 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import InlineNotice from '@/components/primitives/InlineNotice';
 import { useCurrentWorkspace } from '@/context/workspace';
-import { describeFit, isFreeOfProblems } from '@/domain/sofas/fit/describeFit';
+import { describeFit, isFitAndDeliveryPossible } from '@/domain/sofas/fit/describeFit';
 import type { PlacedSofa } from '@/domain/sofas/fit/placeSofa';
 
 /** The result for a sofa that has a placement. `placedSofa` is undefined while its scan loads, and null if deleted. */
@@ -19,7 +19,7 @@ const FitNotice = ({ placedSofa }: { placedSofa: PlacedSofa | null | undefined }
     const problemTone = placedSofa.fit.status === 'fits' ? 'warning' : 'danger';
     return (
         <View aria-live="polite">
-            {isFreeOfProblems(placedSofa) ? (
+            {isFitAndDeliveryPossible(placedSofa) ? (
                 <InlineNotice tone="success" icon={Check} text={text} />
             ) : (
                 <InlineNotice tone={problemTone} icon={TriangleAlert} text={text} />

@@ -8,6 +8,7 @@ import Svg from 'react-native-svg';
 
 import PlanSvg from '@/components/scans/PlanSvg';
 import { useCurrentWorkspace } from '@/context/workspace';
+import type { Size } from '@/domain/fitSize';
 import { scalePoint } from '@/domain/geometry/vectors';
 import type { SofaDesign } from '@/domain/records/sofaConfig';
 import { DIMENSION_MARGIN_EM } from '@/domain/scans/plan/dimensions';
@@ -16,7 +17,7 @@ import { drawClearances, drawDoorNames, drawOuterDimensions } from '@/domain/sof
 import { framePlan } from '@/domain/sofas/drawing/framePlan';
 import type { PlacedSofa } from '@/domain/sofas/fit/placeSofa';
 import { CM_PER_METER } from '@/domain/sofas/fit/pose';
-import { useMeasuredSize, type Size } from '@/hooks/useMeasuredSize';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { typography } from '@/theme/tokens';
 

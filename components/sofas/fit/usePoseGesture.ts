@@ -8,9 +8,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Point } from '@/domain/geometry/vectors';
 import type { Pose } from '@/domain/sofas/fit/pose';
 
-const SNAP_REACH_M = 0.2;
+const SNAP_DISTANCE_M = 0.2;
 
-export type MoveSofa = (pose: Pose, snapReachM: number) => void;
+export type MoveSofa = (pose: Pose, snapDistanceM: number) => void;
 
 type PoseGestureOptions = {
     pose: Pose;
@@ -40,7 +40,7 @@ export const usePoseGesture = ({ pose, center, scale, onMove }: PoseGestureOptio
         if (activeCount.get() === 0) livePose.set({ x: pose.x, y: pose.y, angleDeg: pose.angleDeg });
     });
 
-    const reportMove = (droppedPose: Pose): void => onMove?.(droppedPose, SNAP_REACH_M);
+    const reportMove = (droppedPose: Pose): void => onMove?.(droppedPose, SNAP_DISTANCE_M);
     const startGesture = (): void => {
         'worklet';
         activeCount.set(activeCount.get() + 1);

@@ -1,4 +1,3 @@
-import type {} from '@/components/media/zoomTransform';
 import type { Point } from '@/domain/geometry/vectors';
 import { MAX_PHOTO_SIDE_PX } from '@/domain/limits';
 import type { Mark, MarkKind } from '@/domain/marks/mark';

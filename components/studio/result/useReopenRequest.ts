@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 
 import type { GenerationJob } from '@/domain/records/generationJob';
-import { createDraftFromJob, hasSameWork, isDraftEmpty } from '@/domain/studio/draft';
+import { createDraftFromJob, hasSameMarksAndPrompt, isDraftEmpty } from '@/domain/studio/draft';
 import { useSaveDraft } from '@/hooks/mutations/useSaveDraft';
 import { useDraftQuery } from '@/hooks/queries/useDraftQuery';
 import { useJobRequestQuery } from '@/hooks/queries/useJobRequestQuery';
@@ -23,7 +23,7 @@ export const useReopenRequest = (job: GenerationJob): (() => Promise<void>) | nu
     const openStudio = (): void => router.dismissTo(`/studio/${assetId}`);
     return async () => {
         const draft = createDraftFromJob(job, request);
-        if (currentDraft && hasSameWork(currentDraft, draft)) return openStudio();
+        if (currentDraft && hasSameMarksAndPrompt(currentDraft, draft)) return openStudio();
 
         const canReplace =
             (currentDraft && isDraftEmpty(currentDraft)) ||

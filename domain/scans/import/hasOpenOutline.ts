@@ -13,7 +13,7 @@ import {
 } from '../../geometry/vectors';
 import type { Floor, Wall } from '../roomData';
 
-const WALL_REACH_M = 0.1;
+const MAX_WALL_DISTANCE_M = 0.1;
 const MAX_OPEN_LENGTH_M = 0.3;
 
 /** The values of t for which `value + rate * t` is within `range`. Empty when `from` exceeds `to`. */
@@ -36,13 +36,15 @@ const getCoveredIntervals = (edge: Segment, wall: Wall): Interval[] => {
         to: wall.lengthM,
     });
     const across = solveRange(getCrossProduct(wallDirection, origin), getCrossProduct(wallDirection, edgeDirection), {
-        from: -WALL_REACH_M,
-        to: WALL_REACH_M,
+        from: -MAX_WALL_DISTANCE_M,
+        to: MAX_WALL_DISTANCE_M,
     });
     const getChord = (wallEnd: Point): Interval => {
         const offset = subtractPoints(wallEnd, edge.start);
         const middle = getDotProduct(edgeDirection, offset);
-        const halfLength = Math.sqrt(Math.max(0, WALL_REACH_M ** 2 - getCrossProduct(edgeDirection, offset) ** 2));
+        const halfLength = Math.sqrt(
+            Math.max(0, MAX_WALL_DISTANCE_M ** 2 - getCrossProduct(edgeDirection, offset) ** 2),
+        );
         return { from: middle - halfLength, to: middle + halfLength };
     };
     const side = { from: Math.max(along.from, across.from), to: Math.min(along.to, across.to) };
@@ -55,7 +57,9 @@ export const hasOpenOutline = (floors: Floor[], walls: Wall[]): boolean => {
     const getOpenLength = (edge: Segment, story: number): number => {
         const edgeBounds = getBounds([edge.start, edge.end]);
         const coveredIntervals = boundedWalls
-            .filter(({ wall, bounds }) => wall.story === story && areBoundsWithin(bounds, edgeBounds, WALL_REACH_M))
+            .filter(
+                ({ wall, bounds }) => wall.story === story && areBoundsWithin(bounds, edgeBounds, MAX_WALL_DISTANCE_M),
+            )
             .flatMap(({ wall }) => getCoveredIntervals(edge, wall));
         const openIntervals = subtractIntervals({ from: 0, to: getDistance(edge.start, edge.end) }, coveredIntervals);
         return sumBy(openIntervals, ({ from, to }) => to - from);

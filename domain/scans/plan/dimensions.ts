@@ -25,7 +25,7 @@ const MIN_LINE_EM = 0.4;
 const MIN_WALL_LENGTH_EM = 1.6;
 const LABEL_FRACTIONS = [0.5, 0.3, 0.7];
 
-/** The room that dimension lines need around a plan. */
+/** The margin that dimension lines need around a plan. */
 export const DIMENSION_MARGIN_EM = 4;
 
 export type DimensionOptions = {
@@ -81,12 +81,12 @@ export const listDimensions = (wall: PlanWall, options: DimensionOptions): Dimen
 
     const lineOffsetsEm = [...(wall.outwardNormal ? OUTER_OFFSETS_EM : [INNER_OFFSET_EM]), -INNER_OFFSET_EM];
     const lines = lineOffsetsEm.map(shiftWall).map((line) => ({ label: createLabel(text, getMidpoint(line)), line }));
-    const hasRoomForLine = length >= getTextWidth(text, fontSize) + 2 * MIN_LINE_EM * fontSize;
-    const hasRoomForLabel =
+    const canFitLine = length >= getTextWidth(text, fontSize) + 2 * MIN_LINE_EM * fontSize;
+    const canFitLabel =
         isSelected || length >= Math.max(MIN_WALL_LENGTH_EM * fontSize, getTextWidth(text, fontSize) / 2);
     return [
-        ...(hasRoomForLine ? lines : []),
-        ...(hasRoomForLabel ? listLabels(text) : []),
+        ...(canFitLine ? lines : []),
+        ...(canFitLabel ? listLabels(text) : []),
         ...(hasWallNumbers ? listLabels(`W${wall.number}`) : []),
     ];
 };

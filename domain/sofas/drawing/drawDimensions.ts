@@ -8,7 +8,7 @@ import type { SofaLayout } from '../layOutSofa';
 
 const OFFSET_EM = 2.4;
 
-/** The room that the dimension lines need around a sofa. */
+/** The margin that the dimension lines need around a sofa. */
 export const SOFA_MARGIN_EM = OFFSET_EM + 1.2;
 
 /** `scale` is in drawing units per centimeter. */

@@ -18,7 +18,7 @@ const getClearanceCm = ({ fit }: PlacedSofa, side: Side): number | null => {
     return clearance ? Math.max(0, Math.round(clearance.distanceM * CM_PER_METER)) : null;
 };
 
-export const isFreeOfProblems = ({ fit, delivery }: PlacedSofa): boolean =>
+export const isFitAndDeliveryPossible = ({ fit, delivery }: PlacedSofa): boolean =>
     fit.status === 'fits' && delivery.doors.every(({ isPassable }) => isPassable);
 
 /** The answer to "Does it fit?" in one sentence. */

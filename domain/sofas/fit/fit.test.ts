@@ -6,7 +6,7 @@ import { DEFAULT_DESIGN, STARTING_LAYOUTS } from '../designEdits';
 import { layOutSofa } from '../layOutSofa';
 import { assessFit } from './assessFit';
 import { checkDelivery } from './checkDelivery';
-import { keepBackInPlace } from './pose';
+import { preserveBackPosition } from './pose';
 import { snapPose } from './snapPose';
 import { suggestPose } from './suggestPose';
 
@@ -135,7 +135,9 @@ test('adding a chaise keeps the back against its wall', () => {
     const placement = buildPose(2.7, 0.51);
     const straightDesign = { ...DEFAULT_DESIGN, modules: STARTING_LAYOUTS.Straight, placement };
 
-    expect(keepBackInPlace(straightDesign, { ...DEFAULT_DESIGN, placement }).placement).toEqual(matchPose(2.7, 0.84));
+    expect(preserveBackPosition(straightDesign, { ...DEFAULT_DESIGN, placement }).placement).toEqual(
+        matchPose(2.7, 0.84),
+    );
 });
 
 describe('checkDelivery', () => {

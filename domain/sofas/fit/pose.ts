@@ -38,7 +38,7 @@ export const placeBounds = (layout: SofaLayout, bounds: Bounds, pose: Pose): Box
 };
 
 /** Corrects the placement of `design` for a depth that differs from `previousDesign`, so that its back stays put. */
-export const keepBackInPlace = (previousDesign: SofaDesign, design: SofaDesign): SofaDesign => {
+export const preserveBackPosition = (previousDesign: SofaDesign, design: SofaDesign): SofaDesign => {
     const depthChangeCm = layOutSofa(design).depthCm - layOutSofa(previousDesign).depthCm;
     if (design.placement === null || depthChangeCm === 0) return design;
     return { ...design, placement: moveBackward(design.placement, -depthChangeCm / 2 / CM_PER_METER) };

@@ -21,10 +21,10 @@ const snapAngle = ({ walls }: StoryPlan, pose: Pose): number => {
 };
 
 /**
- * Squares the sofa to the walls, then on each of its axes moves it against a wall that it is within `reachM` of, or
+ * Squares the sofa to the walls, then on each of its axes moves it against a wall that it is within `maxDistanceM` of, or
  * past by no more than that. The center stays within the plan's bounds, so that the sofa cannot leave the view.
  */
-export const snapPose = (plan: StoryPlan, layout: SofaLayout, pose: Pose, reachM: number): Pose => {
+export const snapPose = (plan: StoryPlan, layout: SofaLayout, pose: Pose, maxDistanceM: number): Pose => {
     const { minX, minY, maxX, maxY } = plan.bounds;
     const outline = { minX: 0, minY: 0, maxX: layout.widthCm, maxY: layout.depthCm };
     let snappedPose = {
@@ -33,8 +33,8 @@ export const snapPose = (plan: StoryPlan, layout: SofaLayout, pose: Pose, reachM
         angleDeg: ((snapAngle(plan, pose) % 360) + 360) % 360,
     };
     for (const sides of AXES) {
-        const gaps = measureGaps([placeBounds(layout, outline, snappedPose)], plan.walls, -reachM).filter(
-            ({ side, distanceM }) => sides.includes(side) && distanceM <= reachM,
+        const gaps = measureGaps([placeBounds(layout, outline, snappedPose)], plan.walls, -maxDistanceM).filter(
+            ({ side, distanceM }) => sides.includes(side) && distanceM <= maxDistanceM,
         );
         const gap = minBy(gaps, ({ distanceM }) => Math.abs(distanceM));
         if (gap) snappedPose = { ...snappedPose, ...movePoint(snappedPose, gap.normal, gap.distanceM) };
