@@ -40,10 +40,12 @@ const uploadFile = async (url, { uri, contentType }) => {
 
 /**
  * The services of one device, connected to the emulators and signed in as `user` if one is given. Rendering the same
- * device twice is a restart. `connectivity.setConnected(false)` is airplane mode.
+ * device twice is a restart. `connectivity.setConnected(false)` is airplane mode. `ports` replaces emulator ports.
  */
-export const createTestDevice = async ({ deviceClass, user = null, ...overrides }) => {
-    const firebase = createEmulatorFirebase(getStackAddress(), { persistence: inMemoryPersistence }, randomUUID());
+export const createTestDevice = async ({ deviceClass, user = null, ports = {}, ...overrides }) => {
+    const stackAddress = getStackAddress();
+    const address = { ...stackAddress, ports: { ...stackAddress.ports, ...ports } };
+    const firebase = createEmulatorFirebase(address, { persistence: inMemoryPersistence }, randomUUID());
     firebaseApps.push(firebase.auth.app);
     if (user !== null) await signInWithEmailAndPassword(firebase.auth, user.email, TEST_PASSWORD);
 
