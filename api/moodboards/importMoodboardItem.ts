@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-
 import { addCollageItem, addItem } from '@/domain/moodboards/itemEdits';
 import type { MoodboardImageSource } from '@/domain/operations/moodboardOperations';
 import type { CatalogItem } from '@/domain/records/catalogItem';
@@ -19,11 +17,10 @@ export type ItemSource =
 export const importMoodboardItem = async (
     services: Services,
     { workspaceId, id: moodboardId, ownerId }: Moodboard,
-    source: ItemSource,
+    { id, source }: { id: string; source: ItemSource },
 ): Promise<ContentEdit> => {
-    const id = randomUUID();
     const storeImage = (imageSource: MoodboardImageSource): Promise<MoodboardImage> =>
-        callOperation(services, 'storeMoodboardImage', { workspaceId, moodboardId, source: imageSource });
+        callOperation(services, 'storeMoodboardImage', { workspaceId, moodboardId, imageId: id, source: imageSource });
 
     if (source.kind === 'upload') {
         const uploadKey = await uploadFile(services, { userId: ownerId, file: await source.photo.prepare() });

@@ -16,10 +16,10 @@ const imageSourceSchema = z.discriminatedUnion('kind', [
 export type MoodboardImageSource = z.infer<typeof imageSourceSchema>;
 
 export const MOODBOARD_OPERATIONS = {
-    /** Stores the board's own copy of an image. The editor then adds the item that shows it. */
+    /** Stores the board's own copy of an image, once per `imageId`. The editor then adds the item that shows it. */
     storeMoodboardImage: {
         permission: 'editMoodboards',
-        input: moodboardInput.extend({ source: imageSourceSchema }),
+        input: moodboardInput.extend({ imageId: idSchema, source: imageSourceSchema }),
         output: moodboardImageSchema,
     },
     /** The caller owns the copy. A retry with the same `copyId` creates nothing twice. */

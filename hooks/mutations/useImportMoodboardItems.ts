@@ -1,12 +1,10 @@
 import { useState } from 'react';
 
-import { importMoodboardItem, type ItemSource } from '@/api/moodboards/importMoodboardItem';
-import { useServices } from '@/context/services';
-import { assertItemCapacity } from '@/domain/moodboards/itemEdits';
+import type { ItemSource } from '@/api/moodboards/importMoodboardItem';
 import type { Moodboard } from '@/domain/records/moodboard';
 
 import type { EditorStore } from '../queries/useMoodboardEditorStore';
-import { useOnlineMutation } from './useOnlineMutation';
+import { useImportMoodboardItem } from './useImportMoodboardItem';
 
 export type { ItemSource };
 
@@ -21,13 +19,9 @@ export type ItemImport = {
 };
 
 export const useImportMoodboardItems = (moodboard: Moodboard, store: EditorStore): ItemImport => {
-    const services = useServices();
     const [pendingCount, setPendingCount] = useState(0);
     const [failures, setFailures] = useState<ImportFailure[]>([]);
-    const importItem = useOnlineMutation(async (source: ItemSource) => {
-        assertItemCapacity(store.getState().history.present, 1);
-        store.applyEdit(await importMoodboardItem(services, moodboard, source));
-    });
+    const importItem = useImportMoodboardItem(moodboard, store);
 
     const importItems = async (sources: ItemSource[]): Promise<void> => {
         setPendingCount((count) => count + sources.length);

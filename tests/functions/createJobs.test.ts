@@ -26,7 +26,7 @@ import { runOperationAs } from '../support/runOperationAs';
 
 const createMaterialBoard = async (owner, photo) => {
     const board = await createMoodboard(owner);
-    const input = { moodboardId: board.id, source: { kind: 'asset', assetId: photo.id } };
+    const input = { moodboardId: board.id, imageId: randomUUID(), source: { kind: 'asset', assetId: photo.id } };
     const storedImage = await runOperationAs(owner, 'storeMoodboardImage', input, { deviceClass: 'web' });
     const item = buildImageItem('velvet', { ...storedImage, type: 'material', label: 'Moss velvet' });
     await createMoodboard(owner, { ...board, items: [item] });

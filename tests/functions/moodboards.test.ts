@@ -19,7 +19,8 @@ const { objectStore } = handlerBackend;
 
 const runOnWeb = (user, operation, input) => runOperationAs(user, operation, input, { deviceClass: 'web' });
 const listBoardObjects = (moodboard) => objectStore.list(getMoodboardPrefix(moodboard));
-const storeImageAs = (user, { id }, source) => runOnWeb(user, 'storeMoodboardImage', { moodboardId: id, source });
+const storeImageAs = (user, { id }, source) =>
+    runOnWeb(user, 'storeMoodboardImage', { moodboardId: id, imageId: randomUUID(), source });
 
 const duplicateAs = async (user, { id }, copyId = randomUUID()) => {
     await runOnWeb(user, 'duplicateMoodboard', { moodboardId: id, copyId, title: 'Copy' });

@@ -123,7 +123,9 @@ test('downloads a photo that is added to a kept project', async () => {
 
     const { assetId } = await importPhoto(user, project);
 
-    await waitFor(async () => expect(await listKeptFiles(phone, user)).toContainEqual(expect.stringContaining(assetId)));
+    await waitFor(async () =>
+        expect(await listKeptFiles(phone, user)).toContainEqual(expect.stringContaining(assetId)),
+    );
 });
 
 test('drops a kept project that is deleted, with its files', async () => {

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { DomainError } from '@/domain/errors/DomainError';
 import { getMoodboardPrefix } from '@/domain/moodboards/storageKeys';
 import type { MoodboardImageSource } from '@/domain/operations/moodboardOperations';
@@ -49,19 +47,22 @@ const addStoredBytes = ({ firestore }: OperationContext, id: string, addedByteCo
 
 export const storeMoodboardImage: OperationHandler<'storeMoodboardImage'> = async (context, input) => {
     const { objectStore, userId } = context;
-    const { workspaceId, moodboardId, source } = input;
+    const { workspaceId, moodboardId, imageId, source } = input;
     const moodboard = await getWorkspaceRecord(context, 'moodboards', { workspaceId, id: moodboardId });
     assertOwner(moodboard, userId);
 
-    const keyPrefix = `${getMoodboardPrefix(moodboard)}${randomUUID()}/`;
+    const keyPrefix = `${getMoodboardPrefix(moodboard)}${imageId}/`;
+    // A retry after a lost reply overwrites these files, whose size the board has counted already.
+    const earlierFiles = await objectStore.list(keyPrefix);
     try {
         const image = await storeSourceImage(context, { workspaceId, source, keyPrefix });
         const palette = await extractPalette(await objectStore.read(image.thumbnailKey));
-        await addStoredBytes(context, moodboardId, image.byteSize);
+        const countedByteSize = earlierFiles.find(({ key }) => key === image.storageKey)?.byteSize ?? 0;
+        await addStoredBytes(context, moodboardId, image.byteSize - countedByteSize);
         if (source.kind === 'upload') await objectStore.delete(source.uploadKey);
         return { image, palette };
     } catch (error) {
-        await deleteObjectsUnder(objectStore, keyPrefix);
+        if (earlierFiles.length === 0) await deleteObjectsUnder(objectStore, keyPrefix);
         throw error;
     }
 };

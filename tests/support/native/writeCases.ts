@@ -48,15 +48,18 @@ const buildOperationCase = (operation, prepare) => ({
     [operation]: { prepare, useWrite: () => useOperationMutation(operation) },
 });
 
-const prepareEndedJob = (editImage) => async ({ owner, photo }) => {
-    const jobId = await queueImageJob(owner, photo);
-    await runJob(owner, jobId, { editImage });
-    return { jobId, note: '' };
-};
+const prepareEndedJob =
+    (editImage) =>
+    async ({ owner, photo }) => {
+        const jobId = await queueImageJob(owner, photo);
+        await runJob(owner, jobId, { editImage });
+        return { jobId, note: '' };
+    };
 
 const prepareScan = async ({ owner, project }) => ({ ...(await saveScanAs(owner, project)), name: 'Kitchen' });
 const prepareMember = async ({ owner }) => ({ memberId: (await createTeammate(owner)).userId, role: 'viewer' });
-const createInvitation = (admin, id = randomUUID()) => runOperationAs(admin, 'createInvitation', { id, role: 'viewer' });
+const createInvitation = (admin, id = randomUUID()) =>
+    runOperationAs(admin, 'createInvitation', { id, role: 'viewer' });
 
 /** Every write that goes through an operation, by the operation's name. */
 export const OPERATION_WRITES = {
@@ -127,7 +130,10 @@ export const OPERATION_WRITES = {
         prepare: async ({ owner, photo }) => {
             const moodboard = await createMoodboard(owner);
             const persistence = { saveVersion: async () => {}, writeDraft: () => {}, removeDraft: () => {} };
-            const store = createEditorStore(persistence, { revision: 0, content: moodboard }, null);
+            const store = createEditorStore(persistence, {
+                initialVersion: { revision: 0, content: moodboard },
+                draft: null,
+            });
             return { kind: 'asset', assetId: photo.id, moodboard, store };
         },
         useWrite: ({ moodboard, store }) => useImportMoodboardItem(moodboard, store),

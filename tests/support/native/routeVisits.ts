@@ -1,0 +1,96 @@
+import { seedCatalog } from '@/dev/seed/seedCatalog';
+
+import { appBackend } from '../backends';
+import { createTeammate } from '../fixtures/accounts';
+import { saveScanAs } from '../fixtures/capture';
+import { createClient, createOpportunity } from '../fixtures/clients';
+import { createJobOwner, echoImage, failRequest, queueImageJob, runJob } from '../fixtures/jobs';
+import { createFilledMoodboard } from '../fixtures/moodboards';
+import { createPhoto, createVersion } from '../fixtures/projects';
+import { createShopLookResult } from '../fixtures/teams';
+
+/** A new admin who owns one record of every kind. */
+export const createFullWorkspace = async () => {
+    const { owner, project, photo } = await createJobOwner(appBackend);
+    const client = await createClient(owner);
+    const [version, video, moodboard, { scanId }, jobId, failedJobId] = await Promise.all([
+        createVersion(owner, photo),
+        createPhoto(owner, project, { kind: 'video', durationSeconds: 5 }),
+        createFilledMoodboard(owner),
+        saveScanAs(owner, project, { name: 'Kitchen' }),
+        queueImageJob(owner, photo),
+        queueImageJob(owner, photo),
+        queueImageJob(owner, photo),
+        createOpportunity(owner, { clientId: client.id }),
+        createShopLookResult(owner, project),
+        createTeammate(owner, { role: 'admin', name: 'Tomás Vidal' }),
+        seedCatalog(appBackend),
+    ]);
+    await runJob(owner, jobId, { editImage: echoImage });
+    await runJob(owner, failedJobId, { editImage: failRequest });
+
+    const parameters = {
+        projectId: project.id,
+        assetId: photo.id,
+        videoId: video.id,
+        versionId: version.id,
+        moodboardId: moodboard.id,
+        clientId: client.id,
+        itemId: 'sofa-curved',
+        scanId,
+        jobId,
+    };
+    return { owner, project, parameters };
+};
+
+const REFUSAL = 'Not available here';
+
+/**
+ * Every route file under `app/(app)/`, with what shows once its content has loaded for a user who cannot edit: a text
+ * or a control's name. `path` defaults to the file's own. `ownControls` change no workspace content.
+ */
+export const ROUTE_VISITS = [
+    { file: '(tabs)/index', content: 'Loft' },
+    { file: '(tabs)/moodboards', content: 'Warm minimal' },
+    { file: '(tabs)/catalog', content: 'Oumé curved sofa' },
+    { file: '(tabs)/studio', content: 'Loft' },
+    { file: '(tabs)/clients', content: 'Garden studio' },
+    { file: '(tabs)/activity', content: /Kitchen/ },
+    { file: '(tabs)/more', content: 'Test studio' },
+    { file: 'account/index', content: 'Saved looks', ownControls: ['Delete account'] },
+    { file: 'account/credits', content: 'Restore purchases', ownControls: ['Restore purchases'] },
+    { file: 'account/delete', content: 'Password', ownControls: ['Password', /^Delete .*account/] },
+    { file: 'account/privacy', content: 'Privacy and AI' },
+    { file: 'account/saved-looks', content: 'Linen sofa' },
+    { file: 'catalog/[itemId]', content: 'Oumé curved sofa' },
+    { file: 'clients/[clientId]', content: 'Garden studio' },
+    { file: 'moodboards/[moodboardId]/index', content: 'Travertine' },
+    { file: 'moodboards/[moodboardId]/present', content: '1 / 6' },
+    { file: 'moodboards/[moodboardId]/edit', content: REFUSAL },
+    { file: 'on-this-device', content: 'Nothing kept yet' },
+    { file: 'pending-scans/index', content: 'Living room', ownControls: ['Retry'] },
+    {
+        file: 'pending-scans/[localId]',
+        content: /^Wall 1/,
+        ownControls: ['Retry', 'Upload', 'Rename', 'Discard', 'Move to another project'],
+    },
+    { file: 'projects/[projectId]/index', content: /^Photo 1/ },
+    { file: 'projects/[projectId]/index', query: 'tab=renders', content: /^Render 1/ },
+    { file: 'projects/[projectId]/index', query: 'tab=versions', content: 'Warm minimal' },
+    { file: 'projects/[projectId]/index', query: 'tab=scans', content: 'Kitchen', ownControls: ['Retry'] },
+    { file: 'projects/[projectId]/index', query: 'tab=videos', content: /0:05/ },
+    { file: 'projects/[projectId]/viewer', content: 'Photo 1 of 1' },
+    { file: 'projects/[projectId]/viewer', query: 'kind=render', content: 'Render 1 of 1' },
+    { file: 'projects/[projectId]/scan', content: new RegExp(`needs a depth sensor|${REFUSAL}`) },
+    { file: 'projects/[projectId]/video-maker', content: REFUSAL },
+    { file: 'queue', content: 'Queued' },
+    { file: 'results/[jobId]', content: 'A curved sofa in moss velvet' },
+    { file: 'scans/[scanId]', content: /^Wall 1/ },
+    { file: 'studio/[assetId]', content: REFUSAL },
+    { file: 'versions/[versionId]', content: 'A linen sofa' },
+    { file: 'videos/[assetId]', path: 'videos/[videoId]', content: /^Share/ },
+    { file: 'workspaces', content: 'Tomás Vidal', ownControls: ['New workspace'] },
+];
+
+export const getVisitLocation = ({ file, path = file, query = '' }, parameters) =>
+    `/${path.replace(/^\(tabs\)\/|\/?index$/g, '').replace(/\[(\w+)\]/g, (_match, name) => parameters[name])}?${query}`;
