@@ -189,7 +189,7 @@ describe('a direct write', () => {
         await press('Archive');
 
         expect(await screen.findByText("You don't have permission to do that.")).toBeOnTheScreen();
-        await waitFor(() => expect(screen.queryByText('Archived')).toBeNull());
+        await waitFor(() => expect(screen.queryAllByText('Archived').length).toBe(0));
         expect(await device.deviceStorage.readText(filePath)).toContain('"status":"active"');
     });
 
@@ -207,7 +207,7 @@ describe('a direct write', () => {
         expect(await listProjectNames(user)).toEqual(['Loft']);
 
         await setNetworkEnabled(device, true);
-        await waitFor(() => expect(screen.queryAllByText('Saving…')).toEqual([]));
+        await waitFor(() => expect(screen.queryAllByText('Saving…').length).toBe(0));
         expect(await listProjectNames(user)).toEqual(['Loft', 'Villa']);
     });
 

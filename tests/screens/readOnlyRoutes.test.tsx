@@ -30,7 +30,7 @@ const listEditControls = async () => {
         await screen.findByRole('button', { name: 'Close' });
         buttonNames.push(...listButtonNames());
         await press('Close');
-        await waitFor(() => expect(screen.queryByRole('button', { name: 'Close' })).toBeNull());
+        await waitFor(() => expect(listButtonNames()).not.toContain('Close'));
     }
     return uniq([...buttonNames.filter((name) => EDIT_CONTROL_NAME.test(name)), ...listInputNames()]);
 };
