@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { getKeptMediaDirectory, getKeptMediaPath } from '@/domain/devicePaths';
+import { getRecord } from '@/functions/src/database/readRecords';
 
 import { appBackend } from '../support/backends';
 import { createAdmin } from '../support/fixtures/accounts';
@@ -123,9 +124,8 @@ test('downloads a photo that is added to a kept project', async () => {
 
     const { assetId } = await importPhoto(user, project);
 
-    await waitFor(async () =>
-        expect(await listKeptFiles(phone, user)).toContainEqual(expect.stringContaining(assetId)),
-    );
+    const { storageKey } = await getRecord(appBackend, 'assets', assetId);
+    await waitFor(() => expect(phone.deviceStorage.files.has(getKeptMediaPath(user, storageKey))).toBe(true));
 });
 
 test('drops a kept project that is deleted, with its files', async () => {

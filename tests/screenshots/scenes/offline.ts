@@ -1,0 +1,142 @@
+import { saveRecords } from '@/dev/seed/seedContext';
+import { getStackAddress } from '@/dev/stack/environment';
+
+import { appBackend } from '../../support/backends';
+import { clickButton } from '../../support/browser/devices';
+import { createAdmin } from '../../support/fixtures/accounts';
+import { createFilledMoodboard } from '../../support/fixtures/moodboards';
+import { createProject } from '../../support/fixtures/projects';
+import { DEVICES } from '../scene';
+
+const MAIN_SCREENS = {
+    projects: '/',
+    moodboards: '/moodboards',
+    catalog: '/catalog',
+    clients: '/clients',
+    activity: '/activity',
+    queue: '/queue',
+    project: '/projects/unknown',
+    version: '/versions/unknown',
+    scan: '/scans/unknown',
+};
+const LONG_NAME = `🏛️ <b>Casa</b> بيت الحديقة ${'and a very long name '.repeat(4)}`.trim();
+
+const getPortPattern = (serverName) => `**:${getStackAddress().ports[serverName]}/**`;
+
+/** Keeps only what opens the workspace: the profile and the memberships. */
+const removeListFiles = (page) =>
+    page.evaluate(async () => {
+        const settle = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+        const database = await settle(indexedDB.open('lintel-files'));
+        const files = database.transaction('files', 'readwrite').objectStore('files');
+        const paths = (await settle(files.getAllKeys())).filter((path) => /\/workspaces\/|catalog/.test(path));
+        await Promise.all(paths.map((path) => settle(files.delete(path))));
+    });
+
+/** The rules look a membership up by its id, so this user opens the workspace and may read nothing in it. */
+const createRefusedUser = async () => {
+    const user = await createAdmin(appBackend);
+    await saveRecords(appBackend, 'memberships', [{ ...user.membership, id: user.userId }]);
+    await appBackend.firestore.doc(`memberships/${user.membership.id}`).delete();
+    return { ...user, project: await createProject(user) };
+};
+
+const createLongNameOwner = async () => {
+    const user = await createAdmin(appBackend);
+    return { ...user, moodboard: await createFilledMoodboard(user, { title: LONG_NAME }) };
+};
+
+const startDownload = async (page) => {
+    await clickButton(page, 'Keep on this device');
+    await clickButton(page, 'Download');
+};
+
+const waitUntilKept = (page) => page.getByText(/^Ready offline/).waitFor();
+
+export const scenes = [
+    {
+        name: 'states-without-cache',
+        sizes: ['phone', 'tablet'],
+        createUser: () => createAdmin(appBackend),
+        run: async ({ page, capture, goTo }) => {
+            await page.route(getPortPattern('firestore'), () => {});
+            await goTo('/');
+            await removeListFiles(page);
+            for (const [screenName, path] of Object.entries(MAIN_SCREENS)) {
+                await goTo(path);
+                await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor();
+                await capture(`${screenName}-loading`);
+                await page.context().setOffline(true);
+                await page.getByText('Needs internet').first().waitFor();
+                await capture(`${screenName}-offline`);
+                await page.context().setOffline(false);
+            }
+        },
+    },
+    {
+        name: 'states-refused',
+        sizes: ['phone', 'tablet'],
+        createUser: createRefusedUser,
+        run: async ({ page, user, capture, goTo }) => {
+            const { projects, moodboards, clients, activity, queue } = MAIN_SCREENS;
+            const paths = { projects, moodboards, clients, activity, queue, project: `/projects/${user.project.id}` };
+            for (const [screenName, path] of Object.entries(paths)) {
+                await goTo(path);
+                await page.getByText("This didn't load").first().waitFor();
+                await capture(`${screenName}-error`);
+            }
+        },
+    },
+    {
+        name: 'keep',
+        sizes: DEVICES,
+        run: async ({ page, capture, goTo }) => {
+            await goTo('/on-this-device');
+            await page.getByText('Nothing kept yet').waitFor();
+            await capture('empty');
+            await goTo('/moodboards/warm-minimal');
+            await startDownload(page);
+            await waitUntilKept(page);
+            await goTo('/');
+            await clickButton(page, 'Canal Street Loft');
+            await clickButton(page, 'Keep on this device');
+            await capture('sheet');
+            await clickButton(page, 'Download');
+            await waitUntilKept(page);
+            await capture('ready');
+            await clickButton(page, 'Done');
+            await capture('project');
+            await clickButton(page, 'Back');
+            await page.context().setOffline(true);
+            await capture('projects');
+            await page.getByRole('tab', { name: 'More' }).click();
+            await capture('more');
+            await clickButton(page, 'On this device');
+            await capture('list');
+        },
+    },
+    {
+        name: 'keep-interrupted',
+        sizes: ['smallPhone', 'tablet'],
+        createUser: createLongNameOwner,
+        run: async ({ page, user, capture, goTo }) => {
+            await goTo(`/moodboards/${user.moodboard.id}`);
+            await capture('board');
+            const isPreview = ({ pathname }) => pathname.endsWith('preview.jpg');
+            await page.route(isPreview, (route) => route.abort());
+            await startDownload(page);
+            await page.getByText('Download unfinished').waitFor();
+            await capture('failed');
+
+            await page.route(isPreview, () => {});
+            await clickButton(page, 'Retry');
+            await page.getByText(/^Downloading · [1-9]/).waitFor();
+            await capture('progress');
+            await clickButton(page, 'Done');
+            await capture('progress-ring');
+            await page.context().setOffline(true);
+            await clickButton(page, "Paused until you're online");
+            await capture('paused');
+        },
+    },
+];
