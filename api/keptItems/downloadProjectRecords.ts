@@ -7,6 +7,7 @@ import { getProjectJobRequestsQuery, getProjectJobsQuery } from '../queries/jobQ
 import { getAssetsQuery, getProjectQuery, getVersionsQuery } from '../queries/projectQueries';
 import { getScansQuery } from '../queries/scanQueries';
 import { getShopLookResultsQuery } from '../queries/shopLookQueries';
+import { getSofasQuery } from '../queries/sofaQueries';
 import { getMembersQuery } from '../queries/workspaceQueries';
 import { listDisplayKeys, type KeptContent } from './keptContent';
 import type { KeptItemScope } from './keptItemList';
@@ -27,6 +28,7 @@ export const downloadProjectRecords = async (
         download(getProjectJobRequestsQuery(projectScope)),
         download(getShopLookResultsQuery(workspaceId, projectId)),
         download(getProjectJobsQuery(projectScope)),
+        download(getSofasQuery(projectScope)),
         load(getClientsQuery(workspaceId)),
         load(getMembersQuery(workspaceId)),
     ]);

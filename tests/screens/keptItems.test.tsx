@@ -10,6 +10,7 @@ import { saveScanAs } from '../support/fixtures/capture';
 import { createFilledMoodboard, createMoodboard } from '../support/fixtures/moodboards';
 import { importPhoto } from '../support/fixtures/photos';
 import { createPhoto, createProject, createVersion } from '../support/fixtures/projects';
+import { createSofa } from '../support/fixtures/sofas';
 import { createTestDevice } from '../support/native/createTestDevice';
 import { press, renderApp } from '../support/native/renderApp';
 import { listImageSources, restartOffline } from '../support/native/restartOffline';
@@ -46,6 +47,7 @@ test('opens screens of a kept project that were never visited, after a cold star
     const { user, project, photo, phone } = await createSite();
     const version = await createVersion(user, photo, { prompt: 'A linen sofa' });
     const { scanId } = await saveScanAs(user, project, { name: 'Kitchen' });
+    const sofa = await createSofa(user, { projectId: project.id, name: 'Reading sofa' });
     renderApp(phone, `/projects/${project.id}`);
     await keepOpenItem();
 
@@ -59,6 +61,8 @@ test('opens screens of a kept project that were never visited, after a cold star
     await expectImagesFromDevice();
     router.push(`/scans/${scanId}`);
     expect(await screen.findByRole('heading', { name: 'Kitchen' })).toBeOnTheScreen();
+    router.push(`/sofas/${sofa.id}`);
+    expect(await screen.findByRole('heading', { name: 'Reading sofa' })).toBeOnTheScreen();
 });
 
 test('plays a video of a kept project from the device', async () => {

@@ -7,17 +7,19 @@ import { createClient, createOpportunity } from '../fixtures/clients';
 import { createJobOwner, echoImage, failRequest, queueImageJob, runJob } from '../fixtures/jobs';
 import { createFilledMoodboard } from '../fixtures/moodboards';
 import { createPhoto, createVersion } from '../fixtures/projects';
+import { createSofa } from '../fixtures/sofas';
 import { createShopLookResult } from '../fixtures/teams';
 
 /** A new admin who owns one record of every kind. */
 export const createFullWorkspace = async () => {
     const { owner, project, photo } = await createJobOwner(appBackend);
     const client = await createClient(owner);
-    const [version, video, moodboard, { scanId }, jobId, failedJobId] = await Promise.all([
+    const [version, video, moodboard, { scanId }, sofa, jobId, failedJobId] = await Promise.all([
         createVersion(owner, photo),
         createPhoto(owner, project, { kind: 'video', durationSeconds: 5 }),
         createFilledMoodboard(owner),
         saveScanAs(owner, project, { name: 'Kitchen' }),
+        createSofa(owner, { projectId: project.id }),
         queueImageJob(owner, photo),
         queueImageJob(owner, photo),
         queueImageJob(owner, photo),
@@ -37,6 +39,7 @@ export const createFullWorkspace = async () => {
         moodboardId: moodboard.id,
         clientId: client.id,
         itemId: 'sofa-curved',
+        sofaId: sofa.id,
         scanId,
         jobId,
     };
@@ -79,6 +82,8 @@ export const ROUTE_VISITS = [
     { file: 'projects/[projectId]/index', query: 'tab=versions', content: 'Warm minimal' },
     { file: 'projects/[projectId]/index', query: 'tab=scans', content: 'Kitchen', ownControls: ['Retry'] },
     { file: 'projects/[projectId]/index', query: 'tab=videos', content: /0:05/ },
+    { file: 'projects/[projectId]/index', query: 'tab=sofas', content: 'Reading sofa' },
+    { file: 'projects/[projectId]/new-sofa', content: REFUSAL },
     { file: 'projects/[projectId]/viewer', content: 'Photo 1 of 1' },
     { file: 'projects/[projectId]/viewer', query: 'kind=render', content: 'Render 1 of 1' },
     { file: 'projects/[projectId]/scan', content: new RegExp(`needs a depth sensor|${REFUSAL}`) },
@@ -86,6 +91,7 @@ export const ROUTE_VISITS = [
     { file: 'queue', content: 'Queued' },
     { file: 'results/[jobId]', content: 'A curved sofa in moss velvet' },
     { file: 'scans/[scanId]', content: /^Wall 1/ },
+    { file: 'sofas/[sofaId]', content: 'Reading sofa' },
     { file: 'studio/[assetId]', content: REFUSAL },
     { file: 'versions/[versionId]', content: 'A linen sofa' },
     { file: 'videos/[assetId]', path: 'videos/[videoId]', content: /^Share/ },

@@ -38,6 +38,7 @@ import { buildImageRequest, echoImage, failRequest, grantConsent, queueImageJob,
 import { createMoodboard } from '../fixtures/moodboards';
 import { createVersion } from '../fixtures/projects';
 import { createScan } from '../fixtures/scans';
+import { createSofa } from '../fixtures/sofas';
 import { runOperationAs } from '../runOperationAs';
 
 // A case is `{ prepare, useWrite, deviceClass? }`. `prepare` builds the server's data and resolves to the variables,
@@ -149,6 +150,7 @@ export const OPERATION_WRITES = {
         useWrite: useDeleteMoodboard,
     },
 
+    ...buildOperationCase('deleteSofa', async ({ owner }) => ({ sofaId: (await createSofa(owner)).id })),
     ...buildOperationCase('deleteClient', async ({ owner }) => ({ clientId: (await createClient(owner)).id })),
     ...buildOperationCase('deleteOpportunity', async ({ owner }) => ({
         opportunityId: (await createOpportunity(owner)).id,
