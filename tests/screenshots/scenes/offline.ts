@@ -51,7 +51,7 @@ const startDownload = async (page) => {
     await clickButton(page, 'Download');
 };
 
-const waitUntilKept = (page) => page.getByText(/^Ready offline/).waitFor();
+const waitUntilKept = (page) => page.getByText(/^Ready offline/).last().waitFor();
 
 export const scenes = [
     {
@@ -125,12 +125,12 @@ export const scenes = [
             const isPreview = ({ pathname }) => pathname.endsWith('preview.jpg');
             await page.route(isPreview, (route) => route.abort());
             await startDownload(page);
-            await page.getByText('Download unfinished').waitFor();
+            await page.getByText('Download unfinished').last().waitFor();
             await capture('failed');
 
             await page.route(isPreview, () => {});
             await clickButton(page, 'Retry');
-            await page.getByText(/^Downloading · [1-9]/).waitFor();
+            await page.getByText(/^Downloading · [1-9]/).last().waitFor();
             await capture('progress');
             await clickButton(page, 'Done');
             await capture('progress-ring');
