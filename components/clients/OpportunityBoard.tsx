@@ -4,9 +4,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import SkeletonBlock from '@/components/primitives/SkeletonBlock';
+import QueryStateView from '@/components/shell/QueryStateView';
 import { useScreenInsets } from '@/context/screenInsets';
+import { useCurrentWorkspace } from '@/context/workspace';
 import { STAGE_LABELS, STAGES } from '@/domain/clients/stages';
-import { useCurrency } from '@/hooks/queries/useCurrency';
+import { useWorkspaceQuery } from '@/hooks/queries/useWorkspaceQuery';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { radii, shadows, spacing } from '@/theme/tokens';
 
@@ -19,7 +21,8 @@ const MIN_COLUMN_WIDTH = 170;
 
 const OpportunityBoard = ({ header }: { header: ReactElement }): ReactNode => {
     const insets = useScreenInsets();
-    const currency = useCurrency();
+    const workspaceResult = useWorkspaceQuery(useCurrentWorkspace().workspaceId);
+    const currency = workspaceResult.data?.currency;
     const { width, margin } = useWindowLayout();
     const columnWidth = Math.max(MIN_COLUMN_WIDTH, (width - 2 * margin + COLUMN_GAP) / STAGES.length - COLUMN_GAP);
     const drag = useBoardDrag(columnWidth + COLUMN_GAP);
@@ -28,20 +31,26 @@ const OpportunityBoard = ({ header }: { header: ReactElement }): ReactNode => {
         transform: [{ translateX: position.get().x }, { translateY: position.get().y }],
     }));
 
+    const columns = (
+        <ScrollView horizontal contentContainerStyle={{ gap: COLUMN_GAP, paddingHorizontal: margin }}>
+            {STAGES.map((stage) =>
+                currency === undefined ? (
+                    <SkeletonBlock key={stage} style={{ width: columnWidth }} />
+                ) : (
+                    <StageColumn key={stage} stage={stage} currency={currency} width={columnWidth} drag={drag} />
+                ),
+            )}
+        </ScrollView>
+    );
+
     return (
         <View
             style={[styles.screen, { paddingTop: insets.top + spacing.md, paddingBottom: insets.bottom + spacing.md }]}
         >
             <View style={{ paddingHorizontal: margin }}>{header}</View>
-            <ScrollView horizontal contentContainerStyle={{ gap: COLUMN_GAP, paddingHorizontal: margin }}>
-                {STAGES.map((stage) =>
-                    currency === undefined ? (
-                        <SkeletonBlock key={stage} style={{ width: columnWidth }} />
-                    ) : (
-                        <StageColumn key={stage} stage={stage} currency={currency} width={columnWidth} drag={drag} />
-                    ),
-                )}
-            </ScrollView>
+            <QueryStateView result={workspaceResult} skeleton={columns}>
+                {() => columns}
+            </QueryStateView>
             {active && currency && (
                 <Animated.View
                     aria-hidden

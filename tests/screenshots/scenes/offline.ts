@@ -26,11 +26,13 @@ const getPortPattern = (serverName) => `**:${getStackAddress().ports[serverName]
 /** Keeps only what opens the workspace: the profile and the memberships. */
 const removeListFiles = (page) =>
     page.evaluate(async () => {
-        const settle = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-        const database = await settle(indexedDB.open('lintel-files'));
-        const files = database.transaction('files', 'readwrite').objectStore('files');
-        const paths = (await settle(files.getAllKeys())).filter((path) => /\/workspaces\/|catalog/.test(path));
-        await Promise.all(paths.map((path) => settle(files.delete(path))));
+        const opening = indexedDB.open('lintel-files');
+        await new Promise((resolve) => opening.addEventListener('success', resolve));
+        const files = opening.result.transaction('files', 'readwrite').objectStore('files');
+        const listing = files.getAllKeys();
+        await new Promise((resolve) => listing.addEventListener('success', resolve));
+        for (const path of listing.result) if (/\/workspaces\/|catalog/.test(path)) files.delete(path);
+        await new Promise((resolve) => files.transaction.addEventListener('complete', resolve));
     });
 
 /** The rules look a membership up by its id, so this user opens the workspace and may read nothing in it. */
@@ -51,7 +53,11 @@ const startDownload = async (page) => {
     await clickButton(page, 'Download');
 };
 
-const waitUntilKept = (page) => page.getByText(/^Ready offline/).last().waitFor();
+const waitUntilKept = (page) =>
+    page
+        .getByText(/^Ready offline/)
+        .last()
+        .waitFor();
 
 export const scenes = [
     {
@@ -130,7 +136,10 @@ export const scenes = [
 
             await page.route(isPreview, () => {});
             await clickButton(page, 'Retry');
-            await page.getByText(/^Downloading · [1-9]/).last().waitFor();
+            await page
+                .getByText(/^Downloading · [1-9]/)
+                .last()
+                .waitFor();
             await capture('progress');
             await clickButton(page, 'Done');
             await capture('progress-ring');
