@@ -66,6 +66,7 @@ export const createTestDevice = async ({ deviceClass, user = null, ports = {}, .
         firebase,
         imageCache: { getUri: (_storageKey, getRemoteUrl) => getRemoteUrl(), clear: jest.fn(async () => {}) },
         mediaStore: createHttpMediaStore({ firebase, deviceClass }, uploadFile),
+        pageExit: null,
         platformSignIn: createFakePlatformSignIn(firebase.auth),
         roomScanner: createFakeRoomScanner(deviceStorage, { hasSensor: false }),
         ...overrides,
