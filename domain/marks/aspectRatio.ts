@@ -1,15 +1,17 @@
 import { z } from 'zod';
 
+import type { Size } from '../fitSize';
+
 export const aspectRatioSchema = z.enum(['original', '1:1', '4:3', '3:4', '16:9']);
 
 export type AspectRatio = z.infer<typeof aspectRatioSchema>;
-export type ImageSize = { width: number; height: number };
-export type CropRectangle = ImageSize & { left: number; top: number };
+
+export type CropRectangle = Size & { left: number; top: number };
 
 const WIDTH_OVER_HEIGHT = { '1:1': 1, '4:3': 4 / 3, '3:4': 3 / 4, '16:9': 16 / 9 };
 
 /** The largest centered rectangle of `aspect` in the image, in whole pixels. */
-export const getCropRectangle = (image: ImageSize, aspect: AspectRatio): CropRectangle => {
+export const getCropRectangle = (image: Size, aspect: AspectRatio): CropRectangle => {
     const ratio = aspect === 'original' ? image.width / image.height : WIDTH_OVER_HEIGHT[aspect];
     const width = Math.min(image.width, Math.round(image.height * ratio));
     const height = Math.min(image.height, Math.round(image.width / ratio));

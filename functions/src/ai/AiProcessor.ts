@@ -1,4 +1,4 @@
-import type { ImageSize } from '@/domain/marks/aspectRatio';
+import type { Size } from '@/domain/fitSize';
 
 export type RequestControls = {
     /** Rejects once the job may send nothing more. Await it before every request that carries the user's content. */
@@ -13,7 +13,7 @@ export type ImageEditRequest = {
     prompt: string;
     /** JPEG of `size`, already cropped. */
     image: Buffer;
-    size: ImageSize;
+    size: Size;
     /** Grayscale PNG of `size`, white where the edit belongs. Null without brush marks. */
     mask: Buffer | null;
     /** `image` with the marks drawn on it, since a mask cannot express an arrow. Null without marks. */
@@ -24,7 +24,7 @@ export type ImageEditRequest = {
 export type ClipRequest = {
     /** JPEG of `size`: the clip's first frame. */
     image: Buffer;
-    size: ImageSize;
+    size: Size;
     durationSeconds: number;
 };
 

@@ -1,4 +1,4 @@
-import type { ImageSize } from '@/domain/marks/aspectRatio';
+import type { Size } from '@/domain/fitSize';
 
 import type { ImageEditRequest } from './AiProcessor';
 import { padImage, padMask, type Framing } from './imageFraming';
@@ -10,7 +10,7 @@ const ANNOTATION_DESCRIPTION =
 /** stable-diffusion.cpp reads its own options out of a prompt that has this tag. */
 const SERVER_OPTIONS_TAG = /sd_cpp_extra_args/gi;
 
-export const formatSize = ({ width, height }: ImageSize): string => `${width}x${height}`;
+export const formatSize = ({ width, height }: Size): string => `${width}x${height}`;
 
 export const createImageFile = (bytes: Buffer, name: string, format: 'jpeg' | 'png'): File =>
     new File([new Uint8Array(bytes)], `${name}.${format}`, { type: `image/${format}` });

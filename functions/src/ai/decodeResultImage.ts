@@ -1,7 +1,7 @@
 import type { Sharp } from 'sharp';
 
 import { DomainError } from '@/domain/errors/DomainError';
-import type { ImageSize } from '@/domain/marks/aspectRatio';
+import type { Size } from '@/domain/fitSize';
 
 import { loadSharp } from '../media/loadSharp';
 
@@ -11,7 +11,7 @@ const MAX_RESULT_PIXEL_COUNT = 8192 * 8192;
 /** Runs `decode` on a processor's image. Whatever is not a readable JPEG, PNG or WebP is `processor_bad_result`. */
 export const decodeResultImage = async <Result>(
     bytes: Buffer,
-    decode: (pipeline: Sharp, size: ImageSize) => Promise<Result>,
+    decode: (pipeline: Sharp, size: Size) => Promise<Result>,
 ): Promise<Result> => {
     const sharp = await loadSharp();
     try {

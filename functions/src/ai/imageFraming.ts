@@ -1,6 +1,7 @@
 import { minBy } from 'es-toolkit';
 
-import type { CropRectangle, ImageSize } from '@/domain/marks/aspectRatio';
+import type { Size } from '@/domain/fitSize';
+import type { CropRectangle } from '@/domain/marks/aspectRatio';
 
 import { loadSharp } from '../media/loadSharp';
 import { decodeResultImage } from './decodeResultImage';
@@ -8,11 +9,10 @@ import { decodeResultImage } from './decodeResultImage';
 const JPEG_QUALITY = 95;
 
 /** A processor accepts few sizes, so an image is padded to one, unstretched, and its result is cut back to `content`. */
-export type Framing = { frame: ImageSize; content: CropRectangle };
+export type Framing = { frame: Size; content: CropRectangle };
 
-export const chooseFraming = ({ width, height }: ImageSize, acceptedSizes: ImageSize[]): Framing => {
-    const getRatioDistance = (size: ImageSize): number =>
-        Math.abs(Math.log(size.width / size.height / (width / height)));
+export const chooseFraming = ({ width, height }: Size, acceptedSizes: Size[]): Framing => {
+    const getRatioDistance = (size: Size): number => Math.abs(Math.log(size.width / size.height / (width / height)));
     const frame = minBy(acceptedSizes, getRatioDistance) ?? { width, height };
     const scale = Math.min(frame.width / width, frame.height / height);
     const size = { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };

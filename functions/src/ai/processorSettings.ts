@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { ImageSize } from '@/domain/marks/aspectRatio';
+import type { Size } from '@/domain/fitSize';
 
 import { findSetting, getSetting, parseSetting } from '../settings';
 
@@ -17,7 +17,7 @@ export type ProcessorSettings = {
     /** How the mask shows the area to edit. */
     maskConvention: z.infer<typeof maskConventionSchema>;
     maxImageCount: number;
-    imageSizes: ImageSize[];
+    imageSizes: Size[];
     clipSeconds: number[];
     /** Origins besides that of `baseUrl` from which a result may be downloaded. */
     resultOrigins: string[];

@@ -1,7 +1,7 @@
 import type { OverlayOptions } from 'sharp';
 
-import { limitSize } from '@/domain/fitSize';
-import type { CropRectangle, ImageSize } from '@/domain/marks/aspectRatio';
+import { limitSize, type Size } from '@/domain/fitSize';
+import type { CropRectangle } from '@/domain/marks/aspectRatio';
 import { hasBrushMarks, type Mark } from '@/domain/marks/mark';
 import { renderArrowsSvg } from '@/domain/marks/marksSvg';
 
@@ -29,7 +29,7 @@ const buildTintLayer = async (mask: Mask): Promise<OverlayOptions> => {
     return { input, raw: { width, height, channels: 4 } };
 };
 
-const buildArrowLayer = async (marks: Mark[], crop: CropRectangle, size: ImageSize): Promise<OverlayOptions> => {
+const buildArrowLayer = async (marks: Mark[], crop: CropRectangle, size: Size): Promise<OverlayOptions> => {
     const sharp = await loadSharp();
     const input = await sharp(Buffer.from(renderArrowsSvg(marks, crop, ANNOTATION_COLOR)))
         .resize({ ...size, fit: 'fill' })

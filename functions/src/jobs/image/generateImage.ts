@@ -1,6 +1,6 @@
-import { fitSize, limitSize } from '@/domain/fitSize';
+import { fitSize, limitSize, type Size } from '@/domain/fitSize';
 import { MAX_PHOTO_SIDE_PX } from '@/domain/limits';
-import { getCropRectangle, type ImageSize } from '@/domain/marks/aspectRatio';
+import { getCropRectangle } from '@/domain/marks/aspectRatio';
 import type { GenerationJob } from '@/domain/records/generationJob';
 import { parseRequestMarks } from '@/domain/records/jobRequest';
 import type { StoredImage } from '@/domain/records/storedImage';
@@ -20,8 +20,7 @@ import { storeResult } from './storeResult';
 const PROCESSOR_PROGRESS_SHARE = 0.95;
 
 /** The largest size with the proportions of `crop` that fits in `result`, so that a result is never enlarged. */
-const getWholeImageSize = (crop: ImageSize, result: ImageSize): ImageSize =>
-    limitSize(fitSize(crop, result), MAX_PHOTO_SIDE_PX);
+const getWholeImageSize = (crop: Size, result: Size): Size => limitSize(fitSize(crop, result), MAX_PHOTO_SIDE_PX);
 
 export const generateImage = async (
     { aiProcessor, firestore, objectStore }: Dependencies,

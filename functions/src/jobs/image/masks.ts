@@ -1,7 +1,7 @@
 import type { Sharp } from 'sharp';
 
-import { limitSize } from '@/domain/fitSize';
-import type { CropRectangle, ImageSize } from '@/domain/marks/aspectRatio';
+import { limitSize, type Size } from '@/domain/fitSize';
+import type { CropRectangle } from '@/domain/marks/aspectRatio';
 import type { Mark } from '@/domain/marks/mark';
 import { renderMaskSvg } from '@/domain/marks/marksSvg';
 
@@ -10,13 +10,9 @@ import { loadSharp } from '../../media/loadSharp';
 const EMPTINESS_CHECK_SIDE_PX = 512;
 
 /** One byte a pixel: 255 where the canvas shows its tint, 0 elsewhere, and between the two along its edge. */
-export type Mask = ImageSize & { coverage: Buffer };
+export type Mask = Size & { coverage: Buffer };
 
-export const rasterizeMask = async (
-    marks: Mark[],
-    crop: CropRectangle,
-    { width, height }: ImageSize,
-): Promise<Mask> => {
+export const rasterizeMask = async (marks: Mark[], crop: CropRectangle, { width, height }: Size): Promise<Mask> => {
     const sharp = await loadSharp();
     const coverage = await sharp(Buffer.from(renderMaskSvg(marks, crop)))
         .resize(width, height, { fit: 'fill' })

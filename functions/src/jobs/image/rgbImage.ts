@@ -1,13 +1,13 @@
 import type { Sharp } from 'sharp';
 
-import type { ImageSize } from '@/domain/marks/aspectRatio';
+import type { Size } from '@/domain/fitSize';
 
 import { loadSharp } from '../../media/loadSharp';
 
 export const RGB_CHANNEL_COUNT = 3;
 
 /** Decoded pixels, one byte a channel. A job decodes each image once and derives everything else from this. */
-export type RgbImage = ImageSize & { pixels: Buffer };
+export type RgbImage = Size & { pixels: Buffer };
 
 export const decodeRgb = async (pipeline: Sharp): Promise<RgbImage> => {
     const { data, info } = await pipeline

@@ -1,4 +1,4 @@
-import type { ImageSize } from '@/domain/marks/aspectRatio';
+import type { Size } from '@/domain/fitSize';
 
 import { loadSharp } from '../../media/loadSharp';
 
@@ -6,7 +6,7 @@ const BACKDROP_BLUR_SIGMA = 24;
 const BACKDROP_BRIGHTNESS = 0.45;
 
 /** A JPEG of `frame`'s size that shows the whole render, over a blurred copy of it where the proportions differ. */
-export const fitOnFrame = async (renderBytes: Buffer, frame: ImageSize): Promise<Buffer> => {
+export const fitOnFrame = async (renderBytes: Buffer, frame: Size): Promise<Buffer> => {
     const sharp = await loadSharp();
     const { data, info } = await sharp(renderBytes)
         .resize({ ...frame, fit: 'inside' })

@@ -1,4 +1,4 @@
-import type { ImageSize } from '@/domain/marks/aspectRatio';
+import type { Size } from '@/domain/fitSize';
 
 const LANDSCAPE_FRAME = { width: 1280, height: 720 };
 const PORTRAIT_FRAME = { width: 720, height: 1280 };
@@ -7,10 +7,10 @@ const MAX_FADE_SECONDS = 0.6;
 /** The most of a render's time that its cross-fade may take. */
 const MAX_FADE_FRACTION = 1 / 3;
 
-export type VideoPlan = { frame: ImageSize; durationSeconds: number; clipSeconds: number; fadeSeconds: number };
+export type VideoPlan = { frame: Size; durationSeconds: number; clipSeconds: number; fadeSeconds: number };
 
 /** Consecutive clips overlap by one fade, so each is longer than its share of `durationSeconds`. */
-export const planVideo = (renders: ImageSize[], durationSeconds: number): VideoPlan => {
+export const planVideo = (renders: Size[], durationSeconds: number): VideoPlan => {
     const clipCount = renders.length;
     const portraitCount = renders.filter(({ width, height }) => height > width).length;
     const fadeSeconds = Math.min(MAX_FADE_SECONDS, (durationSeconds / clipCount) * MAX_FADE_FRACTION);
