@@ -22,7 +22,7 @@ import SheetLayout from './SheetLayout';
 type MaterialPickerSheetProps = { /** Its board is shown first. */ projectId: string; onClose: CloseSheet<Reference> };
 
 const listMaterials = ({ items }: Moodboard): CollageItem[] =>
-    items.filter(isCollageItem).filter(({ type }) => type === 'material');
+    items.filter(isCollageItem).filter(({ type, isFromScan }) => type === 'material' && !isFromScan);
 
 const BoardMaterials = ({
     boards,

@@ -9,7 +9,12 @@ export const hexColorSchema = z.string().regex(/^#[0-9A-F]{6}$/);
 const itemFields = { id: idSchema, label: z.string() };
 
 /** The board's own copy of an image, and its main colors. */
-export const moodboardImageSchema = z.object({ image: storedImageSchema, palette: z.array(hexColorSchema) });
+export const moodboardImageSchema = z.object({
+    image: storedImageSchema,
+    palette: z.array(hexColorSchema),
+    /** Set when the image shows a scan. It cannot be a reference, whose consent does not cover scans. */
+    isFromScan: z.literal(true).exactOptional(),
+});
 
 const collageItemSchema = moodboardImageSchema.extend({
     ...itemFields,

@@ -18,6 +18,7 @@ export const resolveReference = async (
         assertOwnImages(moodboard);
         const item = moodboard.items.find(({ id }) => id === referenceId.itemId);
         if (item !== undefined && item.type !== 'color' && item.image !== null) {
+            if (item.isFromScan) throw new DomainError('invalid_input', `item ${item.id} shows a scan`);
             return { id: referenceId, name: item.label, image: item.image };
         }
     }
