@@ -8,7 +8,7 @@ import { throwDomainError } from './convertFirebaseError';
 type RecordFields<Name extends CollectionName> = { id: string } & Partial<RecordOf<Name>>;
 
 /** The fields that the rules require of every direct write. */
-export const getWriteTag = ({ deviceClass }: Backend): Record<string, unknown> => ({
+const getWriteTag = ({ deviceClass }: Backend): Record<string, unknown> => ({
     deviceClass,
     updatedAt: serverTimestamp(),
 });

@@ -8,9 +8,7 @@ export type CloseSheet<Result = void> = (result?: Result) => void;
  * Presents a sheet. Resolves once it has left the screen: to the value passed to `close`, or to undefined when the
  * user dismissed it. `renderSheet` runs once, so a sheet that shows live data calls the query hooks itself.
  */
-export type OpenSheet = <Result = void>(
-    renderSheet: (close: CloseSheet<Result>) => ReactNode,
-) => Promise<Result | undefined>;
+type OpenSheet = <Result = void>(renderSheet: (close: CloseSheet<Result>) => ReactNode) => Promise<Result | undefined>;
 
 export const [OpenSheetContext, useOpenSheet] = createRequiredContext<OpenSheet>('OpenSheetContext');
 

@@ -1,6 +1,6 @@
 import { deburr } from 'es-toolkit';
 
-export type SearchIndex<Item> = { item: Item; text: string }[];
+type SearchIndex<Item> = { item: Item; text: string }[];
 
 export const normalizeText = (text: string): string => deburr(text).toLowerCase();
 

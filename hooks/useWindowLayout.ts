@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { sizes, spacing } from '@/theme/tokens';
 
-export type WindowLayout = { width: number; height: number; isWide: boolean; isLandscape: boolean; margin: number };
+type WindowLayout = { width: number; height: number; isWide: boolean; isLandscape: boolean; margin: number };
 
 /** Layout follows the window. What a user may do follows `deviceClass`, never this. */
 export const useWindowLayout = (): WindowLayout => {

@@ -8,7 +8,7 @@ import { createFileName } from '@/util/fileNames';
 
 import { sharePrintDocument } from './sharePrintDocument';
 
-export type ScanExportTarget = { format: 'pdf' | 'dxf' | 'csv' } | { format: 'usdz'; modelUri: string };
+type ScanExportTarget = { format: 'pdf' | 'dxf' | 'csv' } | { format: 'usdz'; modelUri: string };
 
 export const exportScan = async (services: Services, scan: ScanExport, target: ScanExportTarget): Promise<void> => {
     const { fileExporter } = services;

@@ -16,7 +16,7 @@ import { applyPan, applyZoom, IDENTITY_ZOOM, type ZoomBounds, type ZoomTransform
 
 const DOUBLE_TAP_SCALE = 2.5;
 
-export type ZoomGesture = {
+type ZoomGesture = {
     transform: SharedValue<ZoomTransform>;
     /** For the content view, which is centered in the viewport. */
     zoomStyle: AnimatedStyle<ViewStyle>;

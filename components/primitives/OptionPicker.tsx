@@ -7,7 +7,7 @@ import { spacing } from '@/theme/tokens';
 
 import PillButton from './PillButton';
 
-export type Option<Value> = { value: Value; label: string };
+type Option<Value> = { value: Value; label: string };
 
 type OptionPickerProps<Value> = {
     /** The accessible name of the group. */

@@ -15,7 +15,7 @@ import RendersTab from './RendersTab';
 type ProjectSection = ComponentType<{ project: Project }>;
 
 /** `key` is the route's `tab` parameter. A tab with a `permission` is hidden from whoever lacks it. */
-export type ProjectTab = { key: string; title: string; Content: ProjectSection; permission?: Permission };
+type ProjectTab = { key: string; title: string; Content: ProjectSection; permission?: Permission };
 
 export const PROJECT_TABS: ProjectTab[] = [
     { key: 'images', title: 'Images', Content: ImagesTab },

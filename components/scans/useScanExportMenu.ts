@@ -9,7 +9,7 @@ import { useOpenMenu } from '@/sheets/MenuSheet';
 import { formatFullDate } from '@/util/dates';
 import { joinDetails } from '@/util/text';
 
-export type ExportableScan = {
+type ExportableScan = {
     name: string;
     projectName?: string;
     capturedAt: number;

@@ -8,7 +8,7 @@ import { runFfmpeg, withTemporaryDirectory } from '@/functions/src/jobs/video/ru
 
 import { restyleImage } from './restyleImage';
 
-export const FAKE_PROCESSOR_NAME = 'Local stand-in (nothing leaves this computer)';
+const FAKE_PROCESSOR_NAME = 'Local stand-in (nothing leaves this computer)';
 
 const FAILURE_WORD = /\bfail\b/i;
 const PROGRESS_STEP_COUNT = 16;

@@ -12,7 +12,7 @@ import type { OpeningType } from '@/domain/scans/roomData';
 import type { CaptureLayout, Corner, RoomLayout } from './captureLayout';
 
 /** Where the building lies in RoomPlan's world, whose origin and heading are those of the device. */
-export type WorldPose = { headingRad: number; x: number; y: number; z: number };
+type WorldPose = { headingRad: number; x: number; y: number; z: number };
 
 const DEFAULT_POSE: WorldPose = { headingRad: 0.47, x: -2.1, y: -1.35, z: 3.4 };
 const ON_WALL_TOLERANCE_M = 0.001;

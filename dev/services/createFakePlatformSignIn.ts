@@ -10,7 +10,7 @@ import { SEED_ACCOUNTS } from '../seed/accounts';
 /** `conflict` presents an email that already has a password account. */
 export const fakeSignInOutcomeSchema = z.enum(['authorized', 'canceled', 'failed', 'conflict']);
 
-export type FakeSignInOutcome = z.infer<typeof fakeSignInOutcomeSchema>;
+type FakeSignInOutcome = z.infer<typeof fakeSignInOutcomeSchema>;
 
 type FakeSignInOptions = { outcome?: FakeSignInOutcome; email?: string };
 

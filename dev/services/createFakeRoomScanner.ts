@@ -10,7 +10,7 @@ import { FOUR_ROOM_APARTMENT, L_SHAPED_ROOM } from '../scans/layouts';
 
 const LAYOUTS = [L_SHAPED_ROOM, FOUR_ROOM_APARTMENT];
 
-export type FakeScannerOptions = {
+type FakeScannerOptions = {
     hasSensor?: boolean;
     /** Denies the camera until the user has been to Settings. */
     isCameraDenied?: boolean;

@@ -3,7 +3,7 @@ import { capitalize } from 'es-toolkit';
 import type { ActivityEvent, ActivityType } from '../records/activityEvent';
 
 /** Reads as `${actorName} ${action} ${subject}${suffix}`. Screens emphasize the actor and the subject. */
-export type ActivitySentence = { action: string; subject: string; suffix: string };
+type ActivitySentence = { action: string; subject: string; suffix: string };
 
 type SentenceParts = Pick<ActivitySentence, 'action'> & Partial<ActivitySentence>;
 

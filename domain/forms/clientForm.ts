@@ -10,5 +10,3 @@ export const clientFormSchema = z.object({
     contact: createTextSchema(MAX_CONTACT_LENGTH),
     notes: createTextSchema(MAX_NOTES_LENGTH),
 });
-
-export type ClientFormValues = z.infer<typeof clientFormSchema>;

@@ -14,5 +14,4 @@ export const colorFormSchema = z.object({
     label: createTextSchema(MAX_NAME_LENGTH),
 });
 
-export type MoodboardFormValues = z.infer<typeof moodboardFormSchema>;
 export type ColorFormValues = z.infer<typeof colorFormSchema>;

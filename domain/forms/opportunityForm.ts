@@ -7,7 +7,7 @@ import { opportunitySchema, type Opportunity } from '../records/opportunity';
 type CommonFields = Pick<Opportunity, 'title' | 'clientId' | 'stage' | 'followUpDate'>;
 
 export type OpportunityFormInput = CommonFields & { value: string };
-export type OpportunityFormValues = CommonFields & { value: ParsedAmount | null };
+type OpportunityFormValues = CommonFields & { value: ParsedAmount | null };
 
 export const createOpportunityFormSchema = (currency: string): z.ZodType<OpportunityFormValues, OpportunityFormInput> =>
     opportunitySchema.pick({ clientId: true, stage: true, followUpDate: true }).extend({

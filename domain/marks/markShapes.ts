@@ -3,7 +3,7 @@ import type { Mark } from './mark';
 import { buildArrowPath, buildStrokePath } from './markPaths';
 
 /** One SVG path, stroked with round caps and joins. The canvas and the server both draw marks from these. */
-export type MarkShape = { path: string; strokeWidth: number; isFilled: boolean };
+type MarkShape = { path: string; strokeWidth: number; isFilled: boolean };
 
 /** A brush stroke that closes on itself has a second, filled shape for its interior. */
 export const getMarkShapes = (mark: Mark): MarkShape[] => {

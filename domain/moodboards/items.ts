@@ -1,7 +1,7 @@
 import type { CollageItem, ColorItem, MoodboardItem, MoodboardItemType, ProductItem } from '../records/moodboard';
 import type { StoredImage } from '../records/storedImage';
 
-export type ItemGroups = { collageItems: CollageItem[]; colorItems: ColorItem[]; productItems: ProductItem[] };
+type ItemGroups = { collageItems: CollageItem[]; colorItems: ColorItem[]; productItems: ProductItem[] };
 
 export const ITEM_TYPE_NAMES: Record<MoodboardItemType, string> = {
     image: 'Image',

@@ -35,7 +35,6 @@ export const subscriptionSchema = z.object({
 });
 
 export type Store = z.infer<typeof storeSchema>;
-export type BillingAccount = z.infer<typeof billingAccountSchema>;
 export type StoreTransaction = z.infer<typeof storeTransactionSchema>;
 export type Subscription = z.infer<typeof subscriptionSchema>;
 

@@ -4,7 +4,7 @@ import { COLLAGE_COLUMN_COUNT, MAX_COLLAGE_ROW_SPAN } from '../moodboards/limits
 import { idSchema, timestampSchema, workspaceFields } from './fields';
 import { storedImageSchema } from './storedImage';
 
-export const hexColorSchema = z.string().regex(/^#[0-9A-F]{6}$/);
+const hexColorSchema = z.string().regex(/^#[0-9A-F]{6}$/);
 
 const itemFields = { id: idSchema, label: z.string() };
 

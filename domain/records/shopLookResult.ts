@@ -19,5 +19,4 @@ export const shopLookResultSchema = z.object({
     savedAt: timestampSchema,
 });
 
-export type ShopLookItem = z.infer<typeof shopLookItemSchema>;
 export type ShopLookResult = z.infer<typeof shopLookResultSchema>;

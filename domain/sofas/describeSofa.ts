@@ -6,7 +6,7 @@ import { formatDimensions } from '../units';
 import { layOutSofa } from './layOutSofa';
 import { getFinish, SOFA_LINES, type Part } from './lines';
 
-export type PartRow = Part & { quantity: number };
+type PartRow = Part & { quantity: number };
 
 /** Each distinct part with its quantity: modules in the order of the sofa, then arms. */
 export const listParts = (design: SofaDesign): PartRow[] => {

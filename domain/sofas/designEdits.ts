@@ -21,7 +21,7 @@ export const DEFAULT_DESIGN: SofaDesign = {
 };
 
 /** `index` is where the added or moved module is in `design`. */
-export type ModuleEdit = { design: SofaDesign; index: number };
+type ModuleEdit = { design: SofaDesign; index: number };
 
 const keepIfBuildable = (design: SofaDesign): SofaDesign | null => (isBuildable(design) ? design : null);
 

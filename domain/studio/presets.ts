@@ -1,6 +1,6 @@
 import { MAX_PROMPT_LENGTH } from '../limits';
 
-export type Preset = { label: string; text: string };
+type Preset = { label: string; text: string };
 
 /** Styles, then lighting. A preset only adds its sentence to the prompt, so nothing hidden is sent. */
 export const PRESETS: Preset[] = [

@@ -5,7 +5,7 @@ import { useRequestId } from '../useRequestId';
 import { useCallConsentedOperation } from './useCallConsentedOperation';
 import { useOnlineMutation, type Mutation } from './useOnlineMutation';
 
-export type ImageJobValues = Omit<OperationInput<'createImageJobs'>, 'workspaceId' | 'requestId'>;
+type ImageJobValues = Omit<OperationInput<'createImageJobs'>, 'workspaceId' | 'requestId'>;
 
 /** Call it through `useGeneration`, which checks credits and consent first. */
 export const useCreateImageJobs = (): Mutation<ImageJobValues, OperationOutput<'createImageJobs'>> => {

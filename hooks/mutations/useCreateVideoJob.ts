@@ -5,7 +5,7 @@ import { useRequestId } from '../useRequestId';
 import { useCallConsentedOperation } from './useCallConsentedOperation';
 import { useOnlineMutation, type Mutation } from './useOnlineMutation';
 
-export type VideoJobValues = Omit<OperationInput<'createVideoJob'>, 'workspaceId' | 'requestId'>;
+type VideoJobValues = Omit<OperationInput<'createVideoJob'>, 'workspaceId' | 'requestId'>;
 
 /** Call it through `useGeneration`, which checks credits and consent first. */
 export const useCreateVideoJob = (): Mutation<VideoJobValues, OperationOutput<'createVideoJob'>> => {

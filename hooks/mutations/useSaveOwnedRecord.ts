@@ -9,7 +9,7 @@ import { useOnlineMutation, type Mutation } from './useOnlineMutation';
 
 type OwnedCollection = CollectionWith<{ workspaceId: string; ownerId: string; updatedAt: number }>;
 
-export type SaveMutation<Name extends OwnedCollection> = Mutation<Partial<RecordOf<Name>>, string>;
+type SaveMutation<Name extends OwnedCollection> = Mutation<Partial<RecordOf<Name>>, string>;
 
 /** Updates the record with the given `id`, or without one creates a record that the user owns. Resolves to its id. */
 export const useSaveOwnedRecord = <Name extends OwnedCollection>(collectionName: Name): SaveMutation<Name> => {

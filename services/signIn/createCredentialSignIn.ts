@@ -14,7 +14,7 @@ export type Authorization = {
 };
 
 /** Shows the provider's sign-in page. Resolves to null when the user cancels. */
-export type Authorize = () => Promise<Authorization | null>;
+type Authorize = () => Promise<Authorization | null>;
 
 /** `authorizers` is null for a provider that is not configured. */
 export const createCredentialSignIn = (

@@ -31,7 +31,7 @@ const VERTICAL_EDGE_SINE = 0.99;
 /** The scene shows either `full` or `cutaway`, depending on whether the wall stands between camera and room. */
 export type WallModel = { wall: PlanWall; full: Group; cutaway: Group; material: MeshLambertMaterial };
 
-export type RoomModel = { root: Group; walls: WallModel[]; furniture: Group; dispose: () => void };
+type RoomModel = { root: Group; walls: WallModel[]; furniture: Group; dispose: () => void };
 
 const toVectors = (points: Point[]): Vector2[] => points.map(({ x, y }) => new Vector2(x, y));
 

@@ -10,7 +10,7 @@ const STANDARD_RATIOS = {
 };
 
 /** `scale` is in points per meter, and `barLengthM` is the round length that the scale bar shows. */
-export type PrintScale = { ratio: number; scale: number; barLengthM: number };
+type PrintScale = { ratio: number; scale: number; barLengthM: number };
 
 /** The largest standard scale that is at most `maxScale` points per meter. */
 export const choosePrintScale = (maxScale: number, unitSystem: UnitSystem): PrintScale => {

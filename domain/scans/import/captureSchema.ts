@@ -14,10 +14,10 @@ import {
 } from '../limits';
 import { sectionTypeSchema } from '../roomData';
 
-export type Vector3 = [x: number, y: number, z: number];
+type Vector3 = [x: number, y: number, z: number];
 
 /** Column-major, local to world. */
-export type Matrix4 = [...Vector3, number, ...Vector3, number, ...Vector3, number, ...Vector3, number];
+type Matrix4 = [...Vector3, number, ...Vector3, number, ...Vector3, number, ...Vector3, number];
 
 // One check per array, since a schema per element would dominate the import time.
 const createNumberArraySchema = <Tuple extends number[]>(length: Tuple['length'], minimum: number) =>

@@ -17,7 +17,7 @@ import { getOpeningSpan, getWallSpan, WALL_THICKNESS_M, type PlanWall, type Stor
 const MIN_WALL_WIDTH = 1.5;
 const MAX_WALL_WIDTH = 10;
 
-export type StructureOptions = { scale: number; selectedWallId?: string | null };
+type StructureOptions = { scale: number; selectedWallId?: string | null };
 
 export const getWallWidth = (scale: number): number => clamp(WALL_THICKNESS_M * scale, MIN_WALL_WIDTH, MAX_WALL_WIDTH);
 

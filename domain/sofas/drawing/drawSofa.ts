@@ -21,7 +21,7 @@ type Panel = Rectangle & { surface: Surface };
 export type SofaRect = Rectangle & { rx: number; fill: string; stroke: string };
 
 /** One piece, in painting order. `transform` moves it into the layout. */
-export type PieceDrawing = { transform: string; rects: SofaRect[] };
+type PieceDrawing = { transform: string; rects: SofaRect[] };
 
 const scaleColor = (hexColor: string, factor: number): string => {
     const channels = [1, 3, 5].map((offset) => parseInt(hexColor.slice(offset, offset + 2), 16));

@@ -4,7 +4,7 @@ import { getFitScale } from '../../scans/plan/planShapes';
 import type { SofaLayout } from '../layOutSofa';
 
 /** `scale` is in drawing units per centimeter, and `center` is the middle of the sofa in drawing units. */
-export type SofaFrame = { scale: number; center: Point };
+type SofaFrame = { scale: number; center: Point };
 
 type FrameOptions = { size: Size; margin: number; maxScale: number };
 

@@ -10,7 +10,7 @@ const ACTION_TIMEOUT_MS = 45_000;
 
 let browserLaunch = null;
 
-export const getBrowser = () =>
+const getBrowser = () =>
     (browserLaunch ??= chromium.launch({ executablePath: findChromium(), args: ['--enable-unsafe-swiftshader'] }));
 
 export const closeBrowser = async () => {
