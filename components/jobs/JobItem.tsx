@@ -6,13 +6,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
 import AppText from '@/components/primitives/AppText';
 import PressableSurface from '@/components/primitives/PressableSurface';
-import ProgressBar from '@/components/primitives/ProgressBar';
 import { ERROR_MESSAGES } from '@/domain/errors/errorMessages';
 import type { GenerationJob } from '@/domain/records/generationJob';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 
 import JobActionButton from './JobActionButton';
+import JobProgressBar from './JobProgressBar';
 import JobSummary from './JobSummary';
 import { describeRequest } from './jobText';
 
@@ -40,7 +40,7 @@ const JobItem = ({ job }: { job: GenerationJob }): ReactNode => {
                 <JobSummary job={job} />
                 {isWide && <JobActionButton job={job} />}
             </View>
-            {job.status === 'running' && <ProgressBar label="Progress" fraction={job.progress} />}
+            {job.status === 'running' && <JobProgressBar job={job} />}
             {job.errorCode !== null && (
                 <AppText variant="caption" color={job.status === 'failed' ? 'danger' : 'textSecondary'}>
                     {ERROR_MESSAGES[job.errorCode]}

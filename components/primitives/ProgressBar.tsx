@@ -1,17 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from 'react-native-reanimated';
 
-import { colors, MOTION_DURATION_MS, radii, spacing } from '@/theme/tokens';
+import { colors, MOTION_DURATION_MS, opacities, radii, spacing } from '@/theme/tokens';
 
-type ProgressBarProps = { label: string; fraction: number };
+const SWEEP = {
+    animationName: { from: { transform: [{ translateX: '-100%' }] }, to: { transform: [{ translateX: '300%' }] } },
+    animationDuration: '1400ms',
+    animationTimingFunction: 'ease-in-out',
+    animationIterationCount: 'infinite',
+} as const;
+
+/** A `fraction` of null makes the bar indeterminate. */
+type ProgressBarProps = { label: string; fraction: number | null };
 
 const ProgressBar = ({ label, fraction }: ProgressBarProps): ReactNode => {
-    const percent = Math.round(fraction * 100);
-    const fillStyle = useAnimatedStyle(() => ({
-        width: withTiming(`${percent}%` as const, { duration: MOTION_DURATION_MS }),
-    }));
+    const percent = fraction === null ? undefined : Math.round(fraction * 100);
     return (
         <View
             accessible
@@ -22,14 +27,27 @@ const ProgressBar = ({ label, fraction }: ProgressBarProps): ReactNode => {
             aria-valuenow={percent}
             style={styles.track}
         >
-            <Animated.View style={[styles.fill, fillStyle]} />
+            {percent === undefined ? <IndeterminateFill /> : <DeterminateFill percent={percent} />}
         </View>
     );
 };
+
+const DeterminateFill = ({ percent }: { percent: number }): ReactNode => {
+    const fillStyle = useAnimatedStyle(() => ({
+        width: withTiming(`${percent}%` as const, { duration: MOTION_DURATION_MS }),
+    }));
+    return <Animated.View style={[styles.fill, fillStyle]} />;
+};
+
+const IndeterminateFill = (): ReactNode => (
+    <Animated.View style={[styles.fill, useReducedMotion() ? styles.dimmed : [styles.segment, SWEEP]]} />
+);
 
 export default ProgressBar;
 
 const styles = StyleSheet.create({
     track: { height: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.control, overflow: 'hidden' },
     fill: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.focus },
+    segment: { width: '33%' },
+    dimmed: { opacity: opacities.disabled },
 });

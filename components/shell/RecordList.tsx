@@ -97,6 +97,7 @@ const RecordList = <Item extends { id: string }>({
                 />
             }
             contentContainerStyle={{
+                flexGrow: 1,
                 paddingTop: insets.top + spacing.md,
                 paddingBottom: insets.bottom + spacing.md,
                 paddingHorizontal: sideMargin - GAP / 2,

@@ -66,7 +66,7 @@ const buildFailedJob = async (context: SeedContext): Promise<GenerationJob> => {
 
 const buildLedgerEntries = (job: GenerationJob): LedgerEntry[] => {
     const { id: jobId, ownerId: userId, creditsCost, createdAt, statusChangedAt } = job;
-    const entry = { userId, jobId };
+    const entry = { userId, jobId, jobType: job.type };
     const charge: LedgerEntry = {
         ...entry,
         id: `charge_${jobId}`,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, timestampSchema } from './fields';
+import { jobTypeSchema } from './generationJob';
 
 export const ledgerReasonSchema = z.enum(['purchase', 'subscription_grant', 'job_charge', 'refund', 'store_refund']);
 
@@ -10,6 +11,8 @@ export const ledgerEntrySchema = z.object({
     delta: z.int(),
     reason: ledgerReasonSchema,
     jobId: idSchema.nullable(),
+    /** Set on a job's charge and refund, because the entry outlives the job's project. */
+    jobType: jobTypeSchema.optional(),
     createdAt: timestampSchema,
 });
 

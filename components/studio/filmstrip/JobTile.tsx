@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import JobProgressBar from '@/components/jobs/JobProgressBar';
 import AppText from '@/components/primitives/AppText';
-import ProgressBar from '@/components/primitives/ProgressBar';
 import { isJobActive, type GenerationJob, type JobStatus } from '@/domain/records/generationJob';
 import { MAX_BAR_FONT_SCALE } from '@/theme/tokens';
 
@@ -34,7 +34,7 @@ const JobTile = ({ job, name, badge, ...tileProps }: JobTileProps): ReactNode =>
             >
                 {statusLabel}
             </AppText>
-            {isJobActive(job) && <ProgressBar label={`${name} progress`} fraction={job.progress} />}
+            {isJobActive(job) && <JobProgressBar job={job} label={`${name} progress`} />}
         </FilmstripTile>
     );
 };

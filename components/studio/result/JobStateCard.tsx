@@ -9,10 +9,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import JobActionButton from '@/components/jobs/JobActionButton';
+import JobProgressBar from '@/components/jobs/JobProgressBar';
 import ActionButton from '@/components/primitives/ActionButton';
 import AppText from '@/components/primitives/AppText';
 import IconTile from '@/components/primitives/IconTile';
-import ProgressBar from '@/components/primitives/ProgressBar';
 import { ERROR_MESSAGES } from '@/domain/errors/errorMessages';
 import { isJobActive, type GenerationJob } from '@/domain/records/generationJob';
 import { colors, radii, spacing } from '@/theme/tokens';
@@ -50,7 +50,7 @@ const JobStateCard = ({ job }: { job: GenerationJob }): ReactNode => {
                 <AppText variant="heading">{title}</AppText>
                 <AppText color="textSecondary">{text}</AppText>
             </View>
-            {isJobActive(job) && <ProgressBar label="Progress" fraction={job.progress} />}
+            {isJobActive(job) && <JobProgressBar job={job} />}
             <JobActionButton job={job} onRetried={showJob} />
             {retryJobId !== null && (
                 <ActionButton label="See the new attempt" variant="secondary" onPress={() => showJob(retryJobId)} />

@@ -77,7 +77,7 @@ export const addJobs = async (
     for (const job of jobs) {
         createRecord(scope, 'generationJobs', job);
         const entry = { id: `charge_${job.id}`, userId, delta: -job.creditsCost, jobId: job.id };
-        addLedgerEntry(scope, { ...entry, reason: 'job_charge' });
+        addLedgerEntry(scope, { ...entry, jobType: job.type, reason: 'job_charge' });
     }
     addActivityEvent(scope, {
         actor,

@@ -28,6 +28,6 @@ export const endJobWithRefund = (
 
         updateRecord(scope, 'generationJobs', { id: jobId, status, errorCode, statusChangedAt: Date.now() });
         const entry = { id: `refund_${jobId}`, userId: job.ownerId, delta: job.creditsCost, jobId };
-        addLedgerEntry(scope, { ...entry, reason: 'refund' });
+        addLedgerEntry(scope, { ...entry, jobType: job.type, reason: 'refund' });
         return status;
     });

@@ -10,10 +10,10 @@ import { DEVICES } from '../scene';
 const PACK_BUTTON = 'Buy 60 credits for $24.99';
 const REFUNDED_HISTORY = [
     ['store_refund', -20],
-    ['refund', 5],
-    ['job_charge', -5],
-    ['job_charge', -1],
-    ['job_charge', -1],
+    ['refund', 5, 'video'],
+    ['job_charge', -5, 'video'],
+    ['job_charge', -1, 'image'],
+    ['job_charge', -1, 'image'],
     ['purchase', 20],
 ];
 
@@ -21,12 +21,13 @@ const createUser = () => createBuyer(appBackend);
 
 const createRefundedUser = async () => {
     const user = await createUser();
-    const entries = REFUNDED_HISTORY.map(([reason, delta], index) => ({
+    const entries = REFUNDED_HISTORY.map(([reason, delta, jobType], index) => ({
         id: randomUUID(),
         userId: user.userId,
         reason,
         delta,
         jobId: null,
+        ...(jobType && { jobType }),
         createdAt: getTimeHoursAgo(index * 11),
     }));
     await saveRecords(appBackend, 'creditLedger', entries);
