@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import Plus from 'lucide-react-native/icons/plus';
 import UserX from 'lucide-react-native/icons/user-x';
 
+import ActionButton from '@/components/primitives/ActionButton';
 import InitialsAvatar from '@/components/primitives/InitialsAvatar';
 import ListRow from '@/components/primitives/ListRow';
 import RowGroup from '@/components/primitives/RowGroup';
@@ -48,6 +49,7 @@ const ClientPickerSheet = ({ onClose }: { onClose: CloseSheet<string | null> }):
                 <ListRow label="New client" icon={Plus} onPress={createClient} />
                 <ListRow label="No client" icon={UserX} onPress={() => onClose(null)} />
             </RowGroup>
+            <ActionButton label="Cancel" variant="secondary" onPress={() => onClose()} />
         </SheetLayout>
     );
 };

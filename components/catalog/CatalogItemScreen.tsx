@@ -13,19 +13,19 @@ import CatalogItemFacts from './CatalogItemFacts';
 
 const CatalogItemScreen = ({ itemId }: { itemId: string }): ReactNode => {
     const catalog = useCatalogQuery();
-    const { isWide } = useWindowLayout();
+    const { isLandscape } = useWindowLayout();
     const foundItem = catalog.data && (catalog.data.find(({ id }) => id === itemId) ?? null);
 
     return (
         <DetailScreen title="Catalog" subtitle={foundItem?.category}>
             <QueryStateView result={{ ...catalog, data: foundItem }}>
                 {(item) => (
-                    <ScrollPage isFullWidth>
-                        <View style={[styles.sections, isWide && styles.sideBySide]}>
-                            <View style={isWide && styles.column}>
+                    <ScrollPage isFullWidth={isLandscape}>
+                        <View style={[styles.sections, isLandscape && styles.sideBySide]}>
+                            <View style={isLandscape && styles.column}>
                                 <CatalogGallery item={item} />
                             </View>
-                            <View style={isWide && styles.column}>
+                            <View style={isLandscape && styles.column}>
                                 <CatalogItemFacts item={item} catalog={catalog.data ?? []} />
                             </View>
                         </View>

@@ -25,6 +25,8 @@ const ClientList = ({ viewPicker }: { viewPicker: ReactNode }): ReactNode => {
     const canCreate = usePermission('editContent');
     const openSheet = useOpenSheet();
     const openForm = (): Promise<unknown> => openSheet<string>((close) => <ClientFormSheet onClose={close} />);
+    const createButton = canCreate && <ActionButton label="New client" icon={Plus} onPress={openForm} />;
+    const isCreateInEmptyView = searchText === '' && result.data?.length === 0;
 
     return (
         <RecordList
@@ -38,6 +40,7 @@ const ClientList = ({ viewPicker }: { viewPicker: ReactNode }): ReactNode => {
                         icon={Users}
                         title="No clients yet"
                         text="Each client's contact, notes and projects stay together here."
+                        action={createButton}
                     />
                 ) : (
                     <MessageView icon={SearchX} title="No matches" text="Try another name, email or phone number." />
@@ -52,7 +55,7 @@ const ClientList = ({ viewPicker }: { viewPicker: ReactNode }): ReactNode => {
                         style={styles.search}
                     />
                     {viewPicker}
-                    {canCreate && <ActionButton label="New client" icon={Plus} onPress={openForm} />}
+                    {!isCreateInEmptyView && createButton}
                 </PageHeading>
             }
         />

@@ -1,18 +1,38 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import Plus from 'lucide-react-native/icons/plus';
+
+import ActionButton from '@/components/primitives/ActionButton';
 import AppText from '@/components/primitives/AppText';
 import ProjectTile, { PROJECT_TILE_MIN_WIDTH } from '@/components/projects/ProjectTile';
 import DetailScreen from '@/components/shell/DetailScreen';
 import QueryStateView from '@/components/shell/QueryStateView';
 import RecordList from '@/components/shell/RecordList';
+import { useOpenSheet } from '@/context/sheets';
 import type { Client } from '@/domain/records/client';
 import { useClientProjectsQuery } from '@/hooks/queries/useClientProjectsQuery';
 import { useClientQuery } from '@/hooks/queries/useClientQuery';
+import { usePermission } from '@/hooks/usePermission';
+import ProjectFormSheet from '@/sheets/ProjectFormSheet';
 import { spacing } from '@/theme/tokens';
 
 import ClientActions from './ClientActions';
 import ClientSummary from './ClientSummary';
+
+const NoProjectsView = ({ clientId }: { clientId: string }): ReactNode => {
+    const canCreate = usePermission('editContent');
+    const openSheet = useOpenSheet();
+    const openForm = (): Promise<unknown> =>
+        openSheet<string>((close) => <ProjectFormSheet initialValues={{ name: '', clientId }} onClose={close} />);
+
+    return (
+        <View style={styles.empty}>
+            <AppText color="textSecondary">No project is linked to this client yet.</AppText>
+            {canCreate && <ActionButton label="New project" icon={Plus} variant="secondary" onPress={openForm} />}
+        </View>
+    );
+};
 
 const ClientContent = ({ client }: { client: Client }): ReactNode => (
     <RecordList
@@ -21,11 +41,7 @@ const ClientContent = ({ client }: { client: Client }): ReactNode => (
         skeletonStyle={styles.skeleton}
         header={<ClientSummary client={client} />}
         renderItem={(project) => <ProjectTile project={project} clientName={client.name} />}
-        empty={
-            <AppText color="textSecondary" style={styles.emptyText}>
-                No project is linked to this client yet.
-            </AppText>
-        }
+        empty={<NoProjectsView clientId={client.id} />}
     />
 );
 
@@ -40,4 +56,7 @@ const ClientScreen = ({ clientId }: { clientId: string }): ReactNode => {
 
 export default ClientScreen;
 
-const styles = StyleSheet.create({ skeleton: { aspectRatio: 1.25 }, emptyText: { marginHorizontal: spacing.md / 2 } });
+const styles = StyleSheet.create({
+    skeleton: { aspectRatio: 1.25 },
+    empty: { alignItems: 'flex-start', gap: spacing.md, marginHorizontal: spacing.md / 2 },
+});

@@ -26,6 +26,12 @@ const STAGE_COLORS: Record<Stage, string> = {
     won: colors.success,
     lost: colors.textSecondary,
 };
+const EMPTY_TEXTS: Record<Stage, string> = {
+    lead: 'New inquiries start here',
+    proposal: 'Drag a lead here once you send an offer',
+    won: 'Work you win can become a project',
+    lost: "Offers that didn't go ahead",
+};
 const EMPTY_SLOT_HEIGHT = 96;
 
 type StageColumnProps = { stage: Stage; currency: string; width: number; drag: BoardDrag };
@@ -74,8 +80,8 @@ const StageColumn = ({ stage, currency, width, drag }: StageColumnProps): ReactN
                     <QueryStateView result={result} skeleton={<SkeletonBlock style={styles.skeleton} />}>
                         {() => (
                             <View style={styles.emptySlot}>
-                                <AppText variant="caption" color="textSecondary">
-                                    Nothing here
+                                <AppText variant="caption" color="textSecondary" isCentered>
+                                    {EMPTY_TEXTS[stage]}
                                 </AppText>
                             </View>
                         )}
@@ -104,7 +110,8 @@ const styles = StyleSheet.create({
     cell: { paddingBottom: spacing.sm },
     skeleton: { height: EMPTY_SLOT_HEIGHT, backgroundColor: colors.input },
     emptySlot: {
-        height: EMPTY_SLOT_HEIGHT,
+        minHeight: EMPTY_SLOT_HEIGHT,
+        padding: spacing.md,
         alignItems: 'center',
         justifyContent: 'center',
         borderWidth: 1,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import AppText from '@/components/primitives/AppText';
 import PressableSurface from '@/components/primitives/PressableSurface';
 import StatusBadge from '@/components/primitives/StatusBadge';
 import type { StoredImage } from '@/domain/records/storedImage';
@@ -14,6 +15,8 @@ type ImageOptionProps = {
     /** `checkbox` when several can be chosen. */
     role?: 'radio' | 'checkbox';
     badgeText?: string;
+    /** The one-based position in an ordered selection. */
+    ordinal?: number;
     isSelected: boolean;
     isDisabled?: boolean;
     onPress: () => void;
@@ -22,7 +25,7 @@ type ImageOptionProps = {
 };
 
 /** A thumbnail that is one choice of a group. */
-const ImageOption = ({ image, badgeText, isSelected, style, ...props }: ImageOptionProps): ReactNode => (
+const ImageOption = ({ image, badgeText, ordinal, isSelected, style, ...props }: ImageOptionProps): ReactNode => (
     <PressableSurface
         role="radio"
         {...props}
@@ -31,6 +34,13 @@ const ImageOption = ({ image, badgeText, isSelected, style, ...props }: ImageOpt
     >
         <StoredImageView image={image} style={styles.image} />
         {badgeText !== undefined && <StatusBadge label={badgeText} tone="overlay" style={styles.badge} />}
+        {ordinal !== undefined && (
+            <View style={styles.ordinal}>
+                <AppText variant="bodyStrong" isTabular>
+                    {ordinal}
+                </AppText>
+            </View>
+        )}
     </PressableSurface>
 );
 
@@ -40,5 +50,16 @@ const styles = StyleSheet.create({
     option: { padding: 2, borderWidth: 2, borderColor: colors.pageClear, borderRadius: radii.card },
     selected: { borderColor: colors.link },
     image: { aspectRatio: 4 / 3, borderRadius: radii.control },
+    ordinal: {
+        position: 'absolute',
+        top: spacing.md,
+        right: spacing.md,
+        minWidth: spacing.xxl,
+        minHeight: spacing.xxl,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radii.pill,
+        backgroundColor: colors.accent,
+    },
     badge: { position: 'absolute', left: spacing.xs, bottom: spacing.xs, maxWidth: '90%' },
 });

@@ -67,6 +67,7 @@ const OwnerNotice = ({ moodboard }: { moodboard: LiveRecord<'moodboards'> }): Re
 const MoodboardScreen = ({ moodboardId }: { moodboardId: string }): ReactNode => {
     const router = useRouter();
     const actor = useCurrentWorkspace();
+    const { isWide } = useWindowLayout();
     const result = useMoodboardQuery(moodboardId);
     const moodboard = result.data;
     const project = useProjectQuery(moodboard?.projectId ?? null).data;
@@ -86,7 +87,11 @@ const MoodboardScreen = ({ moodboardId }: { moodboardId: string }): ReactNode =>
                 />
             )}
             {moodboard.slides.length > 0 && (
-                <ActionButton label="Present" icon={Play} onPress={() => router.push(`${path}/present`)} />
+                <ActionButton
+                    label="Present"
+                    icon={isWide ? Play : undefined}
+                    onPress={() => router.push(`${path}/present`)}
+                />
             )}
         </>
     );

@@ -2,7 +2,6 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRouter } from 'expo-router';
-import ImageIcon from 'lucide-react-native/icons/image';
 
 import KeptBadge from '@/components/keptItems/KeptBadge';
 import StoredImageView from '@/components/media/StoredImageView';
@@ -12,6 +11,8 @@ import StatusBadge from '@/components/primitives/StatusBadge';
 import type { LiveRecord } from '@/hooks/live/types';
 import { colors, radii, spacing } from '@/theme/tokens';
 import { formatDay } from '@/util/dates';
+
+import BlankCover from './BlankCover';
 
 export const PROJECT_TILE_MIN_WIDTH = 300;
 
@@ -34,7 +35,7 @@ const ProjectTile = ({ project, clientName }: ProjectTileProps): ReactNode => {
                 {project.cover ? (
                     <StoredImageView image={project.cover} style={StyleSheet.absoluteFill} />
                 ) : (
-                    <ImageIcon size={spacing.xxl} color={colors.textSecondary} />
+                    <BlankCover />
                 )}
                 <View style={styles.badges}>
                     <KeptBadge collectionName="projects" id={project.id} />
@@ -65,7 +66,7 @@ export default memo(ProjectTile);
 
 const styles = StyleSheet.create({
     tile: { borderRadius: radii.card, backgroundColor: colors.card, overflow: 'hidden' },
-    cover: { aspectRatio: 1.6, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.input },
+    cover: { aspectRatio: 1.6, backgroundColor: colors.input },
     badges: { position: 'absolute', top: spacing.sm, right: spacing.sm, flexDirection: 'row', gap: spacing.xs },
     caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
     names: { flex: 1 },

@@ -26,6 +26,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
+        alignContent: 'center',
         gap: spacing.md,
     },
     column: { gap: spacing.sm },

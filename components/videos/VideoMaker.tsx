@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useRouter } from 'expo-router';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 
 import { useGeneration } from '@/components/jobs/useGeneration';
 import ImageOption from '@/components/media/ImageOption';
+import ActionButton from '@/components/primitives/ActionButton';
 import MessageView from '@/components/primitives/MessageView';
 import RecordList from '@/components/shell/RecordList';
 import { ListPaneContext } from '@/context/listPane';
@@ -23,9 +25,10 @@ import { joinDetails } from '@/util/text';
 import VideoRequestPanel from './VideoRequestPanel';
 
 const SIDE_PANEL_WIDTH = 360;
-const MIN_TILE_WIDTH = 220;
+const MIN_TILE_WIDTH = 300;
 
 const VideoMaker = ({ projectId }: { projectId: string }): ReactNode => {
+    const router = useRouter();
     const versions = useVersionsQuery(projectId);
     const [sequence, setSequence] = useState<Version[]>([]);
     const createVideoJob = useCreateVideoJob();
@@ -38,8 +41,15 @@ const VideoMaker = ({ projectId }: { projectId: string }): ReactNode => {
     const { bottom } = useScreenInsets();
 
     if (versions.data !== undefined && versions.data.length < MIN_VIDEO_RENDER_COUNT) {
-        const text = `Save at least ${MIN_VIDEO_RENDER_COUNT} renders in the Studio, then come back.`;
-        return <MessageView icon={Clapperboard} title="More renders needed" text={text} />;
+        const openPhotos = (): void => router.dismissTo(`/projects/${projectId}?tab=images`);
+        return (
+            <MessageView
+                icon={Clapperboard}
+                title="More renders needed"
+                text={`A video joins at least ${MIN_VIDEO_RENDER_COUNT} renders. Open a photo in the Studio to make one.`}
+                action={<ActionButton label="Go to photos" onPress={openPhotos} />}
+            />
+        );
     }
 
     const generateVideo = (durationSeconds: number): void => {
@@ -48,8 +58,9 @@ const VideoMaker = ({ projectId }: { projectId: string }): ReactNode => {
     };
 
     const renderOption = (version: Version): ReactNode => {
+        const sequenceIndex = sequence.findIndex(({ id }) => id === version.id);
+        const isSelected = sequenceIndex !== -1;
         const otherVersions = sequence.filter(({ id }) => id !== version.id);
-        const isSelected = otherVersions.length < sequence.length;
         return (
             <ImageOption
                 role="checkbox"
@@ -57,6 +68,7 @@ const VideoMaker = ({ projectId }: { projectId: string }): ReactNode => {
                 label={`Version ${version.number}`}
                 badgeText={joinDetails(`v${version.number}`, version.note)}
                 isSelected={isSelected}
+                ordinal={isSelected ? sequenceIndex + 1 : undefined}
                 isDisabled={!isSelected && sequence.length === MAX_VIDEO_RENDER_COUNT}
                 onPress={() => setSequence(isSelected ? otherVersions : [...sequence, version])}
                 style={styles.option}

@@ -1,9 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import Sparkles from 'lucide-react-native/icons/sparkles';
-
-import ActionButton from '@/components/primitives/ActionButton';
+import GenerateButton from '@/components/jobs/GenerateButton';
 import AppText from '@/components/primitives/AppText';
 import ValueSlider from '@/components/primitives/ValueSlider';
 import { CREDIT_COSTS } from '@/domain/jobs/costs';
@@ -15,7 +13,6 @@ import {
 } from '@/domain/jobs/limits';
 import type { Version } from '@/domain/records/version';
 import { colors, radii, spacing } from '@/theme/tokens';
-import { formatCount } from '@/util/text';
 
 import SequenceRow from './SequenceRow';
 
@@ -78,10 +75,8 @@ const VideoRequestPanel = ({ sequence, onChangeSequence, isBusy, onGenerate }: V
                     onChange={setDurationSeconds}
                 />
             </View>
-            <ActionButton
-                label={`Generate · ${formatCount(CREDIT_COSTS.video, 'credit')}`}
-                icon={Sparkles}
-                isLarge
+            <GenerateButton
+                creditsCost={CREDIT_COSTS.video}
                 isBusy={isBusy}
                 isDisabled={!isLongEnough}
                 onPress={() => onGenerate(durationSeconds)}

@@ -5,7 +5,7 @@ import { once } from 'es-toolkit';
 import sharp from 'sharp';
 
 import { getFileServerConfig } from '@/dev/fileServer/config';
-import { getRecord } from '@/functions/src/database/readRecords';
+import { getRecord, listRecords } from '@/functions/src/database/readRecords';
 import { fitOnFrame } from '@/functions/src/jobs/video/fitOnFrame';
 
 import { handlerBackend } from '../support/backends';
@@ -99,6 +99,16 @@ test.each([
 
     expect(await runJob(owner, jobId, { generateClip })).toMatchObject({ status: 'failed', errorCode });
     expect(await getLedgerDeltas(owner)).toEqual([6, -5, 5]);
+});
+
+test('the charge and the refund of a video record its job type', async () => {
+    const { owner, renders } = await createVideoOwner();
+    const jobId = await queueVideoJob(owner, renders);
+
+    await runJob(owner, jobId, { generateClip: failRequest });
+
+    const entries = await listRecords(owner.backend, 'creditLedger', { jobId });
+    expect(entries.map(({ jobType }) => jobType)).toEqual(['video', 'video']);
 });
 
 test('withdrawing consent between two clips sends no further clip and refunds', async () => {

@@ -1,19 +1,13 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
-
-import ActionButton from '@/components/primitives/ActionButton';
+import GenerateButton from '@/components/jobs/GenerateButton';
 import PanelSection from '@/components/primitives/PanelSection';
-import { useIsOffline } from '@/context/connection';
-import { ERROR_MESSAGES } from '@/domain/errors/errorMessages';
 import type { Asset } from '@/domain/records/asset';
 import { findPromptError } from '@/domain/studio/draft';
 import type { DraftFields } from '@/domain/studio/editorState';
 import type { DraftEditor } from '@/hooks/useDraftEditor';
 import { colors, radii, spacing } from '@/theme/tokens';
-import { formatCount, joinDetails } from '@/util/text';
 
 import PromptField from './PromptField';
 import ReferenceList from './ReferenceList';
@@ -30,7 +24,6 @@ type RequestPanelProps = {
 };
 
 const RequestPanel = ({ source, editor: { draft, dispatch }, placement }: RequestPanelProps): ReactNode => {
-    const isOffline = useIsOffline();
     const scrollRef = useRef<ScrollView>(null);
     const [hasTriedToGenerate, setHasTriedToGenerate] = useState(false);
     const { creditsCost, isPending, startGeneration } = useImageGeneration(source, draft);
@@ -70,12 +63,9 @@ const RequestPanel = ({ source, editor: { draft, dispatch }, placement }: Reques
                     <RequestOptions draft={draft} onChange={changeFields} />
                 </View>
             </ScrollView>
-            <ActionButton
-                label={isOffline ? ERROR_MESSAGES.offline : joinDetails('Generate', formatCount(creditsCost, 'credit'))}
-                icon={isOffline ? WifiOff : Sparkles}
-                isLarge
+            <GenerateButton
+                creditsCost={creditsCost}
                 isBusy={isPending}
-                isDisabled={isOffline}
                 onPress={submitRequest}
                 style={styles.generate}
             />

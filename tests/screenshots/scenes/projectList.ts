@@ -28,6 +28,10 @@ export const scenes = [
             await clickButton(page, 'New project');
             await page.getByRole('textbox', { name: 'Project name' }).fill('Loft');
             await capture('form');
+            await page.context().setOffline(true);
+            await capture('form-offline');
+            await page.context().setOffline(false);
+            await page.getByText(/You're offline/).waitFor({ state: 'hidden' });
             await clickButton(page, 'Create');
             await capture('created');
         },

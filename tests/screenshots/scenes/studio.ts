@@ -110,7 +110,7 @@ export const scenes = [
             await typePrompt(page, 'A linen sofa');
             await page.getByRole('radio', { name: '4', exact: true }).click();
             await clickButton(page, 'Generate · 4 credits');
-            await page.getByText('Not enough credits').waitFor();
+            await page.getByRole('heading', { name: 'Not enough credits' }).waitFor();
             await capture('credits');
             await goTo('/studio/deleted-photo');
             await page.getByText('No longer here').waitFor();

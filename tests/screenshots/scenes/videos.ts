@@ -18,6 +18,9 @@ export const scenes = [
             await page.getByRole('checkbox', { name: 'Version 1' }).click();
             await page.getByRole('checkbox', { name: 'Version 2' }).click();
             await capture('maker');
+            await page.context().setOffline(true);
+            await capture('maker-offline');
+            await page.context().setOffline(false);
             await clickButton(page, 'Generate · 5 credits');
             await page.getByRole('button', { name: 'Accept' }).waitFor();
             await capture('consent');
