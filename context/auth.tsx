@@ -1,5 +1,7 @@
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 
+import { useQueryClient } from '@tanstack/react-query';
+
 import { subscribeToSignedInUser } from '@/api/queries/signedInUser';
 
 import { createRequiredContext } from './createRequiredContext';
@@ -19,16 +21,17 @@ export { useAuth };
 
 export const AuthProvider = ({ children }: PropsWithChildren): ReactNode => {
     const services = useServices();
+    const queryClient = useQueryClient();
     const [userId, setUserId] = useState<string | null>();
     const [newAccountName, setNewAccountName] = useState<string | null>(null);
 
     useEffect(
         () =>
-            subscribeToSignedInUser(services, (signedInUserId) => {
+            subscribeToSignedInUser(services, queryClient, (signedInUserId) => {
                 setUserId(signedInUserId);
                 if (signedInUserId === null) setNewAccountName(null);
             }),
-        [services],
+        [services, queryClient],
     );
 
     const auth = useMemo(() => ({ userId, newAccountName, setNewAccountName }), [userId, newAccountName]);

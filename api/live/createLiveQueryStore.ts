@@ -4,14 +4,17 @@ import type { CollectionName } from '@/domain/collections';
 
 import { writeDeviceFile } from '../deviceFiles';
 import { fetchRecords } from './firestoreRecords';
-import { getLiveQueryOptions, getScopeKey, type LiveQueryScope, type LiveState } from './liveQueryOptions';
+import {
+    getLiveQueryOptions,
+    getReleaseDelay,
+    getScopeKey,
+    type LiveQueryScope,
+    type LiveState,
+} from './liveQueryOptions';
 import { mergePages } from './mergePages';
 import { getQueryFile } from './queryFile';
 import type { LiveRecord, RecordQuery } from './recordQuery';
 import { startListener } from './startListener';
-
-/** A listener outlives its last screen by this long, so that going back and forth does not read the list again. */
-const RELEASE_DELAY_MS = 5000;
 
 type Listener = {
     workspaceId: string | null;
@@ -32,6 +35,8 @@ export type LiveQueryStore = LiveQueryScope & {
     pauseListeners(): void;
     /** Starts every listener anew, which also revives one that an error ended. */
     restartListeners(): void;
+    /** Starts the listeners that an error ended, without reading the other results again. */
+    reviveListeners(): void;
     /** Stops a workspace's listeners and drops its results from memory. */
     forgetWorkspace(workspaceId: string): void;
     stopListeners(): void;
@@ -60,7 +65,7 @@ export const createLiveQueryStore = (scope: LiveQueryScope & { firestore: Firest
         return () => {
             listener.subscriberCount -= 1;
             if (listener.subscriberCount > 0 || listeners.get(listenerKey) !== listener) return;
-            listener.releaseTimer = setTimeout(() => removeListener(listener, listenerKey), RELEASE_DELAY_MS);
+            listener.releaseTimer = setTimeout(() => removeListener(listener, listenerKey), getReleaseDelay(query));
         };
     };
 
@@ -89,6 +94,13 @@ export const createLiveQueryStore = (scope: LiveQueryScope & { firestore: Firest
             listeners.forEach((listener) => {
                 listener.stop();
                 listener.stop = listener.start();
+            }),
+        reviveListeners: () =>
+            listeners.forEach((listener) => {
+                // Firestore gives the new listener the target and the result of the previous one, if it still runs.
+                const stopPrevious = listener.stop;
+                listener.stop = listener.start();
+                stopPrevious();
             }),
         forgetWorkspace: (workspaceId) => {
             listeners.forEach((listener, listenerKey) => {

@@ -17,6 +17,8 @@ export type ListQuery<Name extends CollectionName> = QueryScope<Name> & {
     /** Sorts by this field, lowest first. For a list that is not paged. */
     ascendingBy?: keyof RecordOf<Name> & string;
     limit?: number;
+    /** A whole collection that is searched on the device. Its listener stays open much longer than others. */
+    isSearchList?: boolean;
 };
 
 export type RecordQuery<Name extends CollectionName> = DocumentQuery<Name> | ListQuery<Name>;

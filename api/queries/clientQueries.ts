@@ -10,6 +10,7 @@ import type { DocumentQuery, ListQuery } from '../live/recordQuery';
 export const getClientsQuery = (workspaceId: string): ListQuery<'clients'> => ({
     collectionName: 'clients',
     workspaceId,
+    isSearchList: true,
 });
 
 export const getClientQuery = (workspaceId: string, clientId: string): DocumentQuery<'clients'> => ({

@@ -16,6 +16,7 @@ export const getProjectsQuery = (workspaceId: string, status: ProjectStatus | 'a
 export const getAllProjectsQuery = (workspaceId: string): ListQuery<'projects'> => ({
     collectionName: 'projects',
     workspaceId,
+    isSearchList: true,
 });
 
 export const getProjectQuery = ({ workspaceId, projectId }: ProjectScope): DocumentQuery<'projects'> => ({

@@ -1,3 +1,4 @@
+import type { QueryClient } from '@tanstack/react-query';
 import { onAuthStateChanged } from 'firebase/auth';
 
 import { SIGNED_IN_USER_PATH } from '@/domain/devicePaths';
@@ -5,6 +6,7 @@ import { idSchema } from '@/domain/records/fields';
 import type { Services } from '@/services/types';
 
 import { clearUserCache } from '../actions/clearUserCache';
+import { loadStartFiles } from '../actions/loadStartFiles';
 import { readCacheFile, writeCacheFile } from '../deviceFiles';
 
 const SIGNED_IN_USER_FILE = { path: SIGNED_IN_USER_PATH, formatVersion: 1, schema: idSchema.nullable() };
@@ -16,11 +18,14 @@ const SIGNED_IN_USER_FILE = { path: SIGNED_IN_USER_PATH, formatVersion: 1, schem
  */
 export const subscribeToSignedInUser = (
     services: Services,
+    queryClient: QueryClient,
     onUserId: (userId: string | null) => void,
 ): (() => void) => {
     const { deviceStorage, firebase } = services;
-    let lastUserId = readCacheFile(deviceStorage, SIGNED_IN_USER_FILE).then((storedUserId) => {
-        if (storedUserId !== null) onUserId(storedUserId);
+    let lastUserId = readCacheFile(deviceStorage, SIGNED_IN_USER_FILE).then(async (storedUserId) => {
+        if (storedUserId === null) return null;
+        await loadStartFiles({ queryClient, deviceStorage, userId: storedUserId });
+        onUserId(storedUserId);
         return storedUserId;
     });
 
