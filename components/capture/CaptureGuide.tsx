@@ -69,14 +69,14 @@ const CaptureGuide = ({ project, roomScanner }: { project: Project; roomScanner:
                         }
                     />
                 ) : (
-                    <>
+                    <View style={styles.guide}>
                         <CaptureIllustration />
                         <RowGroup>
                             {TIPS.map(({ icon, ...tip }) => (
                                 <ListRow key={tip.label} {...tip} leading={<IconTile icon={icon} />} />
                             ))}
                         </RowGroup>
-                    </>
+                    </View>
                 )}
             </ScrollPage>
             <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
@@ -96,5 +96,6 @@ const CaptureGuide = ({ project, roomScanner }: { project: Project; roomScanner:
 export default CaptureGuide;
 
 const styles = StyleSheet.create({
+    guide: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
     footer: { width: '100%', maxWidth: sizes.formWidth, alignSelf: 'center', gap: spacing.md, padding: spacing.lg },
 });

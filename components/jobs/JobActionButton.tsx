@@ -4,6 +4,7 @@ import { noop } from 'es-toolkit';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 
 import ActionButton from '@/components/primitives/ActionButton';
+import { useIsOffline } from '@/context/connection';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { canChangeRecord } from '@/domain/permissions';
 import { isJobRetryable, type GenerationJob } from '@/domain/records/generationJob';
@@ -28,6 +29,7 @@ const CancelButton = ({ job }: JobActionButtonProps): ReactNode => {
 };
 
 const RetryButton = ({ job, onRetried }: JobActionButtonProps): ReactNode => {
+    const isOffline = useIsOffline();
     const retryJob = useRetryJob();
     const retry = useGeneration({ creditsCost: job.creditsCost, useTypes: job.requiredUseTypes }, async () => {
         const { jobId } = await retryJob.mutateAsync({ jobId: job.id });
@@ -39,6 +41,7 @@ const RetryButton = ({ job, onRetried }: JobActionButtonProps): ReactNode => {
             icon={RotateCw}
             variant="secondary"
             isBusy={retry.isPending}
+            isDisabled={isOffline}
             onPress={retry.mutate}
         />
     );

@@ -56,7 +56,9 @@ const FloatingHeader = (): ReactNode => {
                 >
                     {workspaceName}
                 </AppText>
-                <ChevronDown size={sizes.icon} color={colors.text} />
+                <View>
+                    <ChevronDown size={sizes.icon} color={colors.text} />
+                </View>
             </PressableSurface>
             <PressableSurface label="Your account" onPress={() => router.push('/account')} style={styles.control}>
                 <InitialsAvatar name={profile.name} />

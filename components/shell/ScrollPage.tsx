@@ -20,6 +20,7 @@ const ScrollPage = ({ isFullWidth = false, children }: PropsWithChildren<{ isFul
                 ref={scrollRef}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={{
+                    flexGrow: 1,
                     paddingTop: insets.top + spacing.md,
                     paddingBottom: insets.bottom + spacing.xl,
                     paddingHorizontal: margin,
@@ -35,6 +36,6 @@ export default ScrollPage;
 
 const styles = StyleSheet.create({
     page: { flex: 1 },
-    column: { width: '100%', alignSelf: 'center', gap: spacing.lg },
+    column: { flexGrow: 1, width: '100%', alignSelf: 'center', gap: spacing.lg },
     readable: { maxWidth: sizes.readableWidth },
 });

@@ -34,7 +34,14 @@ const VideoPlayback = ({ uri, onRetry }: { uri: string; onRetry: () => void }): 
             />
         );
     }
-    return <VideoView player={player} contentFit="contain" style={[styles.video, { marginBottom: bottom }]} />;
+    return (
+        <VideoView
+            player={player}
+            contentFit="contain"
+            fullscreenOptions={{ enable: true }}
+            style={[styles.video, { marginBottom: bottom }]}
+        />
+    );
 };
 
 export default VideoPlayback;

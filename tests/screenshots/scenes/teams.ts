@@ -77,6 +77,7 @@ export const scenes = [
             await capture('activity-empty');
             await openWorkspaces(page);
             await clickButton(page, 'Join with a code');
+            await capture('join');
             await page.getByRole('textbox', { name: 'Invitation code' }).fill('0000-0000-0000');
             await clickButton(page, 'Join');
             await page.getByRole('alert').waitFor();
