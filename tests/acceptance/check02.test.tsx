@@ -24,7 +24,7 @@ test('check 2: on a phone, a project shows no edit button except Scan', async ()
 
     await press('Loft');
     await screen.findByRole('button', { name: 'Photo 1' });
-    expect(listButtonNames().sort()).toEqual(['Back', 'Photo 1', 'Scan', 'Share project']);
+    expect(listButtonNames().sort()).toEqual(['Back', 'Keep on this device', 'Photo 1', 'Scan', 'Share project']);
 
     await press('Photo 1');
     await screen.findByText('Photo 1 of 1');

@@ -54,6 +54,7 @@ test('starts a project for the client of a won opportunity', async () => {
     await press('Create');
 
     await expectRecords(user, 'projects', [{ name: 'Guest wing', clientId: client.id }]);
+    expect(await screen.findByRole('button', { name: 'Add photo' })).toBeOnTheScreen();
 });
 
 test("a teammate's card names its owner and offers no change", async () => {

@@ -89,9 +89,15 @@ test('with shop the look on, a project links to its saved results', async () => 
     const phone = await createTestDevice({ deviceClass: 'phone', user: admin });
     renderApp(phone);
     await screen.findByText('Loft');
+    screen.unmount();
     phone.connectivity.setConnected(false);
     const records = [{ id: SHOP_THE_LOOK_FLAG_ID, isEnabled: true }];
-    await writeDeviceFile(phone.deviceStorage, getCachedFlagFile(admin), { records, isComplete: true });
+    await writeDeviceFile(phone.deviceStorage, getCachedFlagFile(admin), {
+        records,
+        isComplete: true,
+        receivedAt: Date.now(),
+    });
+    renderApp(phone);
 
     await press('Loft');
     await press('Project options');
