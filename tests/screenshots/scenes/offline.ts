@@ -48,16 +48,15 @@ const createLongNameOwner = async () => {
     return { ...user, moodboard: await createFilledMoodboard(user, { title: LONG_NAME }) };
 };
 
+/** A screen underneath, and a sheet's measuring copy, hold hidden text. */
+const waitForText = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
+
 const startDownload = async (page) => {
     await clickButton(page, 'Keep on this device');
     await clickButton(page, 'Download');
 };
 
-const waitUntilKept = (page) =>
-    page
-        .getByText(/^Ready offline/)
-        .last()
-        .waitFor();
+const waitUntilKept = (page) => waitForText(page, /^Ready offline/);
 
 export const scenes = [
     {
@@ -73,7 +72,7 @@ export const scenes = [
                 await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor();
                 await capture(`${screenName}-loading`);
                 await page.context().setOffline(true);
-                await page.getByText('Needs internet').first().waitFor();
+                await waitForText(page, 'Needs internet');
                 await capture(`${screenName}-offline`);
                 await page.context().setOffline(false);
             }
@@ -88,7 +87,7 @@ export const scenes = [
             const paths = { projects, moodboards, clients, activity, queue, project: `/projects/${user.project.id}` };
             for (const [screenName, path] of Object.entries(paths)) {
                 await goTo(path);
-                await page.getByText("This didn't load").first().waitFor();
+                await waitForText(page, "This didn't load");
                 await capture(`${screenName}-error`);
             }
         },
@@ -98,7 +97,7 @@ export const scenes = [
         sizes: DEVICES,
         run: async ({ page, capture, goTo }) => {
             await goTo('/on-this-device');
-            await page.getByText('Nothing kept yet').waitFor();
+            await waitForText(page, 'Nothing kept yet');
             await capture('empty');
             await goTo('/moodboards/warm-minimal');
             await startDownload(page);
@@ -131,15 +130,12 @@ export const scenes = [
             const isPreview = ({ pathname }) => pathname.endsWith('preview.jpg');
             await page.route(isPreview, (route) => route.abort());
             await startDownload(page);
-            await page.getByText('Download unfinished').last().waitFor();
+            await waitForText(page, 'Download unfinished');
             await capture('failed');
 
             await page.route(isPreview, () => {});
             await clickButton(page, 'Retry');
-            await page
-                .getByText(/^Downloading · [1-9]/)
-                .last()
-                .waitFor();
+            await waitForText(page, /^Downloading · [1-9]/);
             await capture('progress');
             await clickButton(page, 'Done');
             await capture('progress-ring');
