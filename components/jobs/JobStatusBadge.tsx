@@ -7,25 +7,25 @@ import Clock from 'lucide-react-native/icons/clock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import StatusBadge from '@/components/primitives/StatusBadge';
-import type { GenerationJob } from '@/domain/records/generationJob';
+import type { GenerationJob, JobStatus } from '@/domain/records/generationJob';
 
-const getBadgeProps = (job: GenerationJob): ComponentProps<typeof StatusBadge> => {
-    switch (job.status) {
-        case 'queued':
-            return { label: 'Queued', icon: Clock };
-        case 'running':
-            return { label: 'Generating', icon: Sparkles, tone: 'info' };
-        case 'succeeded': {
-            const label = job.versionNumber === null ? 'Ready' : `Saved as v${job.versionNumber}`;
-            return { label, icon: Check, tone: 'success' };
-        }
-        case 'failed':
-            return { label: job.retryJobId === null ? 'Failed' : 'Failed, retried', icon: CircleAlert, tone: 'danger' };
-        case 'canceled':
-            return { label: 'Canceled', icon: Ban };
-    }
+import { JOB_STATUS_LABELS } from './jobText';
+
+const APPEARANCES: Record<JobStatus, Omit<ComponentProps<typeof StatusBadge>, 'label'>> = {
+    queued: { icon: Clock },
+    running: { icon: Sparkles, tone: 'info' },
+    succeeded: { icon: Check, tone: 'success' },
+    failed: { icon: CircleAlert, tone: 'danger' },
+    canceled: { icon: Ban },
 };
 
-const JobStatusBadge = ({ job }: { job: GenerationJob }): ReactNode => <StatusBadge {...getBadgeProps(job)} />;
+const getLabel = ({ status, versionNumber, retryJobId }: GenerationJob): string => {
+    if (versionNumber !== null) return `Saved as v${versionNumber}`;
+    return retryJobId === null ? JOB_STATUS_LABELS[status] : 'Failed, retried';
+};
+
+const JobStatusBadge = ({ job }: { job: GenerationJob }): ReactNode => (
+    <StatusBadge label={getLabel(job)} {...APPEARANCES[job.status]} />
+);
 
 export default JobStatusBadge;

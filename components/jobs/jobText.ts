@@ -1,5 +1,13 @@
-import type { GenerationJob } from '@/domain/records/generationJob';
+import type { GenerationJob, JobStatus } from '@/domain/records/generationJob';
 import { formatCount } from '@/util/text';
+
+export const JOB_STATUS_LABELS: Record<JobStatus, string> = {
+    queued: 'Queued',
+    running: 'Generating',
+    succeeded: 'Ready',
+    failed: 'Failed',
+    canceled: 'Canceled',
+};
 
 export const describeRequest = ({ type, prompt, inputAssetIds, durationSeconds }: GenerationJob): string =>
     type === 'image' ? prompt : `${durationSeconds}-second video from ${formatCount(inputAssetIds.length, 'render')}`;

@@ -1,25 +1,18 @@
 import type { ReactNode } from 'react';
 
 import JobProgressBar from '@/components/jobs/JobProgressBar';
+import { JOB_STATUS_LABELS } from '@/components/jobs/jobText';
 import AppText from '@/components/primitives/AppText';
-import { isJobActive, type GenerationJob, type JobStatus } from '@/domain/records/generationJob';
+import { isJobActive, type GenerationJob } from '@/domain/records/generationJob';
 import { MAX_BAR_FONT_SCALE } from '@/theme/tokens';
 
 import FilmstripTile from './FilmstripTile';
-
-const STATUS_LABELS: Record<JobStatus, string> = {
-    queued: 'Queued',
-    running: 'Generating',
-    succeeded: 'Ready',
-    failed: 'Failed',
-    canceled: 'Canceled',
-};
 
 type JobTileProps = { job: GenerationJob; name: string; badge: string; isSelected?: boolean; onPress: () => void };
 
 /** A job's result, or its state while it has none. */
 const JobTile = ({ job, name, badge, ...tileProps }: JobTileProps): ReactNode => {
-    const statusLabel = STATUS_LABELS[job.status];
+    const statusLabel = JOB_STATUS_LABELS[job.status];
     const label = `${name}, ${statusLabel.toLowerCase()}`;
     if (job.resultImage) return <FilmstripTile {...tileProps} label={label} image={job.resultImage} badge={badge} />;
 
