@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Plus from 'lucide-react-native/icons/plus';
 
@@ -17,6 +17,7 @@ import { useProjectsQuery } from '@/hooks/queries/useProjectsQuery';
 import { usePermission } from '@/hooks/usePermission';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import ProjectFormSheet from '@/sheets/ProjectFormSheet';
+import { spacing } from '@/theme/tokens';
 
 import ProjectsEmptyView from './ProjectsEmptyView';
 import ProjectTile, { PROJECT_TILE_MIN_WIDTH } from './ProjectTile';
@@ -35,7 +36,7 @@ const ProjectsScreen = (): ReactNode => {
     const clientNames = useClientNames();
     const canCreate = usePermission('editContent');
     const openSheet = useOpenSheet();
-    const { isWide } = useWindowLayout();
+    const { isWide, isLandscape } = useWindowLayout();
 
     const isSearching = searchText.trim() !== '';
     const isCreateInEmptyView = !isSearching && status !== 'archived' && pagedResult.data?.length === 0;
@@ -45,6 +46,19 @@ const ProjectsScreen = (): ReactNode => {
             icon={Plus}
             onPress={() => openSheet<string>((close) => <ProjectFormSheet onClose={close} />)}
         />
+    );
+    // A portrait tablet has room beside the title for the button, but not for the filters too.
+    const hasFilterRow = isWide && !isLandscape;
+    const filters = (
+        <>
+            <SearchField
+                label="Search projects or clients"
+                value={searchText}
+                onChangeText={setSearchText}
+                style={hasFilterRow ? styles.fillingSearch : isWide && styles.wideSearch}
+            />
+            <OptionPicker label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+        </>
     );
 
     return (
@@ -57,15 +71,10 @@ const ProjectsScreen = (): ReactNode => {
             header={
                 <>
                     <PageHeading title="Projects">
-                        <SearchField
-                            label="Search projects or clients"
-                            value={searchText}
-                            onChangeText={setSearchText}
-                            style={isWide && styles.wideSearch}
-                        />
-                        <OptionPicker label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+                        {!hasFilterRow && filters}
                         {!isCreateInEmptyView && createButton}
                     </PageHeading>
+                    {hasFilterRow && <View style={styles.filterRow}>{filters}</View>}
                     <PendingScansNotice />
                 </>
             }
@@ -75,4 +84,9 @@ const ProjectsScreen = (): ReactNode => {
 
 export default ProjectsScreen;
 
-const styles = StyleSheet.create({ skeleton: { aspectRatio: 1.25 }, wideSearch: { width: 260 } });
+const styles = StyleSheet.create({
+    skeleton: { aspectRatio: 1.25 },
+    wideSearch: { width: 260 },
+    fillingSearch: { flex: 1 },
+    filterRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: spacing.md },
+});
