@@ -59,7 +59,7 @@ test("a removed member's open app closes its sheet, leaves the workspace and dro
 
 test('a member removed from their only workspace gets a new one, and can use it', async () => {
     const host = await createAdmin(appBackend);
-    const user = await createTeammate(host);
+    const user = await createTeammate(host, { name: 'Jun Sato' });
     const page = await openDevice({ deviceClass: 'tablet', user });
     await clickButton(page, 'Your account');
     await clickButton(page, 'Name');
@@ -67,6 +67,6 @@ test('a member removed from their only workspace gets a new one, and can use it'
 
     await runOperationAs(host, 'removeMember', { memberId: user.userId });
 
-    await page.getByRole('button', { name: 'Switch workspace, now My studio' }).click({ trial: true });
+    await page.getByRole('button', { name: "Switch workspace, now Jun's studio" }).click({ trial: true });
     expect(getPathname(page)).toBe('/');
 });

@@ -42,6 +42,18 @@ describe('initializeAccount', () => {
         expect((await getRecord(handlerBackend, 'creditBalances', user.userId)).balance).toBe(0);
     });
 
+    test.each([
+        ['Maya Ruiz', "Maya's studio"],
+        ['x'.repeat(120), `${'x'.repeat(40)}'s studio`],
+    ])('names the first workspace after %s', async (name, expectedName) => {
+        const user = await createAuthUser();
+
+        await initializeAs(user, name);
+
+        const [{ workspaceId }] = await listMemberships(user);
+        expect((await getRecord(handlerBackend, 'workspaces', workspaceId)).name).toBe(expectedName);
+    });
+
     test("falls back to the provider's display name", async () => {
         const user = await createAuthUser({ displayName: 'Jun Sato' });
 

@@ -10,7 +10,13 @@ import type { OperationHandler } from '../operations/types';
 import { addWorkspace } from '../teams/createWorkspace';
 import { assertAccountExists } from './assertAccountExists';
 
-const FIRST_WORKSPACE_NAME = 'My studio';
+const MAX_FIRST_NAME_LENGTH = 40;
+
+/** Includes the owner's first name, so that a teammate who joins can tell it from their own first workspace. */
+const getFirstWorkspaceName = (ownerName: string): string => {
+    const [firstName = ownerName] = ownerName.split(' ');
+    return `${[...firstName].slice(0, MAX_FIRST_NAME_LENGTH).join('')}'s studio`;
+};
 
 /** Creates whatever the caller lacks of a profile, a zero balance and a workspace. Repeating it changes nothing. */
 export const initializeAccount: OperationHandler<'initializeAccount'> = ({ auth, firestore, userId }, input) =>
@@ -43,7 +49,7 @@ export const initializeAccount: OperationHandler<'initializeAccount'> = ({ auth,
                 id: workspaceId,
                 ownerId: userId,
                 ownerName: name,
-                name: FIRST_WORKSPACE_NAME,
+                name: getFirstWorkspaceName(name),
                 currency: DEFAULT_CURRENCY,
             });
         }
