@@ -26,9 +26,8 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
-        alignContent: 'center',
         gap: spacing.md,
     },
     column: { gap: spacing.sm },
-    title: { flexGrow: 1 },
+    title: { flexGrow: 1, paddingVertical: spacing.xs },
 });
