@@ -1,4 +1,5 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { setNetworkEnabled } from '@/api/actions/setNetworkEnabled';
 import { writeCacheFile } from '@/api/deviceFiles';
@@ -53,5 +54,10 @@ export const ConnectionProvider = ({ children }: PropsWithChildren): ReactNode =
         return () => clearInterval(timer);
     }, [isServerAnswering, services, userId]);
 
-    return <OfflineContext value={!isConnected || hasTimedOut}>{children}</OfflineContext>;
+    const isOffline = !isConnected || hasTimedOut;
+    useEffect(() => {
+        if (isOffline) AccessibilityInfo.announceForAccessibility("You're offline.");
+    }, [isOffline]);
+
+    return <OfflineContext value={isOffline}>{children}</OfflineContext>;
 };

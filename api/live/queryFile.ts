@@ -14,7 +14,7 @@ export const getPageFile = <Name extends CollectionName>(
     path: string,
 ): DeviceFile<RecordPage<Name>> => ({
     path,
-    formatVersion: 2,
+    formatVersion: 1,
     schema: z.object({
         records: z.array(getRecordSchema(collectionName) as z.ZodType<LiveRecord<Name>>),
         isComplete: z.boolean(),

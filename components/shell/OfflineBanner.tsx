@@ -17,7 +17,7 @@ const OfflineNotice = (): ReactNode => {
     const syncTime = useLastSyncTime();
     const text = syncTime === null ? "You're offline." : `You're offline. Last synced ${describeSyncTime(syncTime)}.`;
     return (
-        <View aria-live="polite" style={styles.banner}>
+        <View style={styles.banner}>
             <InlineNotice tone="warning" icon={WifiOff} text={text} />
         </View>
     );
