@@ -15,6 +15,7 @@ import QueryStateView from './QueryStateView';
 
 const GAP = spacing.md;
 const SKELETON_ROW_COUNT = 3;
+const DRAW_DISTANCE = 250;
 // FlashList otherwise holds the scroll position when a newer row is prepended, which hides that row.
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -41,6 +42,7 @@ const RecordList = <Item extends { id: string }>({
 }: RecordListProps<Item>): ReactNode => {
     const listRef = useRef<FlashListRef<Item>>(null);
     const [isRefreshing, setIsRefreshing] = useState(false);
+    const [hasDrawn, setHasDrawn] = useState(false);
     const insets = useScreenInsets();
     const { width: windowWidth, margin } = useWindowLayout();
     const { width: paneWidth, onScroll } = useListPane();
@@ -83,6 +85,9 @@ const RecordList = <Item extends { id: string }>({
                     {() => empty}
                 </QueryStateView>
             }
+            // The rows outside the viewport mount after the first frame, so that they do not delay it.
+            drawDistance={hasDrawn ? DRAW_DISTANCE : 0}
+            onLoad={() => setHasDrawn(true)}
             onEndReached={result.loadMore}
             onEndReachedThreshold={1}
             maintainVisibleContentPosition={SCROLL_ANCHORING}
