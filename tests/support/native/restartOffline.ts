@@ -24,6 +24,6 @@ export const restartOffline = async ({ deviceClass, deviceStorage }, user, locat
 
 /** The `source` of each stored image on the screen. It is undefined while the image shows its placeholder. */
 export const listImageSources = () =>
-    screen.UNSAFE_root.findAll(({ props }) => props.recyclingKey !== undefined && 'placeholder' in props).map(({ props }) =>
-        [props.source].flat().at(0)?.uri,
+    screen.UNSAFE_root.findAll(({ props }) => props.recyclingKey !== undefined && 'placeholder' in props).map(
+        ({ props }) => [props.source].flat().at(0)?.uri,
     );
