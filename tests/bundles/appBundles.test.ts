@@ -11,6 +11,8 @@ const EXPORT_TIMEOUT_MS = 15 * 60_000;
 // Hermes ships no bytecode compiler for Linux on Arm.
 const BYTECODE_ARGUMENTS = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 
+// Also Metro's temporary directory. Its shared cache stores the absolute path of a DOM component, so an entry from
+// another checkout would break the export.
 const outputRoot = mkdtempSync(path.join(tmpdir(), 'lintel-bundles-'));
 
 afterAll(() => rmSync(outputRoot, { recursive: true }));
@@ -29,7 +31,11 @@ const exportBundle = (projectDirectory, platform) => {
             outputDirectory,
             ...BYTECODE_ARGUMENTS,
         ],
-        { cwd: projectDirectory, env: { ...process.env, ...EXPO_ENVIRONMENT, NODE_ENV: 'production' }, stdio: 'pipe' },
+        {
+            cwd: projectDirectory,
+            env: { ...process.env, ...EXPO_ENVIRONMENT, NODE_ENV: 'production', TMPDIR: outputRoot },
+            stdio: 'pipe',
+        },
     );
     return outputDirectory;
 };
