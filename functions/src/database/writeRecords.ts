@@ -8,13 +8,27 @@ export type TransactionScope = { firestore: Firestore; transaction: Transaction 
 /** Twice the SDK's default, since many requests can contend for one balance or one project. */
 const MAX_TRANSACTION_ATTEMPTS = 10;
 
-export const runTransaction = <Result>(
+/**
+ * A transaction that loses a lock during a read can fail with this message in place of ABORTED, and the SDK does not
+ * retry it. It has committed nothing.
+ */
+const CLOSED_TRANSACTION_MESSAGE = 'Transaction is invalid or closed';
+
+export const runTransaction = async <Result>(
     firestore: Firestore,
     run: (scope: TransactionScope) => Promise<Result>,
-): Promise<Result> =>
-    firestore.runTransaction((transaction) => run({ firestore, transaction }), {
-        maxAttempts: MAX_TRANSACTION_ATTEMPTS,
-    });
+): Promise<Result> => {
+    for (let attemptCount = 1; ; attemptCount++) {
+        try {
+            return await firestore.runTransaction((transaction) => run({ firestore, transaction }), {
+                maxAttempts: MAX_TRANSACTION_ATTEMPTS,
+            });
+        } catch (error) {
+            const isClosed = String(error).includes(CLOSED_TRANSACTION_MESSAGE);
+            if (!isClosed || attemptCount === MAX_TRANSACTION_ATTEMPTS) throw error;
+        }
+    }
+};
 
 /** Converts record fields to their stored form: without `id`, and with Firestore timestamps. */
 export const serializeFields = ({ id, ...fields }: { id?: string }): Record<string, unknown> =>
