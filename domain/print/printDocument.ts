@@ -9,6 +9,9 @@ export const PRINT_COLORS = {
     accent: '#3569EE',
 } as const;
 
+const PIXELS_PER_INCH = 96;
+const POINTS_PER_INCH = 72;
+
 export const A4_PORTRAIT = { widthPt: 595, heightPt: 842 };
 export const A4_LANDSCAPE = { widthPt: 842, heightPt: 595 };
 
@@ -19,6 +22,9 @@ export type PrintDocument = {
     styles: Markup;
     body: Markup;
 };
+
+/** WebKit rounds the paper's height down to whole pixels, so a fraction of a pixel more would add a blank page. */
+const getPageHeightPx = (heightPt: number): number => Math.floor((heightPt * PIXELS_PER_INCH) / POINTS_PER_INCH);
 
 export const renderPrintDocument = (
     { title, pageSize: { widthPt, heightPt }, styles, body }: PrintDocument,
@@ -35,7 +41,7 @@ export const renderPrintDocument = (
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { font: 10pt/1.45 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${PRINT_COLORS.ink}; overflow-wrap: anywhere; }
 h1, h2 { font-family: Heading, sans-serif; font-weight: 400; line-height: 1.15; }
-.page { position: relative; width: ${widthPt}pt; height: ${heightPt}pt; padding: 36pt; overflow: hidden; }
+.page { position: relative; width: ${widthPt}pt; height: ${getPageHeightPx(heightPt)}px; padding: 36pt; overflow: hidden; }
 .page + .page { break-before: page; }
 .muted { color: ${PRINT_COLORS.muted}; }
 table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
