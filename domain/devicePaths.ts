@@ -5,8 +5,15 @@ export const SIGNED_IN_USER_PATH = 'signed-in-user.json';
 /** Outlives sign-out. Only work that exists nowhere else belongs here: pending scans and drafts. */
 export const getUserDirectory = (userId: string): string => `users/${userId}`;
 
-/** Removed at sign-out. */
+/** Everything in it can be downloaded again. Removed at sign-out, and left out of iOS backups. */
 export const getCacheDirectory = (userId: string): string => `${getUserDirectory(userId)}/cache`;
+
+/** The cache directory that contains `path`, or null for a path outside every user's cache. */
+export const findCacheDirectory = (path: string): string | null => {
+    const [, userId = ''] = path.split('/');
+    const cacheDirectory = getCacheDirectory(userId);
+    return path.startsWith(`${cacheDirectory}/`) ? cacheDirectory : null;
+};
 
 export const getWorkspaceCachesDirectory = (userId: string): string => `${getCacheDirectory(userId)}/workspaces`;
 

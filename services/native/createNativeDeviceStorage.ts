@@ -1,5 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { findCacheDirectory } from '@/domain/devicePaths';
+import { backupExclusionModule } from '@/modules/backup-exclusion';
+
 import type { DeviceStorage } from '../types';
 import { copyUriToFile } from './files';
 
@@ -17,9 +20,17 @@ const recoverFile = (path: string): File => {
     return locateFile(path);
 };
 
+/** The cache is not in the system's cache directory, which iOS may empty while the user relies on a kept item. */
+const excludeCacheFromBackup = (path: string): void => {
+    const cacheDirectory = findCacheDirectory(path);
+    if (cacheDirectory !== null)
+        backupExclusionModule?.excludeDirectory(new Directory(Paths.document, cacheDirectory).uri);
+};
+
 const commitPartialFile = (path: string): void => {
     locateFile(path + PARTIAL_SUFFIX).moveSync(locateFile(path + COMPLETE_SUFFIX), { overwrite: true });
     recoverFile(path);
+    excludeCacheFromBackup(path);
 };
 
 export const createNativeDeviceStorage = (): DeviceStorage => ({
