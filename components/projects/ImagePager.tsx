@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useReducedMotion } from 'react-native-reanimated';
 import { TabView } from 'react-native-tab-view';
 
 import StoredImageView from '@/components/media/StoredImageView';
@@ -19,6 +20,7 @@ type ImagePagerProps = { assets: Asset[]; index: number; label: string; onIndexC
 const ImagePager = ({ assets, index, label, onIndexChange }: ImagePagerProps): ReactNode => {
     const { width } = useWindowLayout();
     const { bottom } = useScreenInsets();
+    const isMotionReduced = useReducedMotion();
     const [zoomedAssetId, setZoomedAssetId] = useState<string | null>(null);
     const isZoomed = zoomedAssetId === assets[index]?.id;
     const routes = assets.map((asset, assetIndex) => ({
@@ -44,6 +46,7 @@ const ImagePager = ({ assets, index, label, onIndexChange }: ImagePagerProps): R
             <TabView
                 navigationState={{ index, routes }}
                 initialLayout={{ width }}
+                animationEnabled={!isMotionReduced}
                 swipeEnabled={!isZoomed}
                 onIndexChange={onIndexChange}
                 renderTabBar={() => null}

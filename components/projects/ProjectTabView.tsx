@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useRouter } from 'expo-router';
+import { useReducedMotion } from 'react-native-reanimated';
 import { TabView } from 'react-native-tab-view';
 
 import { useCurrentWorkspace } from '@/context/workspace';
@@ -16,6 +17,7 @@ type ProjectTabViewProps = { project: Project; tabKey: string | undefined; width
 const ProjectTabView = ({ project, tabKey, width }: ProjectTabViewProps): ReactNode => {
     const router = useRouter();
     const actor = useCurrentWorkspace();
+    const isMotionReduced = useReducedMotion();
     const tabs = PROJECT_TABS.filter(({ permission = 'view' }) => hasPermission(actor, permission));
     const index = Math.max(
         0,
@@ -26,6 +28,7 @@ const ProjectTabView = ({ project, tabKey, width }: ProjectTabViewProps): ReactN
     return (
         <TabView
             lazy
+            animationEnabled={!isMotionReduced}
             navigationState={{ index, routes: tabs }}
             initialLayout={{ width }}
             onIndexChange={selectTab}

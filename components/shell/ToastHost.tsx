@@ -4,11 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import InlineNotice from '@/components/primitives/InlineNotice';
 import { radii, shadows, sizes, spacing } from '@/theme/tokens';
+
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const TOAST_CONFIG: ToastConfig = {
     success: ({ text1, isVisible }) =>
@@ -28,9 +31,14 @@ const TOAST_CONFIG: ToastConfig = {
 /** Mounted in the sheet overlay, so that a toast shows above an open sheet. */
 const ToastHost = (): ReactNode => {
     const { top } = useSafeAreaInsets();
+    const isMotionReduced = useReducedMotion();
     return (
         <TrueSheetOverlay>
-            <Toast config={TOAST_CONFIG} topOffset={top + sizes.header + spacing.lg} />
+            <Toast
+                config={TOAST_CONFIG}
+                animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+                topOffset={top + sizes.header + spacing.lg}
+            />
         </TrueSheetOverlay>
     );
 };
