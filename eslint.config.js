@@ -26,6 +26,20 @@ const UNAVAILABLE_ON_HERMES = [
     'crypto',
     'Buffer',
     '__dirname',
+    'FinalizationRegistry',
+    'Iterator',
+];
+
+const PROPERTIES_UNAVAILABLE_ON_HERMES = [
+    'toSorted',
+    'groupBy',
+    'fromAsync',
+    'Segmenter',
+    'RelativeTimeFormat',
+    'ListFormat',
+    'PluralRules',
+    'DisplayNames',
+    'formatToParts',
 ];
 
 const restrictImports = (files, forbiddenLayers, ...patterns) => ({
@@ -97,7 +111,7 @@ module.exports = defineConfig([
             'no-restricted-globals': ['error', ...UNAVAILABLE_ON_HERMES],
             'no-restricted-properties': [
                 'error',
-                ...['toSorted', 'Segmenter', 'RelativeTimeFormat', 'ListFormat', 'PluralRules'].map((property) => ({
+                ...PROPERTIES_UNAVAILABLE_ON_HERMES.map((property) => ({
                     property,
                     message: 'Hermes does not implement it.',
                 })),
@@ -107,6 +121,10 @@ module.exports = defineConfig([
                 {
                     selector: 'JSXAttribute[name.name="role"][value.value="slider"]',
                     message: 'VoiceOver cannot adjust role="slider". Use accessibilityRole="adjustable".',
+                },
+                {
+                    selector: 'JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]',
+                    message: 'VoiceOver ignores live regions. Use LiveRegion.',
                 },
             ],
         },

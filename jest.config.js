@@ -54,6 +54,7 @@ module.exports = {
         createNativeProject('acceptance', 'ios', ['<rootDir>/tests/acceptance/**/*.test.tsx']),
         createNativeProject('acceptance-android', 'android', ['<rootDir>/tests/acceptance/**/*.test.tsx']),
         createNativeProject('screens', 'ios', ['<rootDir>/tests/screens/**/*.test.tsx']),
+        createNativeProject('screens-android', 'android', ['<rootDir>/tests/screens/accessibility/*.test.tsx']),
         createNodeProject('e2e', ['<rootDir>/tests/e2e/**/*.test.ts'], {
             setupFilesAfterEnv: ['<rootDir>/tests/support/browser/setup.ts'],
         }),

@@ -1,11 +1,11 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { setNetworkEnabled } from '@/api/actions/setNetworkEnabled';
 import { writeCacheFile } from '@/api/deviceFiles';
 import { getOwnMembershipsQuery } from '@/api/queries/accountQueries';
 import { getLastSyncTimeFile } from '@/api/queries/lastSyncTime';
 import { useLiveState } from '@/hooks/live/useLiveState';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { createRequiredContext } from './createRequiredContext';
 import { useLiveQueryStore } from './liveQueries';
@@ -55,9 +55,7 @@ export const ConnectionProvider = ({ children }: PropsWithChildren): ReactNode =
     }, [isServerAnswering, services, userId]);
 
     const isOffline = !isConnected || hasTimedOut;
-    useEffect(() => {
-        if (isOffline) AccessibilityInfo.announceForAccessibility("You're offline.");
-    }, [isOffline]);
+    useAnnouncement(isOffline ? "You're offline." : null);
 
     return <OfflineContext value={isOffline}>{children}</OfflineContext>;
 };

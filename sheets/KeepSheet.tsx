@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import Download from 'lucide-react-native/icons/download';
 
+import { describeKeepState } from '@/components/keptItems/keepText';
 import KeptItemDetails from '@/components/keptItems/KeptItemDetails';
 import ErrorNotice from '@/components/primitives/ErrorNotice';
 import RowGroup from '@/components/primitives/RowGroup';
@@ -10,6 +11,7 @@ import type { KeptItemSummary } from '@/domain/keptItems';
 import { useKeepItem } from '@/hooks/mutations/useKeepItem';
 import { useRemoveKeptItem } from '@/hooks/mutations/useRemoveKeptItem';
 import { useKeepState } from '@/hooks/queries/useKeepState';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import SheetActions from './SheetActions';
 import SheetLayout from './SheetLayout';
@@ -24,6 +26,7 @@ const KeepSheet = ({ item, onClose }: { item: KeptItemSummary; onClose: CloseShe
     const keepItem = useKeepItem();
     const removeItem = useRemoveKeptItem();
 
+    useAnnouncement(state.status === 'kept' ? describeKeepState(state) : null);
     const startDownload = (): void => keepItem.mutate(item);
     const removeDownload = (): void => {
         removeItem.mutate(item);

@@ -1,13 +1,13 @@
-import { AccessibilityInfo } from 'react-native';
-
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import Toast from 'react-native-toast-message';
 
 import { getErrorCode, getErrorMessage } from '@/domain/errors/DomainError';
 
+import { announce } from './announce';
+
 const showToast = (type: 'success' | 'error', text: string, feedbackType: NotificationFeedbackType): void => {
     Toast.show({ type, text1: text });
-    AccessibilityInfo.announceForAccessibility(text);
+    announce(text);
     void notificationAsync(feedbackType);
 };
 

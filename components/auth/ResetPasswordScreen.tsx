@@ -8,6 +8,7 @@ import ActionButton from '@/components/primitives/ActionButton';
 import ControlledTextField from '@/components/primitives/ControlledTextField';
 import ErrorNotice from '@/components/primitives/ErrorNotice';
 import InlineNotice from '@/components/primitives/InlineNotice';
+import LiveRegion from '@/components/primitives/LiveRegion';
 import { resetPasswordFormSchema } from '@/domain/forms/authForms';
 import { usePasswordReset } from '@/hooks/mutations/usePasswordReset';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -22,6 +23,7 @@ const ResetPasswordScreen = (): ReactNode => {
         resolver: zodResolver(resetPasswordFormSchema),
         defaultValues: { email: '' },
     });
+    const sentText = reset.isSuccess && `If ${reset.variables.email} has an account, the link is on its way.`;
     const submitForm = handleSubmit((values) => {
         if (!reset.isPending) reset.mutate(values);
     });
@@ -36,12 +38,10 @@ const ResetPasswordScreen = (): ReactNode => {
                 onSubmitEditing={submitForm}
             />
             <ErrorNotice error={reset.error} />
-            {reset.isSuccess && (
-                <InlineNotice
-                    tone="success"
-                    icon={MailCheck}
-                    text={`If ${reset.variables.email} has an account, the link is on its way.`}
-                />
+            {sentText && (
+                <LiveRegion announcement={sentText}>
+                    <InlineNotice tone="success" icon={MailCheck} text={sentText} />
+                </LiveRegion>
             )}
             <ActionButton label="Send reset link" isLarge isBusy={reset.isPending} onPress={submitForm} />
             <ActionButton label="Back to sign in" variant="link" onPress={goBack} />

@@ -7,7 +7,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 
 import ActionButton from '@/components/primitives/ActionButton';
-import StatusBadge from '@/components/primitives/StatusBadge';
+import type StatusBadge from '@/components/primitives/StatusBadge';
 import {
     getPendingScanName,
     getPendingScanState,
@@ -51,7 +51,7 @@ const PendingScanCard = ({ scan, isProjectShown = false }: PendingScanCardProps)
             projectName={isProjectShown ? scan.destination?.projectName : undefined}
             roomData={scan.roomData}
             capturedAt={scan.capturedAt}
-            badge={<StatusBadge {...BADGES[state]} />}
+            badge={BADGES[state]}
             action={action && <ActionButton {...action} variant="secondary" />}
             onPress={openScan}
         >

@@ -7,6 +7,7 @@ import { useIsOffline } from '@/context/connection';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { ERROR_MESSAGES } from '@/domain/errors/errorMessages';
 import type { PendingScan } from '@/domain/pendingScans/pendingScan';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/theme/tokens';
 
 const describeReason = (scan: PendingScan, isOffline: boolean): string => {
@@ -22,6 +23,8 @@ const describeReason = (scan: PendingScan, isOffline: boolean): string => {
 const PendingScanStatus = ({ scan }: { scan: PendingScan }): ReactNode => {
     const isOffline = useIsOffline();
     const { deviceClass } = useCurrentWorkspace();
+    // A toast announces the end of the upload.
+    useAnnouncement(scan.uploadFraction === null ? null : 'Uploading the scan.');
 
     if (scan.uploadFraction === null) {
         const subject = scan.roomData === null ? 'Its files are kept' : 'This scan is safe';

@@ -1,10 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 
 import AppText from '@/components/primitives/AppText';
 import PressableSurface from '@/components/primitives/PressableSurface';
+import StatusBadge from '@/components/primitives/StatusBadge';
 import ScanPlanThumbnail from '@/components/scans/ScanPlanThumbnail';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { formatFloorArea } from '@/domain/scans/measureScan';
@@ -23,7 +24,7 @@ type ScanCardProps = PropsWithChildren<{
     projectName?: string;
     roomData: RoomData | null;
     capturedAt: number;
-    badge: ReactNode;
+    badge: ComponentProps<typeof StatusBadge>;
     action?: ReactNode;
     onPress: () => void;
 }>;
@@ -48,7 +49,7 @@ const ScanCard = ({
             <View style={styles.row}>
                 <PressableSurface
                     label={name}
-                    accessibilityHint={details}
+                    accessibilityHint={joinDetails(badge.label, projectName, details)}
                     onPress={onPress}
                     style={[styles.row, styles.fill]}
                 >
@@ -71,7 +72,9 @@ const ScanCard = ({
                         <AppText variant="caption" color="textSecondary" isTabular>
                             {details}
                         </AppText>
-                        <View style={styles.badge}>{badge}</View>
+                        <View style={styles.badge}>
+                            <StatusBadge {...badge} />
+                        </View>
                     </View>
                 </PressableSurface>
                 {action}

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useRouter } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 
-import StatusBadge from '@/components/primitives/StatusBadge';
 import type { Scan } from '@/domain/records/scan';
 
 import ScanCard from './ScanCard';
@@ -15,7 +14,7 @@ const SyncedScanCard = ({ scan }: { scan: Scan }): ReactNode => {
             name={scan.name}
             roomData={scan.roomData}
             capturedAt={scan.capturedAt}
-            badge={<StatusBadge label="Synced" tone="success" icon={Check} />}
+            badge={{ label: 'Synced', tone: 'success', icon: Check }}
             onPress={() => router.push(`/scans/${scan.id}`)}
         />
     );

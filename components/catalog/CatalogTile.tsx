@@ -14,15 +14,21 @@ type CatalogTileProps = { item: CatalogItem; onPress: (item: CatalogItem) => voi
 
 const CatalogTile = ({ item, onPress }: CatalogTileProps): ReactNode => {
     const { unitSystem } = useCurrentWorkspace().profile;
+    const details = describeCatalogItem(item, unitSystem);
     return (
-        <PressableSurface label={item.name} onPress={() => onPress(item)} style={styles.tile}>
+        <PressableSurface
+            label={item.name}
+            accessibilityHint={details}
+            onPress={() => onPress(item)}
+            style={styles.tile}
+        >
             <CatalogImage image={item.images[0]} />
             <View>
                 <AppText variant="bodyStrong" numberOfLines={1}>
                     {item.name}
                 </AppText>
                 <AppText variant="caption" color="textSecondary" isTabular numberOfLines={1}>
-                    {describeCatalogItem(item, unitSystem)}
+                    {details}
                 </AppText>
             </View>
         </PressableSurface>

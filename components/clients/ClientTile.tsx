@@ -12,15 +12,21 @@ import { colors, radii, spacing } from '@/theme/tokens';
 
 const ClientTile = ({ client }: { client: LiveRecord<'clients'> }): ReactNode => {
     const router = useRouter();
+    const details = client.isSaving ? 'Saving…' : (client.contact ?? 'No contact');
     return (
-        <PressableSurface label={client.name} onPress={() => router.push(`/clients/${client.id}`)} style={styles.tile}>
+        <PressableSurface
+            label={client.name}
+            accessibilityHint={details}
+            onPress={() => router.push(`/clients/${client.id}`)}
+            style={styles.tile}
+        >
             <InitialsAvatar name={client.name} isLarge />
             <View style={styles.text}>
                 <AppText variant="headline" numberOfLines={1}>
                     {client.name}
                 </AppText>
                 <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-                    {client.isSaving ? 'Saving…' : (client.contact ?? 'No contact')}
+                    {details}
                 </AppText>
             </View>
             <View style={styles.owner}>

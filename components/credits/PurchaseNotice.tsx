@@ -4,8 +4,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 
 import InlineNotice from '@/components/primitives/InlineNotice';
+import LiveRegion from '@/components/primitives/LiveRegion';
 import { MAX_SANDBOX_CREDITS } from '@/domain/billing/limits';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { PurchaseOutcome } from '@/services/billing/types';
 import { formatAddedCredits } from '@/util/credits';
 
@@ -37,8 +37,11 @@ const PurchaseNotice = ({ outcome }: { outcome: PurchaseOutcome }): ReactNode =>
             ? { tone: 'success', icon: CircleCheck, text: formatAddedCredits(outcome.credits) }
             : NOTICES[outcome.status];
 
-    useAnnouncement(notice.text);
-    return <InlineNotice {...notice} />;
+    return (
+        <LiveRegion announcement={notice.text}>
+            <InlineNotice {...notice} />
+        </LiveRegion>
+    );
 };
 
 export default PurchaseNotice;

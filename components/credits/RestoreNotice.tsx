@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 
 import InlineNotice from '@/components/primitives/InlineNotice';
+import LiveRegion from '@/components/primitives/LiveRegion';
 import type { Redemption } from '@/domain/operations/billingOperations';
 import { countNewCredits } from '@/util/credits';
 
 import PurchaseNotice from './PurchaseNotice';
+
+const UP_TO_DATE_TEXT = 'Your purchases are up to date.';
 
 const RestoreNotice = ({ redemptions }: { redemptions: Redemption[] }): ReactNode => {
     const credits = countNewCredits(redemptions);
@@ -14,7 +17,9 @@ const RestoreNotice = ({ redemptions }: { redemptions: Redemption[] }): ReactNod
     return uncredited ? (
         <PurchaseNotice outcome={uncredited} />
     ) : (
-        <InlineNotice text="Your purchases are up to date." />
+        <LiveRegion announcement={UP_TO_DATE_TEXT}>
+            <InlineNotice text={UP_TO_DATE_TEXT} />
+        </LiveRegion>
     );
 };
 

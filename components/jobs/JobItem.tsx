@@ -10,19 +10,24 @@ import { ERROR_MESSAGES } from '@/domain/errors/errorMessages';
 import type { GenerationJob } from '@/domain/records/generationJob';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
+import { formatDayAndTime } from '@/util/dates';
+import { joinDetails } from '@/util/text';
 
 import JobActionButton from './JobActionButton';
 import JobProgressBar from './JobProgressBar';
 import JobSummary from './JobSummary';
-import { describeRequest } from './jobText';
+import { describeRequest, describeVariant } from './jobText';
+import { useJobAnnouncement } from './useJobAnnouncement';
 
 const JobItem = ({ job }: { job: GenerationJob }): ReactNode => {
     const { isWide } = useWindowLayout();
+    useJobAnnouncement(job, describeRequest(job));
 
     if (job.status === 'succeeded') {
         return (
             <PressableSurface
                 label={`Open result: ${describeRequest(job)}`}
+                accessibilityHint={joinDetails(describeVariant(job), formatDayAndTime(job.createdAt))}
                 onPress={() =>
                     router.push(job.type === 'video' ? `/videos/${job.resultAssetId}` : `/results/${job.id}`)
                 }

@@ -13,20 +13,23 @@ import DetailScreen from '@/components/shell/DetailScreen';
 import RecordList from '@/components/shell/RecordList';
 import { useOpenSheet } from '@/context/sheets';
 import type { KeptItem } from '@/domain/keptItems';
+import { useKeepState } from '@/hooks/queries/useKeepState';
 import { useKeptItemsQuery } from '@/hooks/queries/useKeptItemsQuery';
 import KeepSheet from '@/sheets/KeepSheet';
 import { colors, radii, spacing } from '@/theme/tokens';
 
-import { countKeptItems } from './keepText';
+import { countKeptItems, describeKeepState } from './keepText';
 import KeptItemDetails from './KeptItemDetails';
 
 const KeptItemRow = ({ item }: { item: KeptItem }): ReactNode => {
     const router = useRouter();
     const openSheet = useOpenSheet();
+    const state = useKeepState(item);
     return (
         <View style={styles.row}>
             <PressableSurface
                 label={item.name}
+                accessibilityHint={describeKeepState(state)}
                 onPress={() => router.push(`/${item.collectionName}/${item.id}`)}
                 style={styles.details}
             >

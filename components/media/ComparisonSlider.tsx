@@ -11,6 +11,7 @@ import { fitSize } from '@/domain/fitSize';
 import type { StoredImage } from '@/domain/records/storedImage';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
+import { announce } from '@/util/announce';
 
 import StoredImageView from './StoredImageView';
 
@@ -42,7 +43,9 @@ const ComparisonSlider = ({
 
     const stepPosition = ({ nativeEvent: { actionName } }: AccessibilityActionEvent): void => {
         const step = actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP;
-        position.set(clamp(position.get() + step, 0, 1));
+        const nextPosition = clamp(position.get() + step, 0, 1);
+        position.set(nextPosition);
+        announce(`${Math.round(nextPosition * 100)}% ${beforeLabel}`);
     };
 
     return (

@@ -12,6 +12,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import AppText from '@/components/primitives/AppText';
 import IconButton from '@/components/primitives/IconButton';
 import KeyboardScope from '@/components/primitives/KeyboardScope';
+import LiveRegion from '@/components/primitives/LiveRegion';
 import type { MoodboardContent } from '@/domain/records/moodboard';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { colors, MAX_BAR_FONT_SCALE, sizes, spacing } from '@/theme/tokens';
@@ -30,6 +31,7 @@ const Slideshow = ({ items, slides, initialIndex, onClose }: SlideshowProps): Re
     // Slides can be removed on the web during a presentation.
     const index = clamp(requestedIndex, 0, slides.length - 1);
 
+    const positionText = `Slide ${index + 1} of ${slides.length}`;
     const showPrevious = (): void => setRequestedIndex(Math.max(0, index - 1));
     const showNext = (): void => setRequestedIndex(Math.min(slides.length - 1, index + 1));
     const shortcuts = {
@@ -49,17 +51,18 @@ const Slideshow = ({ items, slides, initialIndex, onClose }: SlideshowProps): Re
                     <IconButton label="Close presentation" icon={X} variant="overlay" onPress={onClose} />
                     <View style={styles.spacer} />
                     <IconButton label="Previous slide" icon={ChevronLeft} variant="overlay" onPress={showPrevious} />
-                    <AppText
-                        variant="label"
-                        aria-live="polite"
-                        aria-label={`Slide ${index + 1} of ${slides.length}`}
-                        isTabular
-                        isCentered
-                        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-                        style={styles.counter}
-                    >
-                        {`${index + 1} / ${slides.length}`}
-                    </AppText>
+                    <LiveRegion announcement={positionText}>
+                        <AppText
+                            variant="label"
+                            aria-label={positionText}
+                            isTabular
+                            isCentered
+                            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                            style={styles.counter}
+                        >
+                            {`${index + 1} / ${slides.length}`}
+                        </AppText>
+                    </LiveRegion>
                     <IconButton label="Next slide" icon={ChevronRight} variant="overlay" onPress={showNext} />
                 </View>
             </SafeAreaView>

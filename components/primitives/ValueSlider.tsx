@@ -71,6 +71,8 @@ const ValueSlider = ({
                 aria-valuemin={min}
                 aria-valuemax={max}
                 aria-valuenow={value}
+                // Without a text, VoiceOver speaks the value as a percentage.
+                aria-valuetext={String(value)}
                 accessibilityActions={ACCESSIBILITY_ACTIONS}
                 onAccessibilityAction={stepValue}
                 onLayout={measureSize}

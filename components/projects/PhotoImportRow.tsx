@@ -10,6 +10,7 @@ import AppText from '@/components/primitives/AppText';
 import ProgressBar from '@/components/primitives/ProgressBar';
 import { ERROR_MESSAGES } from '@/domain/errors/errorMessages';
 import type { PhotoImport } from '@/hooks/mutations/usePhotoImport';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { colors, sizes, spacing } from '@/theme/tokens';
 
 const STATUS_ICONS = {
@@ -21,6 +22,7 @@ const STATUS_ICONS = {
 
 const PhotoImportRow = ({ photo: { fileName }, state }: Omit<PhotoImport, 'assetId'>): ReactNode => {
     const { Icon, color, label } = STATUS_ICONS[state.status];
+    useAnnouncement(state.status === 'failed' ? `${fileName}: ${ERROR_MESSAGES[state.errorCode]}` : null);
     return (
         <View style={styles.row}>
             <View accessible role="img" aria-label={label}>

@@ -43,7 +43,12 @@ const MeasurementRow = ({ item, isSelected, onSelectWall }: MeasurementRowProps)
             ))}
         </>
     );
-    if (wallId === undefined) return <View style={style}>{content}</View>;
+    if (wallId === undefined)
+        return (
+            <View accessible style={style}>
+                {content}
+            </View>
+        );
 
     return (
         <PressableSurface

@@ -31,7 +31,7 @@ const ImportNotices = (): ReactNode => {
     };
 
     return (
-        <ScrollView aria-live="polite" style={styles.notices} contentContainerStyle={styles.content}>
+        <ScrollView role="log" style={styles.notices} contentContainerStyle={styles.content}>
             {pendingCount > 0 && (
                 <InlineNotice icon={ImagePlus} text={`Adding ${formatCount(pendingCount, 'item')}…`} />
             )}

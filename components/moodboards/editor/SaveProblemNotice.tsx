@@ -20,7 +20,7 @@ const SaveProblemNotice = ({ store }: { store: EditorStore }): ReactNode => {
         </>
     );
     return (
-        <View aria-live="assertive" style={styles.notice}>
+        <View role="alert" style={styles.notice}>
             {status === 'conflict' ? (
                 <InlineNotice
                     tone="warning"

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import InlineNotice from '@/components/primitives/InlineNotice';
+import LiveRegion from '@/components/primitives/LiveRegion';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { describeFit, isFitAndDeliveryPossible } from '@/domain/sofas/fit/describeFit';
 import type { PlacedSofa } from '@/domain/sofas/fit/placeSofa';
@@ -18,13 +18,13 @@ const FitNotice = ({ placedSofa }: { placedSofa: PlacedSofa | null | undefined }
     const text = describeFit(placedSofa, unitSystem);
     const problemTone = placedSofa.fit.status === 'fits' ? 'warning' : 'danger';
     return (
-        <View aria-live="polite">
+        <LiveRegion announcement={text}>
             {isFitAndDeliveryPossible(placedSofa) ? (
                 <InlineNotice tone="success" icon={Check} text={text} />
             ) : (
                 <InlineNotice tone={problemTone} icon={TriangleAlert} text={text} />
             )}
-        </View>
+        </LiveRegion>
     );
 };
 

@@ -8,6 +8,7 @@ import StoredImageView from '@/components/media/StoredImageView';
 import { useZoomGesture } from '@/components/media/useZoomGesture';
 import { applyZoom } from '@/components/media/zoomTransform';
 import InlineNotice from '@/components/primitives/InlineNotice';
+import LiveRegion from '@/components/primitives/LiveRegion';
 import { ERROR_MESSAGES } from '@/domain/errors/errorMessages';
 import { fitSize } from '@/domain/fitSize';
 import { getCropRectangle } from '@/domain/marks/aspectRatio';
@@ -82,9 +83,9 @@ const StudioCanvas = ({ image, editor, filmstrip }: StudioCanvasProps): ReactNod
                     </View>
                 </GestureDetector>
                 {limitErrorCode !== null && (
-                    <View aria-live="polite" style={styles.notice}>
+                    <LiveRegion announcement={ERROR_MESSAGES[limitErrorCode]} style={styles.notice}>
                         <InlineNotice tone="warning" text={ERROR_MESSAGES[limitErrorCode]} />
-                    </View>
+                    </LiveRegion>
                 )}
                 <View style={styles.footer}>
                     {filmstrip}

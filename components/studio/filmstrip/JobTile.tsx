@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import JobProgressBar from '@/components/jobs/JobProgressBar';
 import { JOB_STATUS_LABELS } from '@/components/jobs/jobText';
+import { useJobAnnouncement } from '@/components/jobs/useJobAnnouncement';
 import AppText from '@/components/primitives/AppText';
 import { isJobActive, type GenerationJob } from '@/domain/records/generationJob';
 import { MAX_BAR_FONT_SCALE } from '@/theme/tokens';
@@ -12,6 +13,8 @@ type JobTileProps = { job: GenerationJob; name: string; badge: string; isSelecte
 
 /** A job's result, or its state while it has none. */
 const JobTile = ({ job, name, badge, ...tileProps }: JobTileProps): ReactNode => {
+    // The selected job's state is announced by the view that shows it.
+    useJobAnnouncement(job, tileProps.isSelected ? null : name);
     const statusLabel = JOB_STATUS_LABELS[job.status];
     const label = `${name}, ${statusLabel.toLowerCase()}`;
     if (job.resultImage) return <FilmstripTile {...tileProps} label={label} image={job.resultImage} badge={badge} />;

@@ -13,6 +13,7 @@ import JobProgressBar from '@/components/jobs/JobProgressBar';
 import ActionButton from '@/components/primitives/ActionButton';
 import AppText from '@/components/primitives/AppText';
 import IconTile from '@/components/primitives/IconTile';
+import LiveRegion from '@/components/primitives/LiveRegion';
 import { ERROR_MESSAGES } from '@/domain/errors/errorMessages';
 import { isJobActive, type GenerationJob } from '@/domain/records/generationJob';
 import { colors, radii, spacing } from '@/theme/tokens';
@@ -44,12 +45,12 @@ const JobStateCard = ({ job }: { job: GenerationJob }): ReactNode => {
     const showJob = (jobId: string): void => router.setParams({ jobId });
 
     return (
-        <View aria-live="polite" style={styles.card}>
+        <View style={styles.card}>
             <IconTile icon={icon} />
-            <View style={styles.text}>
+            <LiveRegion announcement={`${title}. ${text}`} style={styles.text}>
                 <AppText variant="heading">{title}</AppText>
                 <AppText color="textSecondary">{text}</AppText>
-            </View>
+            </LiveRegion>
             {isJobActive(job) && <JobProgressBar job={job} />}
             <JobActionButton job={job} onRetried={showJob} />
             {retryJobId !== null && (

@@ -5,6 +5,7 @@ import ComparisonSlider from '@/components/media/ComparisonSlider';
 import AppText from '@/components/primitives/AppText';
 import { useScreenInsets } from '@/context/screenInsets';
 import type { GenerationJob } from '@/domain/records/generationJob';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { sizes, spacing } from '@/theme/tokens';
 
 import PendingResult from './PendingResult';
@@ -12,6 +13,7 @@ import VariantStrip from './VariantStrip';
 
 const ResultView = ({ job, footer }: { job: GenerationJob; footer: ReactNode }): ReactNode => {
     const { bottom } = useScreenInsets();
+    useAnnouncement(job.resultImage && 'The result is ready.');
     return (
         <View style={[styles.view, { paddingBottom: Math.max(bottom, spacing.lg) }]}>
             {job.resultImage ? (
