@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import ImageOption from '@/components/media/ImageOption';
 import AppText from '@/components/primitives/AppText';
-import { getVersionName } from '@/domain/projects/versions';
+import { getBeforeImage, getVersionName } from '@/domain/projects/versions';
 import type { Version } from '@/domain/records/version';
 import { useVersionsQuery } from '@/hooks/queries/useVersionsQuery';
 import { spacing } from '@/theme/tokens';
@@ -12,7 +12,7 @@ const OPTION_WIDTH = 96;
 
 type ComparisonPickerProps = {
     version: Version;
-    /** Null compares `version` with its source. */
+    /** Null compares `version` with its "Before" image. */
     otherVersion: Version | null;
     onChange: (otherVersion: Version | null) => void;
 };
@@ -29,13 +29,13 @@ const ComparisonPicker = ({ version, otherVersion, onChange }: ComparisonPickerP
                 role="radiogroup"
                 aria-label="Compare with"
                 data={[null, ...versions.filter(({ id }) => id !== version.id)]}
-                keyExtractor={(option) => option?.id ?? 'source'}
+                keyExtractor={(option) => option?.id ?? 'before'}
                 onEndReached={loadMore}
                 renderItem={({ item: option }) => (
                     <ImageOption
-                        image={option?.image ?? version.sourceImage}
-                        label={option ? getVersionName(option) : 'Source'}
-                        badgeText={option ? `v${option.number}` : 'Source'}
+                        image={option?.image ?? getBeforeImage(version)}
+                        label={option ? getVersionName(option) : 'Before'}
+                        badgeText={option ? `v${option.number}` : 'Before'}
                         isSelected={option?.id === otherVersion?.id}
                         onPress={() => onChange(option)}
                         style={styles.option}

@@ -29,7 +29,7 @@ const ShareVersionButton = ({ projectName, version, otherVersion }: ShareVersion
         },
         {
             label: 'Before and after',
-            description: `One image, with ${otherVersion ? `version ${otherVersion.number}` : 'the source'}`,
+            description: otherVersion ? `One image, with version ${otherVersion.number}` : 'Both in one image',
             icon: Columns2,
             onSelect: () =>
                 shareComparison.mutate({

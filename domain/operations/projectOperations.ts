@@ -29,7 +29,7 @@ export const PROJECT_OPERATIONS = {
         input: workspaceInput.extend({ versionId: idSchema, newVersionId: idSchema }),
         output: z.object({ number: z.int() }),
     },
-    /** With a null `otherVersionId`, the version is set beside its own source. */
+    /** With a null `otherVersionId`, the version is set beside its "Before" image. */
     createComparisonImage: {
         permission: 'view',
         input: workspaceInput.extend({ versionId: idSchema, otherVersionId: idSchema.nullable() }),

@@ -10,10 +10,13 @@ export const getVersionName = ({ number }: Pick<Version, 'number'>): string => `
 /** The note, or what stands in for it when the author wrote none. */
 export const getVersionTitle = ({ note, prompt }: Version): string => note || prompt || 'No note';
 
-/** Sets `version` beside `otherVersion`, or beside its own source when that is null. */
+/** The space as it was before any edit, as far as `version` records it. */
+export const getBeforeImage = ({ originalImage, sourceImage }: Version): StoredImage => originalImage ?? sourceImage;
+
+/** Sets `version` beside `otherVersion`, or beside its "Before" image when that is null. */
 export const getComparison = (version: Version, otherVersion: Version | null): Comparison =>
     otherVersion === null
-        ? { before: version.sourceImage, after: version.image, beforeLabel: 'Before', afterLabel: 'After' }
+        ? { before: getBeforeImage(version), after: version.image, beforeLabel: 'Before', afterLabel: 'After' }
         : {
               before: otherVersion.image,
               after: version.image,

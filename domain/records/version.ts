@@ -12,9 +12,11 @@ export const versionSchema = z.object({
     assetId: idSchema,
     /** The asset's image, repeated so that the history needs no read per row. */
     image: storedImageSchema,
-    /** The image that the render was made from: the "Before" of its comparison. */
+    /** The image that the render was made from. */
     sourceAssetId: idSchema,
     sourceImage: storedImageSchema,
+    /** The photo that a chain of edits started from. Null when that is `sourceImage`, and in versions saved by 1.0.0. */
+    originalImage: storedImageSchema.nullable().default(null),
     sourceScanId: idSchema.nullable(),
     parentVersionId: idSchema.nullable(),
     restoredFromNumber: z.int().nullable(),

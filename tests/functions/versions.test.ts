@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { range } from 'es-toolkit';
+import { FieldValue } from 'firebase-admin/firestore';
 import sharp from 'sharp';
 
 import { getRecord, listRecords } from '@/functions/src/database/readRecords';
 
 import { handlerBackend } from '../support/backends';
 import { createAdmin, createTeammate } from '../support/fixtures/accounts';
+import { echoImage, grantConsent, queueImageJob, runJob } from '../support/fixtures/jobs';
 import { createPhoto, createProject, createVersion } from '../support/fixtures/projects';
 import { runOperationAs } from '../support/runOperationAs';
 
@@ -14,7 +16,7 @@ let owner;
 let version;
 
 beforeEach(async () => {
-    owner = await createAdmin(handlerBackend);
+    owner = await createAdmin(handlerBackend, { creditBalance: 2 });
     version = await createVersion(owner, await createPhoto(owner, await createProject(owner)));
 });
 
@@ -64,6 +66,40 @@ describe('restoreVersion', () => {
 
     test('refuses a version of another workspace', async () => {
         await expect(restoreVersion(await createAdmin(handlerBackend))).rejects.toMatchObject({ code: 'not_found' });
+    });
+});
+
+describe('a version made from another version', () => {
+    const continueVersion = async ({ assetId }) => {
+        await grantConsent(owner);
+        const jobId = await queueImageJob(owner, { id: assetId });
+        await runJob(owner, jobId, { editImage: echoImage });
+        await runOperationAs(owner, 'saveRender', { jobId, note: '' });
+        return getRecord(handlerBackend, 'versions', jobId);
+    };
+
+    test('records the photo that the chain started from', async () => {
+        const thirdVersion = await continueVersion(await continueVersion(version));
+
+        expect(thirdVersion.originalImage).toEqual(version.sourceImage);
+    });
+
+    test('finds that photo through a version that was stored without it', async () => {
+        const secondVersion = await continueVersion(version);
+        await handlerBackend.firestore
+            .doc(`versions/${secondVersion.id}`)
+            .update({ originalImage: FieldValue.delete() });
+
+        expect((await continueVersion(secondVersion)).originalImage).toEqual(version.sourceImage);
+    });
+
+    test('passes that photo on when it is restored', async () => {
+        const { id: versionId } = await continueVersion(version);
+        const newVersionId = randomUUID();
+
+        await runOperationAs(owner, 'restoreVersion', { versionId, newVersionId });
+
+        expect((await getRecord(handlerBackend, 'versions', newVersionId)).originalImage).toEqual(version.sourceImage);
     });
 });
 

@@ -41,6 +41,17 @@ test('does not show prompts to the client', () => {
     expect(renderBody(buildContent())).not.toContain('Internal prompt');
 });
 
+test('shows the original photo as the "Before" of a version made from another version', () => {
+    const content = buildContent();
+    const version = { ...content.versions[1], sourceImage: buildImage('render-1'), originalImage: buildImage('photo') };
+    const chainedContent = { ...content, versions: [version] };
+    const imageUris = new Map(getClientPdfImageKeys(chainedContent).map((key) => [key, `data:${key}`]));
+
+    const { source } = createClientPdf(chainedContent, imageUris).body;
+
+    expect(source.match(/data:[\w-]+/g)).toEqual(['data:render-2', 'data:render-2', 'data:photo']);
+});
+
 test('loads an image that several pages show once', () => {
     expect(getClientPdfImageKeys(buildContent()).sort()).toEqual(['photo', 'render-1', 'render-2']);
 });

@@ -2,6 +2,7 @@ import { compact, uniq } from 'es-toolkit';
 
 import { markup, type Markup } from '../../print/markup';
 import { A4_LANDSCAPE, type PrintDocument } from '../../print/printDocument';
+import { getBeforeImage } from '../versions';
 import { renderPairPage } from './renderPairPage';
 import { renderPlanPages } from './renderPlanPages';
 import { CLIENT_PDF_STYLES } from './styles';
@@ -10,7 +11,7 @@ import type { ClientPdfContent, ImageUris } from './types';
 const MAX_LARGE_TITLE_LENGTH = 40;
 
 export const getClientPdfImageKeys = ({ cover, versions }: ClientPdfContent): string[] => {
-    const images = compact([cover, ...versions.flatMap(({ image, sourceImage }) => [image, sourceImage])]);
+    const images = compact([cover, ...versions.flatMap((version) => [version.image, getBeforeImage(version)])]);
     return uniq(images.map(({ previewKey }) => previewKey));
 };
 

@@ -1,7 +1,7 @@
 import { fitSize, type Size } from '../../fitSize';
 import { markup, type Markup } from '../../print/markup';
 import type { Version } from '../../records/version';
-import { getVersionName, isHeadingNote } from '../versions';
+import { getBeforeImage, getVersionName, isHeadingNote } from '../versions';
 import type { ImageUris } from './types';
 
 const AFTER_BOUNDS_PT = { width: 532, height: 468 };
@@ -11,9 +11,9 @@ const renderFigure = (uri: string | undefined, { width, height }: Size, caption:
     markup`<figure><img alt="" src="${uri ?? ''}" style="width: ${width}pt; height: ${height}pt">
 <figcaption class="eyebrow">${caption}</figcaption></figure>`;
 
-/** The source is cropped to the render's aspect ratio, as the Studio cropped it, so both show the same view. */
+/** The "Before" image is cropped to the render's aspect ratio, as the Studio cropped it, so both show the same view. */
 export const renderPairPage = (version: Version, index: number, imageUris: ImageUris): Markup => {
-    const { image, sourceImage, note, authorName } = version;
+    const { image, note, authorName } = version;
     const heading = isHeadingNote(note)
         ? markup`<h2>${note}</h2>`
         : markup`<h2>${getVersionName(version)}</h2><p class="note">${note}</p>`;
@@ -26,7 +26,7 @@ export const renderPairPage = (version: Version, index: number, imageUris: Image
 ${heading}
 <p class="muted single-line">${getVersionName(version)} · ${authorName}</p>
 </div>
-${renderFigure(imageUris.get(sourceImage.previewKey), fitSize(image, BEFORE_BOUNDS_PT), 'Before')}
+${renderFigure(imageUris.get(getBeforeImage(version).previewKey), fitSize(image, BEFORE_BOUNDS_PT), 'Before')}
 </div>
 </div></div>`;
 };

@@ -4,6 +4,7 @@ import { runTransaction, updateRecord } from '../database/writeRecords';
 import { getMembership, getOpenProject } from '../operations/access';
 import type { OperationHandler } from '../operations/types';
 import { addVersion } from '../projects/addVersion';
+import { findOriginalImage } from '../projects/findOriginalImage';
 import { getOwnJob } from './getOwnJob';
 
 /** Saves a job's result as the project's next version. Repeating it returns the same version. */
@@ -16,9 +17,10 @@ export const saveRender: OperationHandler<'saveRender'> = ({ firestore, userId }
         if (job.type !== 'image' || job.resultImage === null || sourceAssetId === undefined) {
             throw new DomainError('job_has_no_result', `${job.type} job ${jobId} has status ${job.status}`);
         }
-        const [project, author] = await Promise.all([
+        const [project, author, originalImage] = await Promise.all([
             getOpenProject(scope, job),
             getMembership(scope, { workspaceId, userId }),
+            findOriginalImage(scope, sourceAssetId),
         ]);
         const version = addVersion(scope, {
             id: jobId,
@@ -30,6 +32,7 @@ export const saveRender: OperationHandler<'saveRender'> = ({ firestore, userId }
             prompt: job.prompt,
             sourceAssetId,
             sourceImage: job.sourceImage,
+            originalImage,
             sourceScanId: job.sourceScanId,
             parentVersionId: job.parentVersionId,
             restoredFromNumber: null,

@@ -12,6 +12,7 @@ type VersionOptions = {
     author: Membership;
     image: StoredImage;
     sourceScanId: string | null;
+    originalImage?: StoredImage | null;
     createdAt?: number;
 } & Pick<
     Version,
@@ -21,13 +22,14 @@ type VersionOptions = {
 /** Adds a render asset and version number max + 1, both with the id `id`. */
 export const addVersion = (
     scope: TransactionScope,
-    { project, author, image, sourceScanId, createdAt = Date.now(), ...fields }: VersionOptions,
+    { project, author, image, sourceScanId, originalImage = null, createdAt = Date.now(), ...fields }: VersionOptions,
 ): Version => {
     const childFields = { workspaceId: project.workspaceId, projectId: project.id, ownerId: author.userId, createdAt };
     const version: Version = {
         ...fields,
         ...childFields,
         image,
+        originalImage,
         sourceScanId,
         number: project.latestVersionNumber + 1,
         assetId: fields.id,

@@ -11,10 +11,10 @@ import { addVersion } from './addVersion';
 /** The new version shares the old one's files. They never change, and go only with the whole project. */
 export const restoreVersion: OperationHandler<'restoreVersion'> = async (context, input) => {
     const { workspaceId, versionId, newVersionId } = input;
-    const original = await getWorkspaceRecord(context, 'versions', { workspaceId, id: versionId });
+    const version = await getWorkspaceRecord(context, 'versions', { workspaceId, id: versionId });
 
     return runTransaction(context.firestore, async (scope) => {
-        const project = await getOpenProject(scope, original);
+        const project = await getOpenProject(scope, version);
         const author = await getMembership(scope, { workspaceId, userId: context.userId });
 
         if ((await findRecord(scope, 'assets', newVersionId)) !== null) {
@@ -26,12 +26,13 @@ export const restoreVersion: OperationHandler<'restoreVersion'> = async (context
         }
 
         const { number } = addVersion(scope, {
-            ...pick(original, ['image', 'sourceAssetId', 'sourceImage', 'sourceScanId', 'jobId', 'prompt', 'note']),
+            ...pick(version, ['image', 'sourceAssetId', 'sourceImage', 'sourceScanId', 'jobId', 'prompt', 'note']),
+            originalImage: version.originalImage,
             id: newVersionId,
             project,
             author,
-            parentVersionId: original.id,
-            restoredFromNumber: original.number,
+            parentVersionId: version.id,
+            restoredFromNumber: version.number,
         });
         return { number };
     });
