@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 
 import Share from 'lucide-react-native/icons/share';
 
+import ReportButton from '@/components/jobs/ReportButton';
 import IconButton from '@/components/primitives/IconButton';
 import DetailScreen from '@/components/shell/DetailScreen';
 import QueryStateView from '@/components/shell/QueryStateView';
 import { useShareVideo } from '@/hooks/mutations/useShareVideo';
 import { useAssetQuery } from '@/hooks/queries/useAssetQuery';
+import { useJobQuery } from '@/hooks/queries/useJobQuery';
 import { useMediaUriQuery } from '@/hooks/queries/useMediaUriQuery';
 import { useProjectQuery } from '@/hooks/queries/useProjectQuery';
 import { formatDay } from '@/util/dates';
@@ -25,6 +27,8 @@ const VideoScreen = ({ assetId }: { assetId: string }): ReactNode => {
     const result = useAssetQuery(assetId);
     const video = result.data && (result.data.kind === 'video' ? result.data : null);
     const projectName = useProjectQuery(video?.projectId ?? null).data?.name;
+    // A video and its job share one id.
+    const job = useJobQuery(video?.id ?? null).data;
     const shareVideo = useShareVideo();
 
     const shareButton = video && (
@@ -39,7 +43,12 @@ const VideoScreen = ({ assetId }: { assetId: string }): ReactNode => {
         <DetailScreen
             title="Video"
             subtitle={joinDetails(projectName, video && formatDay(video.createdAt))}
-            actions={shareButton}
+            actions={
+                <>
+                    {job && <ReportButton job={job} />}
+                    {shareButton}
+                </>
+            }
         >
             <QueryStateView result={{ ...result, data: video }}>
                 {({ storageKey }) => <VideoContent storageKey={storageKey} />}

@@ -37,6 +37,15 @@ test("lists only the user's unsaved image jobs, oldest first", () => {
     expect(getIds(listOpenJobs(jobs, 'maya'))).toEqual(['unsaved', 'running']);
 });
 
+test('lists a failed job only until the next request', () => {
+    const jobs = [
+        buildJob('earlier', { status: 'failed', requestId: 'first', createdAt: 1 }),
+        buildJob('latest', { status: 'failed', requestId: 'second', createdAt: 2 }),
+    ];
+
+    expect(getIds(listOpenJobs(jobs, 'maya'))).toEqual(['latest']);
+});
+
 test('replaces a failed variant with its retry', () => {
     const jobs = [
         buildJob('second', { variantNumber: 2 }),

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
-import type { GenerationJob } from '../records/generationJob';
+import { isJobRetryable, type GenerationJob } from '../records/generationJob';
 import type { Version } from '../records/version';
 
 /** Follows `assetId` back through `versions` to the earliest source that they name. */
@@ -9,19 +9,19 @@ export const findRootAssetId = (assetId: string, versions: Version[]): string =>
     return version === undefined ? assetId : findRootAssetId(version.sourceAssetId, versions);
 };
 
-/** The user's image jobs that are in progress or await a decision, oldest first. */
-export const listOpenJobs = (jobs: GenerationJob[], userId: string): GenerationJob[] =>
-    sortBy(
-        jobs.filter(
-            ({ type, ownerId, status, versionNumber, retryJobId }) =>
-                type === 'image' &&
-                ownerId === userId &&
-                status !== 'canceled' &&
-                versionNumber === null &&
-                retryJobId === null,
-        ),
+/** The user's image jobs that are in progress or await a decision, oldest first. A later request hides a failed job. */
+export const listOpenJobs = (jobs: GenerationJob[], userId: string): GenerationJob[] => {
+    const ownJobs = sortBy(
+        jobs.filter(({ type, ownerId }) => type === 'image' && ownerId === userId),
         ['createdAt', 'variantNumber'],
     );
+    const latestRequestId = ownJobs.at(-1)?.requestId;
+    return ownJobs.filter((job) =>
+        job.status === 'failed'
+            ? isJobRetryable(job) && job.requestId === latestRequestId
+            : job.status !== 'canceled' && job.versionNumber === null,
+    );
+};
 
 /** One job per variant of a request: its latest attempt. */
 export const listVariants = (requestJobs: GenerationJob[]): GenerationJob[] =>

@@ -8,11 +8,15 @@ import {
     createJobOwner,
     failRequest,
     getBalance,
+    getJob,
+    grantConsent,
     listJobs,
     queueImageJob,
+    queueVideoJob,
     runJob,
     withdrawConsent,
 } from '../support/fixtures/jobs';
+import { createVideoOwner } from '../support/fixtures/videos';
 import { createTestDevice } from '../support/native/createTestDevice';
 import { press, renderApp } from '../support/native/renderApp';
 
@@ -35,6 +39,21 @@ test('Cancel ends a queued job and returns its credit', async () => {
 
     expect(await screen.findByText('Canceled')).toBeOnTheScreen();
     expect(await getBalance(owner)).toBe(3);
+});
+
+test('a finished video opens from the queue and can be reported', async () => {
+    const owner = await createVideoOwner(appBackend);
+    await grantConsent(owner, 'video_generation');
+    const jobId = await queueVideoJob(owner, owner.versions);
+    await runJob(owner, jobId);
+    await openQueue(owner, 'phone');
+
+    await press(/^Open result/);
+    await press('Report as offensive');
+    await press('Report');
+
+    await screen.findByRole('button', { name: 'Reported' });
+    expect(await getJob(owner, jobId)).toMatchObject({ isReported: true });
 });
 
 test('Retry asks for a withdrawn consent again, and the task queue runs the new job', async () => {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Redirect } from 'expo-router';
 
+import ReportButton from '@/components/jobs/ReportButton';
 import DetailScreen from '@/components/shell/DetailScreen';
 import QueryStateView from '@/components/shell/QueryStateView';
 import { useCurrentWorkspace } from '@/context/workspace';
@@ -11,7 +12,6 @@ import { useProjectQuery } from '@/hooks/queries/useProjectQuery';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { joinDetails } from '@/util/text';
 
-import ReportButton from './ReportButton';
 import ResultActions from './ResultActions';
 import ResultView from './ResultView';
 

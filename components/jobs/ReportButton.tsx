@@ -15,7 +15,7 @@ const ReportButton = ({ job }: { job: GenerationJob }): ReactNode => {
     const reportJob = async (): Promise<void> => {
         const isConfirmed = await confirm({
             title: 'Report this result as offensive?',
-            text: 'The people who run Lintel will be able to review the image and its prompt.',
+            text: 'The people who run Lintel will be able to review it, with the request behind it.',
             confirmLabel: 'Report',
         });
         if (!isConfirmed) return;
