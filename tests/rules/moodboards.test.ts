@@ -39,7 +39,9 @@ test('a board cannot exceed the item limit', () =>
 test('a board cannot exceed the slide limit', () =>
     assertFails(updateAs('owner', { slides: buildSlides(MAX_MOODBOARD_SLIDES + 1), revision: 1 })));
 
-test('items must be a list', () => assertFails(updateAs('owner', { items: 'none', revision: 1 })));
+test.each(['items', 'slides'])('%s must be a list', (fieldName) =>
+    assertFails(updateAs('owner', { [fieldName]: 'none', revision: 1 })),
+);
 
 test('a title cannot be blank', () => assertFails(updateAs('owner', { title: '  ' })));
 

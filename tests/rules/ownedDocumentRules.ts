@@ -1,4 +1,5 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { omit } from 'es-toolkit';
 
 import { buildCreateFields, buildWriteTag, getFirestoreAs, OTHER_WORKSPACE_ID, seedDocument } from '../support/rules';
 
@@ -31,6 +32,27 @@ export const testOwnedDocumentRules = ({ collectionName, buildFields, changes, d
     test('nobody creates a document for another owner', () => assertFails(createAs('admin', { ownerId: 'owner' })));
 
     test('a new document cannot have an unknown field', () => assertFails(createAs('owner', { isPaid: true })));
+
+    test('a new document needs the server time as createdAt', () =>
+        assertFails(createAs('owner', { createdAt: new Date(0) })));
+
+    test('a new document needs every field', async () => {
+        const fields = await buildFields();
+        const collection = getFirestoreAs('owner').collection(collectionName);
+
+        for (const fieldName of Object.keys(fields)) {
+            await assertFails(
+                collection.add({ ...omit(fields, [fieldName]), ...buildCreateFields('owner', defaultDeviceClass) }),
+            );
+        }
+    });
+
+    test('a new document cannot have an id that is invalid in a storage key', async () =>
+        assertFails(
+            getFirestoreAs('owner')
+                .doc(`${collectionName}/.hidden`)
+                .set({ ...(await buildFields()), ...buildCreateFields('owner', defaultDeviceClass) }),
+        ));
 
     test.each(deviceClasses)('the owner updates from %s', (deviceClass) =>
         assertSucceeds(updateAs('owner', { deviceClass })),
