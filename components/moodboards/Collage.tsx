@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { range } from 'es-toolkit';
+
 import StatusBadge from '@/components/primitives/StatusBadge';
 import { COLLAGE_COLUMN_COUNT } from '@/domain/moodboards/limits';
-import { packCollage, type CellArea } from '@/domain/moodboards/packCollage';
+import { fillGaps, packCollage, type CellArea } from '@/domain/moodboards/packCollage';
 import type { CollageItem } from '@/domain/records/moodboard';
-import { radii, spacing } from '@/theme/tokens';
+import { colors, radii, spacing } from '@/theme/tokens';
 
 import type { ItemFrameComponent } from './itemFrame';
 import ItemPicture from './ItemPicture';
@@ -31,16 +33,30 @@ const getCornerRadii = ({ column, row, columnSpan, rowSpan }: CellArea, rowCount
     };
 };
 
-const Collage = ({ items, ItemFrame }: { items: CollageItem[]; ItemFrame: ItemFrameComponent }): ReactNode => {
-    const { tiles, rowCount } = packCollage(items);
+const listCells = (rowCount: number): CellArea[] =>
+    range(rowCount).flatMap((row) =>
+        range(COLLAGE_COLUMN_COUNT).map((column) => ({ column, row, columnSpan: 1, rowSpan: 1 })),
+    );
+
+type CollageProps = { items: CollageItem[]; ItemFrame: ItemFrameComponent; hasExactSpans: boolean };
+
+const Collage = ({ items, ItemFrame, hasExactSpans }: CollageProps): ReactNode => {
+    const packedCollage = packCollage(items);
+    const { tiles, rowCount } = hasExactSpans ? packedCollage : fillGaps(packedCollage);
     return (
         <View style={styles.bleed}>
             <View style={{ aspectRatio: COLLAGE_COLUMN_COUNT / rowCount }}>
+                {hasExactSpans &&
+                    listCells(rowCount).map((cell) => (
+                        <View key={`${cell.column},${cell.row}`} style={[styles.tile, getPosition(cell, rowCount)]}>
+                            <View style={styles.cell} />
+                        </View>
+                    ))}
                 {tiles.map(({ item, area }) => (
                     <ItemFrame key={item.id} item={item} style={[styles.tile, getPosition(area, rowCount)]}>
                         <ItemPicture
                             item={item}
-                            variant={item.columnSpan * item.rowSpan > 1 ? 'preview' : 'thumbnail'}
+                            variant={area.columnSpan * area.rowSpan > 1 ? 'preview' : 'thumbnail'}
                             style={[styles.picture, getCornerRadii(area, rowCount)]}
                         />
                         {item.label.trim() !== '' && (
@@ -60,6 +76,14 @@ export default Collage;
 const styles = StyleSheet.create({
     bleed: { margin: -HALF_GAP },
     tile: { position: 'absolute' },
+    cell: {
+        flex: 1,
+        margin: spacing.sm,
+        borderWidth: 1,
+        borderStyle: 'dashed',
+        borderColor: colors.border,
+        borderRadius: radii.control,
+    },
     picture: { flex: 1, margin: HALF_GAP },
     label: { position: 'absolute', left: spacing.sm, right: spacing.sm, bottom: spacing.sm },
     badge: { maxWidth: '100%' },

@@ -10,7 +10,7 @@ import type { ItemFrameComponent } from './itemFrame';
 import ItemSection from './ItemSection';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 860;
-const COLLAGE_WIDTH_FRACTION = 0.58;
+export const COLLAGE_WIDTH_FRACTION = 0.58;
 const MIN_COLOR_WIDTH = 80;
 const MIN_PRODUCT_WIDTH = 140;
 const MAX_COLOR_COLUMN_COUNT = 6;
@@ -20,10 +20,18 @@ type MoodboardSectionsProps = PropsWithChildren<{
     /** The width that the board is given. */
     width: number;
     ItemFrame: ItemFrameComponent;
+    /** Shows each tile at its own span, and the free cells. Otherwise tiles extend over the free cells. */
+    hasExactSpans?: boolean;
 }>;
 
 /** A board as every device and the editor show it: the collage, then colors, products and `children`. */
-const MoodboardSections = ({ items, width, ItemFrame, children }: MoodboardSectionsProps): ReactNode => {
+const MoodboardSections = ({
+    items,
+    width,
+    ItemFrame,
+    hasExactSpans = false,
+    children,
+}: MoodboardSectionsProps): ReactNode => {
     const { collageItems, colorItems, productItems } = groupItems(items);
     const hasCollage = collageItems.length > 0;
     const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH && hasCollage;
@@ -35,7 +43,7 @@ const MoodboardSections = ({ items, width, ItemFrame, children }: MoodboardSecti
         <View style={isSideBySide ? styles.row : [styles.column, { width: columnWidth }]}>
             {hasCollage && (
                 <View style={isSideBySide && { width: collageWidth }}>
-                    <Collage items={collageItems} ItemFrame={ItemFrame} />
+                    <Collage items={collageItems} ItemFrame={ItemFrame} hasExactSpans={hasExactSpans} />
                 </View>
             )}
             <View style={[styles.column, { width: columnWidth }]}>

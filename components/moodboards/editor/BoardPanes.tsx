@@ -51,6 +51,7 @@ const BoardCanvas = (): ReactNode => {
                         items={content.items}
                         width={Math.max(0, size.width - 2 * CANVAS_PADDING)}
                         ItemFrame={EditableItemFrame}
+                        hasExactSpans
                     >
                         <EmptySections />
                     </MoodboardSections>
