@@ -1,3 +1,6 @@
+import { compact } from 'es-toolkit';
+
+import { isolateDirection } from '@/domain/isolateDirection';
 import { BYTES_PER_MEGABYTE } from '@/domain/limits';
 
 const numberFormat = new Intl.NumberFormat('en-US');
@@ -17,7 +20,18 @@ export const formatByteSize = (byteSize: number): string => {
 
 /** Joins the parts of a subtitle with a middle dot, leaving out absent ones. */
 export const joinDetails = (...parts: (string | null | undefined | false)[]): string =>
-    parts.filter(Boolean).join(' · ');
+    compact(parts).map(isolateDirection).join(' · ');
+
+/** Counts code points, so that it never splits the surrogate pair of an emoji. */
+export const truncateText = (text: string, maxLength: number): string => {
+    const characters = [...text];
+    return characters.length <= maxLength
+        ? text
+        : `${characters
+              .slice(0, maxLength - 1)
+              .join('')
+              .trimEnd()}…`;
+};
 
 /** The first letters of the first two words: "FS" for "Ferrer & Sons". */
 export const getInitials = (name: string): string =>

@@ -9,13 +9,17 @@ import InitialsAvatar from '@/components/primitives/InitialsAvatar';
 import PressableSurface from '@/components/primitives/PressableSurface';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { describeActivityEvent, formatActivitySentence } from '@/domain/activity/describeActivityEvent';
+import { isolateDirection } from '@/domain/isolateDirection';
 import type { ActivityEvent } from '@/domain/records/activityEvent';
 import { colors, sizes, spacing } from '@/theme/tokens';
+import { truncateText } from '@/util/text';
 
 import { getActivityPath } from './getActivityPath';
 
-/** Unicode isolates keep a right-to-left name from reordering the sentence around it. */
-const isolateDirection = (name: string): string => `\u2068${name}\u2069`;
+/** Longer names would bury what happened. The row's label and its destination have them whole. */
+const MAX_SHOWN_NAME_LENGTH = 48;
+
+const formatName = (name: string): string => isolateDirection(truncateText(name, MAX_SHOWN_NAME_LENGTH));
 
 const ActivityEventItem = ({ event, timeText }: { event: ActivityEvent; timeText: string }): ReactNode => {
     const router = useRouter();
@@ -27,8 +31,8 @@ const ActivityEventItem = ({ event, timeText }: { event: ActivityEvent; timeText
             <InitialsAvatar name={event.actorName} />
             <View style={styles.text}>
                 <AppText color="textSecondary">
-                    <AppText variant="bodyStrong">{isolateDirection(event.actorName)}</AppText> {action}{' '}
-                    <AppText variant="bodyStrong">{isolateDirection(subject)}</AppText>
+                    <AppText variant="bodyStrong">{formatName(event.actorName)}</AppText> {action}{' '}
+                    <AppText variant="bodyStrong">{formatName(subject)}</AppText>
                     {suffix}
                 </AppText>
                 <AppText variant="caption" color="textSecondary" isTabular>

@@ -28,7 +28,7 @@ const AppText = ({
         style={[
             typography[variant],
             { color: colors[color] },
-            isCentered && styles.centered,
+            isCentered ? styles.centered : styles.leading,
             isTabular && styles.tabular,
             style,
         ]}
@@ -38,6 +38,8 @@ const AppText = ({
 export default AppText;
 
 const styles = StyleSheet.create({
+    // Explicit, so that a right-to-left name lines up with the English text above and below it.
+    leading: { textAlign: 'left' },
     centered: { textAlign: 'center' },
     tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/primitives/AppText';
 import StatusBadge from '@/components/primitives/StatusBadge';
 import { useCurrentWorkspace } from '@/context/workspace';
+import { isolateDirection } from '@/domain/isolateDirection';
 import type { LiveRecord } from '@/hooks/live/types';
 import { useClientNames } from '@/hooks/queries/useClientNames';
 import { useMemberName } from '@/hooks/queries/useMemberName';
@@ -41,7 +42,7 @@ const ProjectHeading = ({ project, isStacked }: ProjectHeadingProps): ReactNode 
                 >
                     {joinDetails(
                         clientName,
-                        !isOwner && `${ownerName}'s project`,
+                        !isOwner && `${isolateDirection(ownerName)}'s project`,
                         project.isSaving ? 'Saving…' : formatDay(project.updatedAt),
                     )}
                 </AppText>

@@ -17,6 +17,8 @@ import { formatCount } from '@/util/text';
 
 import LintelLogo from './LintelLogo';
 
+const MAX_WORKSPACE_NAME_WIDTH = 280;
+
 const FloatingHeader = (): ReactNode => {
     const router = useRouter();
     const { workspaceId, profile } = useCurrentWorkspace();
@@ -46,7 +48,7 @@ const FloatingHeader = (): ReactNode => {
             <PressableSurface
                 label={`Switch workspace, now ${workspaceName}`}
                 onPress={() => router.push('/workspaces')}
-                style={[styles.control, styles.shrinking]}
+                style={[styles.control, styles.shrinking, { maxWidth: MAX_WORKSPACE_NAME_WIDTH }]}
             >
                 <AppText
                     variant="label"

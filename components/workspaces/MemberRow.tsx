@@ -6,6 +6,7 @@ import UserPen from 'lucide-react-native/icons/user-pen';
 import InitialsAvatar from '@/components/primitives/InitialsAvatar';
 import ListRow from '@/components/primitives/ListRow';
 import { useCurrentWorkspace } from '@/context/workspace';
+import { isolateDirection } from '@/domain/isolateDirection';
 import { roleSchema, type Membership, type Role } from '@/domain/records/membership';
 import { ROLE_DESCRIPTIONS, ROLE_LABELS } from '@/domain/teams/roles';
 import { useOperationMutation } from '@/hooks/mutations/useOperationMutation';
@@ -65,7 +66,7 @@ const MemberRow = ({ member, canManage }: { member: Membership; canManage: boole
 
     return (
         <ListRow
-            label={isSelf ? `${memberName} (you)` : memberName}
+            label={isSelf ? `${isolateDirection(memberName)} (you)` : memberName}
             value={isSaving ? 'Saving…' : ROLE_LABELS[member.role]}
             leading={<InitialsAvatar name={memberName} />}
             hasChevron={canManage}

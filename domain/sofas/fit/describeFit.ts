@@ -1,3 +1,4 @@
+import { isolateDirection } from '../../isolateDirection';
 import { capitalize } from 'es-toolkit';
 
 import type { UnitSystem } from '../../records/user';
@@ -24,17 +25,18 @@ export const isFitAndDeliveryPossible = ({ fit, delivery }: PlacedSofa): boolean
 /** The answer to "Does it fit?" in one sentence. */
 export const describeFit = (placedSofa: PlacedSofa, unitSystem: UnitSystem): string => {
     const { scan, fit, delivery } = placedSofa;
-    if (fit.status === 'crossesWall') return `Crosses a wall in ${scan.name}`;
-    if (fit.status === 'outside') return `Stands outside ${scan.name}`;
-    if (fit.status === 'blocksDoor') return `Blocks a door in ${scan.name}`;
+    const roomName = isolateDirection(scan.name);
+    if (fit.status === 'crossesWall') return `Crosses a wall in ${roomName}`;
+    if (fit.status === 'outside') return `Stands outside ${roomName}`;
+    if (fit.status === 'blocksDoor') return `Blocks a door in ${roomName}`;
 
     const narrowDoorNames = delivery.doors.filter(({ isPassable }) => !isPassable).map(({ name }) => name);
-    if (narrowDoorNames.length > 0) return `Fits ${scan.name}, but not through ${narrowDoorNames.join(', ')}`;
+    if (narrowDoorNames.length > 0) return `Fits ${roomName}, but not through ${narrowDoorNames.join(', ')}`;
 
     const leftCm = getClearanceCm(placedSofa, 'left');
     return leftCm && leftCm === getClearanceCm(placedSofa, 'right')
-        ? `Fits ${scan.name}, ${formatDimensions([leftCm], unitSystem)} clear each side`
-        : `Fits ${scan.name}`;
+        ? `Fits ${roomName}, ${formatDimensions([leftCm], unitSystem)} clear each side`
+        : `Fits ${roomName}`;
 };
 
 export const listClearanceRows = (placedSofa: PlacedSofa, unitSystem: UnitSystem): FactRow[] =>
