@@ -6,7 +6,9 @@ import SearchField from '@/components/primitives/SearchField';
 import type { CatalogFilter } from '@/hooks/useCatalogFilter';
 import { spacing } from '@/theme/tokens';
 
-const CatalogFilterControls = ({ filter }: { filter: CatalogFilter }): ReactNode => (
+type CatalogFilterControlsProps = { filter: CatalogFilter; bleedWidth?: number };
+
+const CatalogFilterControls = ({ filter, bleedWidth }: CatalogFilterControlsProps): ReactNode => (
     <View style={styles.controls}>
         <SearchField
             label="Search products or finishes"
@@ -16,6 +18,7 @@ const CatalogFilterControls = ({ filter }: { filter: CatalogFilter }): ReactNode
         <OptionPicker
             label="Category"
             isScrollable
+            bleedWidth={bleedWidth}
             options={[{ value: null, label: 'All' }, ...filter.categories.map((value) => ({ value, label: value }))]}
             value={filter.category}
             onChange={filter.setCategory}

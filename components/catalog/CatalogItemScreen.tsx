@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import DetailScreen from '@/components/shell/DetailScreen';
+import DetailSkeleton from '@/components/shell/DetailSkeleton';
 import QueryStateView from '@/components/shell/QueryStateView';
 import ScrollPage from '@/components/shell/ScrollPage';
 import { useCatalogQuery } from '@/hooks/queries/useCatalogQuery';
@@ -18,7 +19,10 @@ const CatalogItemScreen = ({ itemId }: { itemId: string }): ReactNode => {
 
     return (
         <DetailScreen title="Catalog" subtitle={foundItem?.category}>
-            <QueryStateView result={{ ...catalog, data: foundItem }}>
+            <QueryStateView
+                result={{ ...catalog, data: foundItem }}
+                skeleton={<DetailSkeleton pictureWidthFraction={0.5} />}
+            >
                 {(item) => (
                     <ScrollPage isFullWidth={isLandscape}>
                         <View style={[styles.sections, isLandscape && styles.sideBySide]}>

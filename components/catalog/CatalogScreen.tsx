@@ -19,7 +19,7 @@ const WIDE_TILE_WIDTH = 180;
 const CatalogScreen = (): ReactNode => {
     const router = useRouter();
     const filter = useCatalogFilter();
-    const { isWide } = useWindowLayout();
+    const { isWide, margin } = useWindowLayout();
     const openItem = useCallback(({ id }: CatalogItem) => router.push(`/catalog/${id}`), [router]);
 
     return (
@@ -31,7 +31,7 @@ const CatalogScreen = (): ReactNode => {
             empty={<CatalogEmptyView filter={filter} />}
             header={
                 <PageHeading title="Catalog">
-                    <CatalogFilterControls filter={filter} />
+                    <CatalogFilterControls filter={filter} bleedWidth={margin} />
                 </PageHeading>
             }
         />

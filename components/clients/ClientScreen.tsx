@@ -5,10 +5,12 @@ import Plus from 'lucide-react-native/icons/plus';
 
 import ActionButton from '@/components/primitives/ActionButton';
 import AppText from '@/components/primitives/AppText';
+import TextSkeleton from '@/components/primitives/TextSkeleton';
 import ProjectTile, { PROJECT_TILE_MIN_WIDTH } from '@/components/projects/ProjectTile';
 import DetailScreen from '@/components/shell/DetailScreen';
 import QueryStateView from '@/components/shell/QueryStateView';
 import RecordList from '@/components/shell/RecordList';
+import ScrollPage from '@/components/shell/ScrollPage';
 import { useOpenSheet } from '@/context/sheets';
 import type { Client } from '@/domain/records/client';
 import { useClientProjectsQuery } from '@/hooks/queries/useClientProjectsQuery';
@@ -49,7 +51,16 @@ const ClientScreen = ({ clientId }: { clientId: string }): ReactNode => {
     const result = useClientQuery(clientId);
     return (
         <DetailScreen title="Client" actions={result.data && <ClientActions client={result.data} />}>
-            <QueryStateView result={result}>{(client) => <ClientContent client={client} />}</QueryStateView>
+            <QueryStateView
+                result={result}
+                skeleton={
+                    <ScrollPage isFullWidth>
+                        <TextSkeleton />
+                    </ScrollPage>
+                }
+            >
+                {(client) => <ClientContent client={client} />}
+            </QueryStateView>
         </DetailScreen>
     );
 };

@@ -8,6 +8,8 @@ import QueryStateView from '@/components/shell/QueryStateView';
 import { useScreenInsets } from '@/context/screenInsets';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { STAGE_LABELS, STAGES } from '@/domain/clients/stages';
+import type { Stage } from '@/domain/records/opportunity';
+import { useStageQuery } from '@/hooks/queries/useStageQuery';
 import { useWorkspaceQuery } from '@/hooks/queries/useWorkspaceQuery';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { radii, shadows, spacing } from '@/theme/tokens';
@@ -22,6 +24,9 @@ const MIN_COLUMN_WIDTH = 170;
 const OpportunityBoard = ({ header }: { header: ReactElement }): ReactNode => {
     const insets = useScreenInsets();
     const workspaceResult = useWorkspaceQuery(useCurrentWorkspace().workspaceId);
+    const leadResult = useStageQuery('lead');
+    // The first column's error or offline view stands for the whole board, so that it shows once.
+    const boardResult = leadResult.data === undefined ? { ...leadResult, data: undefined } : workspaceResult;
     const currency = workspaceResult.data?.currency;
     const { width, margin } = useWindowLayout();
     const columnWidth = Math.max(MIN_COLUMN_WIDTH, (width - 2 * margin + COLUMN_GAP) / STAGES.length - COLUMN_GAP);
@@ -31,15 +36,9 @@ const OpportunityBoard = ({ header }: { header: ReactElement }): ReactNode => {
         transform: [{ translateX: position.get().x }, { translateY: position.get().y }],
     }));
 
-    const columns = (
+    const renderColumns = (renderColumn: (stage: Stage) => ReactNode): ReactNode => (
         <ScrollView horizontal contentContainerStyle={{ gap: COLUMN_GAP, paddingHorizontal: margin }}>
-            {STAGES.map((stage) =>
-                currency === undefined ? (
-                    <SkeletonBlock key={stage} style={{ width: columnWidth }} />
-                ) : (
-                    <StageColumn key={stage} stage={stage} currency={currency} width={columnWidth} drag={drag} />
-                ),
-            )}
+            {STAGES.map(renderColumn)}
         </ScrollView>
     );
 
@@ -48,8 +47,23 @@ const OpportunityBoard = ({ header }: { header: ReactElement }): ReactNode => {
             style={[styles.screen, { paddingTop: insets.top + spacing.md, paddingBottom: insets.bottom + spacing.md }]}
         >
             <View style={{ paddingHorizontal: margin }}>{header}</View>
-            <QueryStateView result={workspaceResult} skeleton={columns}>
-                {() => columns}
+            <QueryStateView
+                result={boardResult}
+                skeleton={renderColumns((stage) => (
+                    <SkeletonBlock key={stage} style={{ width: columnWidth }} />
+                ))}
+            >
+                {(workspace) =>
+                    renderColumns((stage) => (
+                        <StageColumn
+                            key={stage}
+                            stage={stage}
+                            currency={workspace.currency}
+                            width={columnWidth}
+                            drag={drag}
+                        />
+                    ))
+                }
             </QueryStateView>
             {active && currency && (
                 <Animated.View

@@ -7,10 +7,11 @@ import AppText from '@/components/primitives/AppText';
 import IconTile from '@/components/primitives/IconTile';
 import RowGroup from '@/components/primitives/RowGroup';
 import SkeletonBlock from '@/components/primitives/SkeletonBlock';
+import { useIsOffline } from '@/context/connection';
 import { CREDIT_COSTS } from '@/domain/jobs/costs';
 import type { Subscription } from '@/domain/records/billing';
-import { useCreditBalance } from '@/hooks/queries/useCreditBalance';
-import { colors, spacing, typography } from '@/theme/tokens';
+import { useCreditBalanceQuery } from '@/hooks/queries/useCreditBalance';
+import { spacing, typography } from '@/theme/tokens';
 import { formatCount } from '@/util/text';
 
 import CurrentPlanRow from './CurrentPlanRow';
@@ -20,13 +21,22 @@ const NEGATIVE_BALANCE_TEXT = 'A refunded purchase took back credits that were a
 
 /** `subscription` is undefined while it loads. */
 const BalanceCard = ({ subscription }: { subscription: Subscription | null | undefined }): ReactNode => {
-    const balance = useCreditBalance();
+    const { data, error } = useCreditBalanceQuery();
+    const isOffline = useIsOffline();
+    const balance = data?.balance;
+    const placeholder =
+        isOffline || error !== null ? (
+            <AppText variant="headline">Balance unavailable</AppText>
+        ) : (
+            <SkeletonBlock style={styles.skeleton} />
+        );
+
     return (
         <RowGroup>
             <View style={styles.balance}>
                 <View style={styles.text}>
                     {balance === undefined ? (
-                        <SkeletonBlock style={styles.skeleton} />
+                        placeholder
                     ) : (
                         <AppText variant="display">{formatCount(balance, 'credit')}</AppText>
                     )}
@@ -46,5 +56,5 @@ export default BalanceCard;
 const styles = StyleSheet.create({
     balance: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.lg },
     text: { flex: 1, gap: spacing.xs },
-    skeleton: { width: '50%', height: typography.display.lineHeight, backgroundColor: colors.input },
+    skeleton: { width: '50%', height: typography.display.lineHeight },
 });

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useRouter } from 'expo-router';
 import Palette from 'lucide-react-native/icons/palette';
@@ -10,8 +9,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import KeepButton from '@/components/keptItems/KeepButton';
 import ActionButton from '@/components/primitives/ActionButton';
 import MessageView from '@/components/primitives/MessageView';
-import SkeletonBlock from '@/components/primitives/SkeletonBlock';
 import DetailScreen from '@/components/shell/DetailScreen';
+import DetailSkeleton from '@/components/shell/DetailSkeleton';
 import QueryStateView from '@/components/shell/QueryStateView';
 import ScrollPage from '@/components/shell/ScrollPage';
 import { useCurrentWorkspace } from '@/context/workspace';
@@ -26,7 +25,7 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import SaveProblemNotice from './editor/SaveProblemNotice';
 import MoodboardMenuButton from './MoodboardMenuButton';
-import MoodboardSections from './MoodboardSections';
+import MoodboardSections, { COLLAGE_WIDTH_FRACTION } from './MoodboardSections';
 import OpenItemFrame from './OpenItemFrame';
 import PresentationSection from './PresentationSection';
 
@@ -49,14 +48,6 @@ const MoodboardPage = ({ moodboard }: { moodboard: Moodboard }): ReactNode => {
         </ScrollPage>
     );
 };
-
-const MoodboardSkeleton = (): ReactNode => (
-    <ScrollPage>
-        <SkeletonBlock style={styles.collageSkeleton} />
-        <SkeletonBlock style={styles.sectionSkeleton} />
-        <SkeletonBlock style={styles.sectionSkeleton} />
-    </ScrollPage>
-);
 
 /** Opening the store also sends a draft that the owner left on this device. */
 const OwnerNotice = ({ moodboard }: { moodboard: LiveRecord<'moodboards'> }): ReactNode => {
@@ -98,7 +89,7 @@ const MoodboardScreen = ({ moodboardId }: { moodboardId: string }): ReactNode =>
     return (
         <DetailScreen title={moodboard?.title ?? 'Moodboard'} subtitle={project?.name} actions={actions}>
             {canEdit && <OwnerNotice moodboard={moodboard} />}
-            <QueryStateView result={result} skeleton={<MoodboardSkeleton />}>
+            <QueryStateView result={result} skeleton={<DetailSkeleton pictureWidthFraction={COLLAGE_WIDTH_FRACTION} />}>
                 {(record) => <MoodboardPage moodboard={record} />}
             </QueryStateView>
         </DetailScreen>
@@ -106,5 +97,3 @@ const MoodboardScreen = ({ moodboardId }: { moodboardId: string }): ReactNode =>
 };
 
 export default MoodboardScreen;
-
-const styles = StyleSheet.create({ collageSkeleton: { aspectRatio: 1.5 }, sectionSkeleton: { aspectRatio: 4 } });

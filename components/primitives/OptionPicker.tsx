@@ -17,6 +17,8 @@ type OptionPickerProps<Value> = {
     onChange: (value: Value) => void;
     /** Scrolls sideways on one line instead of wrapping. */
     isScrollable?: boolean;
+    /** How far a scrolling line extends into the margin on each side, so that it is cut by the window's edge. */
+    bleedWidth?: number;
 };
 
 const OptionPicker = <Value extends string | number | null>({
@@ -25,6 +27,7 @@ const OptionPicker = <Value extends string | number | null>({
     value,
     onChange,
     isScrollable = false,
+    bleedWidth = 0,
 }: OptionPickerProps<Value>): ReactNode => {
     const group = (
         <View role="radiogroup" aria-label={label} style={[styles.group, !isScrollable && styles.wrapping]}>
@@ -48,7 +51,8 @@ const OptionPicker = <Value extends string | number | null>({
             horizontal
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
-            style={styles.scroll}
+            style={[styles.scroll, { marginHorizontal: -bleedWidth }]}
+            contentContainerStyle={{ paddingHorizontal: bleedWidth }}
         >
             {group}
         </ScrollView>

@@ -19,4 +19,4 @@ const SkeletonBlock = ({ style }: { style: StyleProp<ViewStyle> }): ReactNode =>
 
 export default SkeletonBlock;
 
-const styles = StyleSheet.create({ block: { backgroundColor: colors.card, borderRadius: radii.card } });
+const styles = StyleSheet.create({ block: { backgroundColor: colors.input, borderRadius: radii.card } });

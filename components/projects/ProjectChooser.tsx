@@ -12,8 +12,10 @@ import QueryStateView from '@/components/shell/QueryStateView';
 import type { Project } from '@/domain/records/project';
 import { useAllProjectsQuery } from '@/hooks/queries/useAllProjectsQuery';
 import { useSearch } from '@/hooks/useSearch';
-import { colors, radii, sizes, spacing } from '@/theme/tokens';
+import { radii, sizes, spacing } from '@/theme/tokens';
 import { formatNumber } from '@/util/text';
+
+import BlankCover from './BlankCover';
 
 const MAX_ROW_COUNT = 5;
 
@@ -38,7 +40,9 @@ const ProjectChooser = ({ onChoose }: { onChoose: (project: Project) => void }):
                 project.cover ? (
                     <StoredImageView image={project.cover} style={styles.cover} />
                 ) : (
-                    <View style={styles.cover} />
+                    <View style={styles.cover}>
+                        <BlankCover />
+                    </View>
                 )
             }
         />
@@ -72,6 +76,6 @@ const styles = StyleSheet.create({
         width: sizes.touchTarget,
         height: spacing.xxl,
         borderRadius: radii.thumbnail,
-        backgroundColor: colors.control,
+        overflow: 'hidden',
     },
 });

@@ -15,7 +15,7 @@ import ProjectHero from './ProjectHero';
 import ProjectTabView from './ProjectTabView';
 import { useCollapseOnScroll } from './useCollapseOnScroll';
 
-const SIDE_HERO_WIDTH_FRACTION = 0.36;
+export const SIDE_HERO_WIDTH_FRACTION = 0.36;
 const TOP_HERO_HEIGHT_FRACTION = 0.4;
 
 type ProjectLayoutProps = { project: LiveRecord<'projects'>; tabKey: string | undefined };

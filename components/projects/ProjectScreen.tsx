@@ -1,29 +1,23 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import SkeletonBlock from '@/components/primitives/SkeletonBlock';
 import DetailScreen from '@/components/shell/DetailScreen';
+import DetailSkeleton from '@/components/shell/DetailSkeleton';
 import QueryStateView from '@/components/shell/QueryStateView';
 import { useProjectQuery } from '@/hooks/queries/useProjectQuery';
-import { sizes, spacing } from '@/theme/tokens';
 
 import DeletingProjectView from './DeletingProjectView';
-import ProjectLayout from './ProjectLayout';
+import ProjectLayout, { SIDE_HERO_WIDTH_FRACTION } from './ProjectLayout';
 
 const ProjectScreen = ({ projectId, tabKey }: { projectId: string; tabKey: string | undefined }): ReactNode => {
     const result = useProjectQuery(projectId);
     if (result.data && !result.data.isDeleting) return <ProjectLayout project={result.data} tabKey={tabKey} />;
 
-    const skeleton = (
-        <View style={styles.skeleton}>
-            <SkeletonBlock style={styles.skeletonCover} />
-            <SkeletonBlock style={styles.skeletonTabs} />
-            <SkeletonBlock style={styles.skeletonList} />
-        </View>
-    );
     return (
         <DetailScreen title={result.data?.name ?? 'Project'}>
-            <QueryStateView result={result} skeleton={skeleton}>
+            <QueryStateView
+                result={result}
+                skeleton={<DetailSkeleton pictureWidthFraction={SIDE_HERO_WIDTH_FRACTION} />}
+            >
                 {(project) => <DeletingProjectView project={project} />}
             </QueryStateView>
         </DetailScreen>
@@ -31,10 +25,3 @@ const ProjectScreen = ({ projectId, tabKey }: { projectId: string; tabKey: strin
 };
 
 export default ProjectScreen;
-
-const styles = StyleSheet.create({
-    skeleton: { flex: 1, gap: spacing.md, padding: spacing.lg },
-    skeletonCover: { flex: 2 },
-    skeletonTabs: { height: sizes.touchTarget },
-    skeletonList: { flex: 3 },
-});

@@ -7,6 +7,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import InlineNotice from '@/components/primitives/InlineNotice';
 import { useIsOffline } from '@/context/connection';
 import { useLastSyncTime } from '@/hooks/queries/useLastSyncTime';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { spacing } from '@/theme/tokens';
 import { formatFullDate, formatTime } from '@/util/dates';
 
@@ -15,9 +16,10 @@ const describeSyncTime = (time: number): string =>
 
 const OfflineNotice = (): ReactNode => {
     const syncTime = useLastSyncTime();
+    const { margin } = useWindowLayout();
     const text = syncTime === null ? "You're offline." : `You're offline. Last synced ${describeSyncTime(syncTime)}.`;
     return (
-        <View style={styles.banner}>
+        <View style={[styles.banner, { paddingHorizontal: margin }]}>
             <InlineNotice tone="warning" icon={WifiOff} text={text} />
         </View>
     );
@@ -27,4 +29,4 @@ const OfflineBanner = (): ReactNode => useIsOffline() && <OfflineNotice />;
 
 export default OfflineBanner;
 
-const styles = StyleSheet.create({ banner: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({ banner: { paddingVertical: spacing.xs } });

@@ -5,7 +5,7 @@ import SkeletonBlock from '@/components/primitives/SkeletonBlock';
 import DetailScreen from '@/components/shell/DetailScreen';
 import QueryStateView from '@/components/shell/QueryStateView';
 import type { QueryResult } from '@/hooks/live/types';
-import { colors, sizes } from '@/theme/tokens';
+import { sizes } from '@/theme/tokens';
 
 import SofaPanes from './SofaPanes';
 
@@ -29,6 +29,6 @@ export default SofaStateScreen;
 
 const styles = StyleSheet.create({
     stage: { flex: 1 },
-    heading: { height: sizes.row, backgroundColor: colors.input },
-    details: { height: 3 * sizes.row, backgroundColor: colors.input },
+    heading: { height: sizes.row },
+    details: { height: 3 * sizes.row },
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import DetailScreen from '@/components/shell/DetailScreen';
+import DetailSkeleton from '@/components/shell/DetailSkeleton';
 import QueryStateView from '@/components/shell/QueryStateView';
 import { getVersionName } from '@/domain/projects/versions';
 import type { Version } from '@/domain/records/version';
@@ -26,7 +27,7 @@ const VersionScreen = ({ versionId }: { versionId: string }): ReactNode => {
                 )
             }
         >
-            <QueryStateView result={result}>
+            <QueryStateView result={result} skeleton={<DetailSkeleton pictureWidthFraction={0.72} />}>
                 {(version) => (
                     <VersionLayout
                         version={version}

@@ -1,12 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { getLiveQueryOptions, getScopeKey } from '@/api/live/liveQueryOptions';
-import { getCatalogQuery } from '@/api/queries/catalogQueries';
+import { getCatalogQuery, getCatalogRevisionQuery } from '@/api/queries/catalogQueries';
 import { useIsOffline } from '@/context/connection';
 import { useLiveQueryStore } from '@/context/liveQueries';
 import type { CatalogItem } from '@/domain/records/catalogItem';
 
 import type { QueryResult } from '../live/types';
+import { useLiveRecord } from '../live/useLiveRecord';
 import { useRefresh } from '../live/useRefresh';
 import { useCatalogSync } from './useCatalogSync';
 
@@ -14,6 +15,7 @@ import { useCatalogSync } from './useCatalogSync';
 export const useCatalogQuery = (): QueryResult<CatalogItem[]> & { isDownloading: boolean } => {
     const store = useLiveQueryStore();
     const isOffline = useIsOffline();
+    const revisionError = useLiveRecord(getCatalogRevisionQuery()).error;
     const sync = useCatalogSync();
     const storedPage = useQuery(getLiveQueryOptions(store, getCatalogQuery())).data?.page;
 
@@ -28,7 +30,7 @@ export const useCatalogQuery = (): QueryResult<CatalogItem[]> & { isDownloading:
     return {
         data: storedPage?.records,
         isDownloading: storedPage === null && !isOffline,
-        error: sync.error ?? repair.error,
+        error: revisionError ?? sync.error ?? repair.error,
         refresh: useRefresh(getCatalogQuery()),
     };
 };
