@@ -2,10 +2,12 @@ import { readdir } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
 import { closeBrowser } from '../support/browser/devices';
+import { assertEveryRouteIsListed } from './listVisits';
 import { runScene } from './scene';
 
 /** Runs the scenes in `scenes/` whose names start with a positional argument, or all. Resolves to the exit code. */
 export const captureScenes = async () => {
+    assertEveryRouteIsListed();
     const { positionals: namePrefixes, values } = parseArgs({
         allowPositionals: true,
         options: { size: { type: 'string', multiple: true } },

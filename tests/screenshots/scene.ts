@@ -16,21 +16,26 @@ export const getSeedUser = (role) => ({ ...SEED_ACCOUNTS[role], password: SEED_P
 
 /**
  * Runs one scene at one size. A scene is `{ name, sizes, createUser?, query?, run }`. It starts on Projects as the
- * seeded admin, or as the user that `createUser` returns, which may be null.
+ * seeded admin, or as the user that `createUser` returns, which may be null. `capture` fails on a skeleton that
+ * stays, unless the state's name ends in "loading".
  */
 export const runScene = async ({ name, createUser = () => getSeedUser('admin'), query, run }, size) => {
     const deviceClass = DEVICE_CLASSES[size];
     const user = await createUser();
     const page = await openDevice({ deviceClass, user, viewport: VIEWPORTS[size], query });
     const waitUntilIdle = trackMediaRequests(page);
+    const writePicture = (stateName) => page.screenshot({ path: `screenshots/${size}/${name}-${stateName}.png` });
     const capture = async (stateName) => {
+        if (!stateName.endsWith('loading')) {
+            await page.getByRole('progressbar', { name: 'Loading', exact: true }).first().waitFor({ state: 'hidden' });
+        }
         await waitUntilIdle(SETTLE_TIME_MS);
-        await page.screenshot({ path: `screenshots/${size}/${name}-${stateName}.png` });
+        await writePicture(stateName);
     };
     try {
         await run({ page, user, deviceClass, capture, goTo: (path) => page.goto(getAppUrl(path)) });
     } catch (error) {
-        await capture('FAILED');
+        await writePicture('FAILED');
         throw error;
     } finally {
         await page.context().close();

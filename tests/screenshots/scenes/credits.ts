@@ -59,7 +59,7 @@ export const scenes = [
     },
     {
         name: 'credits-outcome',
-        sizes: ['phone', 'tablet'],
+        sizes: DEVICES,
         createUser,
         run: async ({ page, capture, goTo }) => {
             for (const outcome of ['canceled', 'failed', 'pending', 'interrupted']) {
@@ -74,7 +74,7 @@ export const scenes = [
     },
     {
         name: 'credits-history',
-        sizes: ['phone', 'web'],
+        sizes: [...DEVICES, 'web'],
         createUser: createRefundedUser,
         run: async ({ page, capture, goTo }) => {
             await goTo('/account/credits');
@@ -98,7 +98,7 @@ export const scenes = [
     },
     {
         name: 'platform-account',
-        sizes: ['phone', 'tablet'],
+        sizes: DEVICES,
         createUser: () => null,
         run: async ({ page, capture, goTo }) => {
             await clickButton(page, 'Apple');

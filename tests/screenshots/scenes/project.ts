@@ -1,7 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 
 import { saveRecords } from '@/dev/seed/seedContext';
-import { getStackAddress } from '@/dev/stack/environment';
 
 import { appBackend } from '../../support/backends';
 import { addPhotos } from '../../support/browser/addPhotos';
@@ -97,23 +96,14 @@ export const scenes = [
         },
     },
     {
-        name: 'project-new',
+        name: 'project-deletion',
         sizes: DEVICES,
         createUser: createOwner,
-        run: async ({ page, user, capture, goTo }) => {
+        run: async ({ page, user, capture }) => {
             await clickButton(page, 'Loft');
-            await capture('empty');
-            await openTab(page, 'Versions');
-            await capture('no-versions');
             await saveRecords(appBackend, 'projects', [{ ...user.project, isDeleting: true }]);
             await page.getByText('Being deleted').waitFor();
-            await capture('deleting');
-            await goTo('/projects/missing');
-            await page.getByText('No longer here').waitFor();
-            await capture('missing');
-            await page.route(`**:${getStackAddress().ports.firestore}/**`, () => {});
-            await goTo('/projects/unanswered');
-            await capture('loading');
+            await capture('progress');
         },
     },
     {

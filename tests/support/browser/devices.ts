@@ -23,10 +23,14 @@ export const getAppUrl = (path) => {
     return `http://${host}:${ports.app}${path}`;
 };
 
-export const signIn = async (page, { email, password = TEST_PASSWORD }) => {
+export const submitSignIn = async (page, { email, password = TEST_PASSWORD }) => {
     await page.getByRole('textbox', { name: 'Email' }).fill(email);
     await page.getByLabel('Password', { exact: true }).fill(password);
     await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+};
+
+export const signIn = async (page, user) => {
+    await submitSignIn(page, user);
     await page.getByRole('tab', { name: 'Projects' }).waitFor();
 };
 

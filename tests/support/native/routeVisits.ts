@@ -1,31 +1,34 @@
 import { seedCatalog } from '@/dev/seed/seedCatalog';
 
 import { appBackend } from '../backends';
-import { createTeammate } from '../fixtures/accounts';
+import { createAdmin, createTeammate } from '../fixtures/accounts';
 import { saveScanAs } from '../fixtures/capture';
 import { createClient, createOpportunity } from '../fixtures/clients';
-import { createJobOwner, echoImage, failRequest, queueImageJob, runJob } from '../fixtures/jobs';
+import { echoImage, failRequest, grantConsent, queueImageJob, runJob } from '../fixtures/jobs';
 import { createFilledMoodboard } from '../fixtures/moodboards';
-import { createPhoto, createVersion } from '../fixtures/projects';
+import { createPhoto, createProject, createVersion } from '../fixtures/projects';
 import { createSofa } from '../fixtures/sofas';
 import { createShopLookResult } from '../fixtures/teams';
 
-/** A new admin who owns one record of every kind. */
-export const createFullWorkspace = async () => {
-    const { owner, project, photo } = await createJobOwner(appBackend);
-    const client = await createClient(owner);
+/** A new admin who owns one record of every kind. `text` replaces every name, title, note and prompt. */
+export const createFullWorkspace = async (text) => {
+    const withText = (...fieldNames) => (text ? Object.fromEntries(fieldNames.map((name) => [name, text])) : {});
+    const owner = await createAdmin(appBackend, { creditBalance: 3, ...withText('name', 'workspaceName') });
+    const client = await createClient(owner, withText('name', 'contact', 'notes'));
+    const project = await createProject(owner, { clientId: client.id, ...withText('name') });
+    const [photo] = await Promise.all([createPhoto(owner, project), grantConsent(owner)]);
     const [version, video, moodboard, { scanId }, sofa, jobId, failedJobId] = await Promise.all([
-        createVersion(owner, photo),
+        createVersion(owner, photo, withText('note', 'prompt')),
         createPhoto(owner, project, { kind: 'video', durationSeconds: 5 }),
-        createFilledMoodboard(owner),
-        saveScanAs(owner, project, { name: 'Kitchen' }),
-        createSofa(owner, { projectId: project.id }),
-        queueImageJob(owner, photo),
-        queueImageJob(owner, photo),
-        queueImageJob(owner, photo),
-        createOpportunity(owner, { clientId: client.id }),
+        createFilledMoodboard(owner, { projectId: project.id, ...withText('title') }),
+        saveScanAs(owner, project, { name: 'Kitchen', ...withText('name') }),
+        createSofa(owner, { projectId: project.id, ...withText('name') }),
+        queueImageJob(owner, photo, withText('prompt')),
+        queueImageJob(owner, photo, withText('prompt')),
+        queueImageJob(owner, photo, withText('prompt')),
+        createOpportunity(owner, { clientId: client.id, ...withText('title') }),
         createShopLookResult(owner, project),
-        createTeammate(owner, { role: 'admin', name: 'Tomás Vidal' }),
+        createTeammate(owner, { role: 'admin', name: 'Tomás Vidal', ...withText('name') }),
         seedCatalog(appBackend),
     ]);
     await runJob(owner, jobId, { editImage: echoImage });
