@@ -3,16 +3,16 @@ import { initializeAuth, type Dependencies as AuthOptions } from 'firebase/auth'
 import { initializeFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
-import { findSetting, getSetting } from './settings';
+import { findSetting, getRequiredSetting } from './settings';
 import type { FirebaseServices } from './types';
 
 type CreateFirebaseOptions = { options: FirebaseOptions; authOptions: AuthOptions; appName?: string };
 
 export const getConfiguredFirebaseOptions = (): FirebaseOptions => ({
-    apiKey: getSetting('LINTEL_FIREBASE_API_KEY'),
-    authDomain: getSetting('LINTEL_FIREBASE_AUTH_DOMAIN'),
-    projectId: getSetting('LINTEL_FIREBASE_PROJECT_ID'),
-    appId: getSetting('LINTEL_FIREBASE_APP_ID'),
+    apiKey: getRequiredSetting('LINTEL_FIREBASE_API_KEY'),
+    authDomain: getRequiredSetting('LINTEL_FIREBASE_AUTH_DOMAIN'),
+    projectId: getRequiredSetting('LINTEL_FIREBASE_PROJECT_ID'),
+    appId: getRequiredSetting('LINTEL_FIREBASE_APP_ID'),
 });
 
 export const createFirebase = ({ options, authOptions, appName }: CreateFirebaseOptions): FirebaseServices => {

@@ -6,7 +6,7 @@ export const findSetting = (settingName: string): string | null => {
     return typeof value === 'string' && value !== '' ? value : null;
 };
 
-export const getSetting = (settingName: string): string => {
+export const getRequiredSetting = (settingName: string): string => {
     const value = findSetting(settingName);
     if (value === null) throw new Error(`Required setting ${settingName} was not set when the app was built`);
     return value;

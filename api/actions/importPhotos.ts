@@ -8,7 +8,7 @@ import { uploadPhoto } from './uploadPhoto';
 /** The share of a photo's progress that its upload makes up. The server's processing is the rest. */
 const UPLOAD_SHARE = 0.9;
 
-export type PhotoImportState =
+type PhotoImportState =
     | { status: 'waiting' | 'added' }
     | { status: 'importing'; fraction: number }
     | { status: 'failed'; errorCode: ErrorCode };

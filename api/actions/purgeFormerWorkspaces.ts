@@ -16,7 +16,7 @@ export const purgeFormerWorkspaces = async (
     const formerIds = difference(cachedIds, workspaceIds);
     if (formerIds.length === 0) return;
 
-    formerIds.forEach(store.forgetWorkspace);
+    formerIds.forEach(store.evictWorkspace);
     await Promise.all([imageCache.clear(), fileExporter.clear()]);
     for (const workspaceId of formerIds)
         await deviceStorage.remove(getWorkspaceCacheDirectory({ userId, workspaceId }));

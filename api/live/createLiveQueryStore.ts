@@ -33,12 +33,12 @@ export type LiveQueryStore = LiveQueryScope & {
     load<Name extends CollectionName>(query: RecordQuery<Name>): Promise<LiveRecord<Name>[]>;
     /** Freezes every result until `restartListeners`. */
     pauseListeners(): void;
-    /** Starts every listener anew, which also revives one that an error ended. */
+    /** Restarts every listener, including one that an error ended. */
     restartListeners(): void;
     /** Starts the listeners that an error ended, without reading the other results again. */
-    reviveListeners(): void;
+    restartFailedListeners(): void;
     /** Stops a workspace's listeners and drops its results from memory. */
-    forgetWorkspace(workspaceId: string): void;
+    evictWorkspace(workspaceId: string): void;
     stopListeners(): void;
 };
 
@@ -95,14 +95,14 @@ export const createLiveQueryStore = (scope: LiveQueryScope & { firestore: Firest
                 listener.stop();
                 listener.stop = listener.start();
             }),
-        reviveListeners: () =>
+        restartFailedListeners: () =>
             listeners.forEach((listener) => {
                 // Firestore gives the new listener the target and the result of the previous one, if it still runs.
                 const stopPrevious = listener.stop;
                 listener.stop = listener.start();
                 stopPrevious();
             }),
-        forgetWorkspace: (workspaceId) => {
+        evictWorkspace: (workspaceId) => {
             listeners.forEach((listener, listenerKey) => {
                 if (listener.workspaceId === workspaceId) removeListener(listener, listenerKey);
             });

@@ -31,7 +31,7 @@ export type RecordObserver<Name extends CollectionName> = {
 };
 
 /** Returns no record for a missing document, and for one that fails its schema, so that it cannot break a list. */
-export const parseDocument = <Name extends CollectionName>(
+const parseDocument = <Name extends CollectionName>(
     collectionName: Name,
     snapshot: DocumentSnapshot,
 ): LiveRecord<Name>[] => {

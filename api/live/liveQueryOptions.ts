@@ -18,7 +18,7 @@ const MEMORY_RETENTION_MS = 10_000;
 export type LiveState<Name extends CollectionName> = {
     /** Null until the device file or the server has supplied one. */
     page: RecordPage<Name> | null;
-    /** True while a connected listener vouches for `page`. */
+    /** True while a connected listener has confirmed `page`. */
     isConfirmed: boolean;
     error: DomainError | null;
 };

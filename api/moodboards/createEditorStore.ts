@@ -9,7 +9,7 @@ export const AUTOSAVE_DELAY_MS = 700;
 
 /** `conflict`: the server has a revision that the unsaved changes were not made on. Saving waits for the user. */
 export type SaveStatus = 'saved' | 'saving' | 'failed' | 'conflict';
-export type EditorState = { history: EditHistory<MoodboardContent>; status: SaveStatus };
+type EditorState = { history: EditHistory<MoodboardContent>; status: SaveStatus };
 export type ServerVersion = { revision: number; content: MoodboardContent };
 export type ContentEdit = (content: MoodboardContent) => MoodboardContent;
 

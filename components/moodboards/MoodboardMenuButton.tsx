@@ -5,7 +5,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileDown from 'lucide-react-native/icons/file-down';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 
 import IconButton from '@/components/primitives/IconButton';
 import { useConfirmDeletion } from '@/components/shell/useConfirmDeletion';
@@ -74,7 +74,7 @@ const MoodboardMenuButton = ({ moodboard, canDuplicate = true }: MoodboardMenuBu
                     icon: Copy,
                     onSelect: () => duplicateMoodboard.mutate(moodboard, { onSuccess: openCopy }),
                 },
-                isOwner && { label: 'Delete', icon: Trash2, isDanger: true, onSelect: confirmBoardDeletion },
+                isOwner && { label: 'Delete', icon: Trash, isDanger: true, onSelect: confirmBoardDeletion },
             ],
         });
 

@@ -37,7 +37,7 @@ const ScanModelView = ({ plan, selectedWallId, onSelectWall, studioAction }: Sca
     const encodedPlan = useMemo(() => encodeURIComponent(JSON.stringify(plan)), [plan]);
 
     if (status === 'failed') {
-        return <MessageView icon={Box} title="3D isn’t available" text="The plan and all measurements still work." />;
+        return <MessageView icon={Box} title="3D isn't available" text="The plan and all measurements still work." />;
     }
     return (
         <View style={styles.view}>

@@ -51,7 +51,7 @@ const ScanStatistics = ({ roomData, unitSystem }: ScanStatisticsProps): ReactNod
                 <InlineNotice
                     tone="warning"
                     icon={TriangleAlert}
-                    text="The area is an estimate: part of the floor’s outline has no wall."
+                    text="The area is an estimate: part of the floor's outline has no wall."
                 />
             )}
         </View>

@@ -39,7 +39,7 @@ const SyncedScanActions = ({ scan, projectName }: SyncedScanActionsProps): React
     const confirmScanDeletion = (): Promise<void> =>
         confirmDeletion({
             title: 'Delete this scan?',
-            text: `“${scan.name}”, its measurements and its 3D model will be deleted for everyone. This can’t be undone.`,
+            text: `“${scan.name}”, its measurements and its 3D model will be deleted for everyone. This can't be undone.`,
             confirmLabel: 'Delete scan',
             deleteRecord: () => deleteScan.mutateAsync({ scanId: scan.id }),
             successText: 'Scan deleted',

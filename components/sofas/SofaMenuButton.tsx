@@ -48,7 +48,7 @@ const SofaMenuButton = ({ sofa, design, onBeforeLeave }: SofaMenuButtonProps): R
     const confirmSofaDeletion = (): Promise<void> =>
         confirmDeletion({
             title: 'Delete this sofa?',
-            text: `“${sofa.name}” will be deleted for everyone. This can’t be undone.`,
+            text: `“${sofa.name}” will be deleted for everyone. This can't be undone.`,
             confirmLabel: 'Delete sofa',
             deleteRecord: () => deleteSofa.mutateAsync({ sofaId: sofa.id }),
             successText: 'Sofa deleted',

@@ -4,7 +4,8 @@ import { setTimeout } from 'node:timers/promises';
 
 import { DomainError } from '@/domain/errors/DomainError';
 import type { AiProcessor, ClipRequest, RequestControls } from '@/functions/src/ai/AiProcessor';
-import { runFfmpeg, withTemporaryDirectory } from '@/functions/src/jobs/video/runFfmpeg';
+import { runFfmpeg } from '@/functions/src/jobs/video/runFfmpeg';
+import { withTemporaryDirectory } from '@/functions/src/jobs/video/withTemporaryDirectory';
 
 import { restyleImage } from './restyleImage';
 

@@ -3,9 +3,9 @@ import type { OpeningType, SectionType } from '@/domain/scans/roomData';
 /** Plan position in meters: x right, z down. */
 export type Corner = [x: number, z: number];
 
-export type OpeningLayout = { type: OpeningType; center: Corner; widthM: number };
+type OpeningLayout = { type: OpeningType; center: Corner; widthM: number };
 
-export type ObjectLayout = {
+type ObjectLayout = {
     category: string;
     center: Corner;
     sizeM: [width: number, height: number, depth: number];

@@ -1,4 +1,4 @@
-import { activityTypeSchema } from '../records/activityEvent';
+import { activityEventTypeSchema } from '../records/activityEvent';
 import { formatActivitySentence } from './describeActivityEvent';
 
 const formatEvent = (type, detail = null) =>
@@ -15,6 +15,6 @@ test.each([
     expect(formatEvent(type, detail)).toBe(expectedSentence);
 });
 
-test.each(activityTypeSchema.options)('%s without a detail is a sentence of plain words', (type) => {
+test.each(activityEventTypeSchema.options)('%s without a detail is a sentence of plain words', (type) => {
     expect(formatEvent(type)).toMatch(/^Maya( (?!null|undefined)[A-Za-z]+)+$/);
 });

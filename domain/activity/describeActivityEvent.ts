@@ -1,6 +1,6 @@
 import { capitalize } from 'es-toolkit';
 
-import type { ActivityEvent, ActivityType } from '../records/activityEvent';
+import type { ActivityEvent, ActivityEventType } from '../records/activityEvent';
 
 /** Reads as `${actorName} ${action} ${subject}${suffix}`. Screens emphasize the actor and the subject. */
 type ActivitySentence = { action: string; subject: string; suffix: string };
@@ -9,7 +9,7 @@ type SentenceParts = Pick<ActivitySentence, 'action'> & Partial<ActivitySentence
 
 const describeVersion = (detail: string | null): string => (detail === null ? 'a version' : `version ${detail}`);
 
-const SENTENCES: Record<ActivityType, (detail: string | null) => SentenceParts> = {
+const SENTENCES: Record<ActivityEventType, (detail: string | null) => SentenceParts> = {
     project_created: () => ({ action: 'created the project' }),
     project_renamed: (formerName) => ({ action: `renamed ${formerName ?? 'a project'} to` }),
     project_archived: () => ({ action: 'archived' }),

@@ -11,7 +11,7 @@ export const MAX_COORDINATE = 2 * MAX_PHOTO_SIDE_PX;
 const coordinateSchema = z.int().min(MIN_COORDINATE).max(MAX_COORDINATE);
 
 /** Every length is in pixels of the uncropped source image. An eraser mark subtracts from the brush marks before it. */
-export const markSchema = z
+const markSchema = z
     .object({
         kind: z.enum(['brush', 'eraser', 'arrow']),
         width: z.number().positive().max(MAX_PHOTO_SIDE_PX),

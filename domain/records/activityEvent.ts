@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema, timestampSchema, workspaceFields } from './fields';
 
-export const activityTypeSchema = z.enum([
+export const activityEventTypeSchema = z.enum([
     'project_created',
     'project_renamed',
     'project_archived',
@@ -35,7 +35,7 @@ export const activityTypeSchema = z.enum([
 
 export const activityEventSchema = z.object({
     ...workspaceFields,
-    type: activityTypeSchema,
+    type: activityEventTypeSchema,
     actorId: idSchema,
     actorName: z.string(),
     targetId: z.string(),
@@ -47,5 +47,5 @@ export const activityEventSchema = z.object({
     createdAt: timestampSchema,
 });
 
-export type ActivityType = z.infer<typeof activityTypeSchema>;
+export type ActivityEventType = z.infer<typeof activityEventTypeSchema>;
 export type ActivityEvent = z.infer<typeof activityEventSchema>;

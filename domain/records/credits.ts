@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idSchema, timestampSchema } from './fields';
 import { jobTypeSchema } from './generationJob';
 
-export const ledgerReasonSchema = z.enum(['purchase', 'subscription_grant', 'job_charge', 'refund', 'store_refund']);
+const ledgerReasonSchema = z.enum(['purchase', 'subscription_grant', 'job_charge', 'refund', 'store_refund']);
 
 export const ledgerEntrySchema = z.object({
     id: z.string(),
@@ -21,4 +21,3 @@ export const creditBalanceSchema = z.object({ id: idSchema, balance: z.int() });
 
 export type LedgerReason = z.infer<typeof ledgerReasonSchema>;
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
-export type CreditBalance = z.infer<typeof creditBalanceSchema>;

@@ -7,7 +7,7 @@ import { idSchema, projectChildFields, timestampSchema } from './fields';
 import { storedImageSchema } from './storedImage';
 
 export const jobTypeSchema = z.enum(['image', 'video']);
-export const jobStatusSchema = z.enum(['queued', 'running', 'succeeded', 'failed', 'canceled']);
+const jobStatusSchema = z.enum(['queued', 'running', 'succeeded', 'failed', 'canceled']);
 
 export const generationJobSchema = z.object({
     ...projectChildFields,

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idSchema, timestampSchema, workspaceFields } from './fields';
 import { storedImageSchema } from './storedImage';
 
-export const projectStatusSchema = z.enum(['active', 'archived']);
+const projectStatusSchema = z.enum(['active', 'archived']);
 
 export const projectSchema = z.object({
     ...workspaceFields,

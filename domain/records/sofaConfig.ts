@@ -17,7 +17,7 @@ const placementSchema = z.object({
 });
 
 /** The part of a configuration that the configurator edits. */
-export const sofaDesignSchema = z.object({
+const sofaDesignSchema = z.object({
     line: lineIdSchema,
     /** From left to right, for someone who faces the sofa. */
     modules: z.array(moduleTypeSchema).min(1).max(MAX_SOFA_MODULES),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema, timestampSchema } from './fields';
 
-export const unitSystemSchema = z.enum(['metric', 'imperial']);
+const unitSystemSchema = z.enum(['metric', 'imperial']);
 
 export const userSchema = z.object({
     id: idSchema,

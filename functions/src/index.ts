@@ -5,7 +5,7 @@ import { readProcessorSettings } from './ai/processorSettings';
 import { createPurchaseVerifiers } from './billing/createPurchaseVerifiers';
 import { createFunctions } from './createFunctions';
 import { createS3ObjectStore, readS3Settings } from './media/createS3ObjectStore';
-import { findSetting, getSetting } from './settings';
+import { findSetting, getRequiredSetting } from './settings';
 
 // These settings come from Secret Manager. The others come from functions/.env.
 setGlobalOptions({ secrets: ['LINTEL_AI_API_KEY', 'LINTEL_S3_SECRET_ACCESS_KEY'] });
@@ -13,10 +13,10 @@ setGlobalOptions({ secrets: ['LINTEL_AI_API_KEY', 'LINTEL_S3_SECRET_ACCESS_KEY']
 module.exports = createFunctions(
     () => ({
         aiProcessor: createHttpAiProcessor(readProcessorSettings()),
-        applicationId: getSetting('LINTEL_APPLICATION_ID'),
+        applicationId: getRequiredSetting('LINTEL_APPLICATION_ID'),
         ffmpegPath: findSetting('LINTEL_FFMPEG_PATH') ?? 'ffmpeg',
         objectStore: createS3ObjectStore(readS3Settings()),
-        purchaseVerifiers: createPurchaseVerifiers(getSetting('LINTEL_APPLICATION_ID')),
+        purchaseVerifiers: createPurchaseVerifiers(getRequiredSetting('LINTEL_APPLICATION_ID')),
     }),
     { maxConcurrentJobCount: 20 },
 );

@@ -12,7 +12,7 @@ export const useRefresh = <Name extends CollectionName>(query: RecordQuery<Name>
 
     return async () => {
         if (isOffline) return showErrorToast(new DomainError('offline', 'refresh requested while offline'));
-        store.reviveListeners();
+        store.restartFailedListeners();
         if (query !== null) await store.download(query).catch(showErrorToast);
     };
 };

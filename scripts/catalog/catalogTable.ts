@@ -16,7 +16,7 @@ const COLUMN_NAMES = {
     imagekeys: 'images',
 } as const;
 
-export type ColumnName = (typeof COLUMN_NAMES)[keyof typeof COLUMN_NAMES];
+type ColumnName = (typeof COLUMN_NAMES)[keyof typeof COLUMN_NAMES];
 
 /** `rowNumber` is the one that a spreadsheet shows. `cells` has the columns that the file has. */
 export type TableRow = { rowNumber: number; cells: Partial<Record<ColumnName, string>> };

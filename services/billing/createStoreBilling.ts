@@ -59,12 +59,12 @@ export const createStoreBilling = (backend: Backend, client: StoreClient): Billi
         return redemptions;
     };
 
-    const entitlements = async (): Promise<string[]> =>
+    const listEntitlements = async (): Promise<string[]> =>
         (await client.getActiveSubscriptions().catch(throwStoreUnavailable)).map(({ productId }) => productId);
 
     const purchaseProduct = async (productId: string): Promise<PurchaseOutcome> => {
         const isSubscription = isSubscriptionProduct(productId);
-        if (isSubscription && (await entitlements()).includes(productId)) {
+        if (isSubscription && (await listEntitlements()).includes(productId)) {
             throw new DomainError('already_subscribed', `the store account already has productId ${productId}`);
         }
         const { accountToken } = await callOperation(backend, 'getAccountToken', {});
@@ -89,7 +89,7 @@ export const createStoreBilling = (backend: Backend, client: StoreClient): Billi
 
     return {
         store,
-        entitlements,
+        entitlements: listEntitlements,
         listProducts: async () => (await Promise.all([listOffers(client, false), listOffers(client, true)])).flat(),
         purchase: (productId) => runExclusively(() => purchaseProduct(productId)),
         restore: () => runExclusively(restorePurchases),

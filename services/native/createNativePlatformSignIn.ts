@@ -5,7 +5,7 @@ import type { Auth } from 'firebase/auth';
 
 import { getSignInRedirectUrl } from '@/domain/signIn';
 
-import { findSetting, getSetting } from '../settings';
+import { findSetting, getRequiredSetting } from '../settings';
 import { authorizeWithApple } from '../signIn/authorizeWithApple';
 import { authorizeWithGoogle } from '../signIn/authorizeWithGoogle';
 import { createCredentialSignIn } from '../signIn/createCredentialSignIn';
@@ -17,7 +17,8 @@ export const createNativePlatformSignIn = (auth: Auth): PlatformSignIn => {
         Platform.OS === 'ios' ? 'LINTEL_GOOGLE_IOS_CLIENT_ID' : 'LINTEL_GOOGLE_ANDROID_CLIENT_ID',
     );
     const servicesId = findSetting('LINTEL_APPLE_SERVICES_ID');
-    const apple = servicesId === null ? null : { auth, servicesId, relayUrl: getSetting('LINTEL_APPLE_RELAY_URL') };
+    const apple =
+        servicesId === null ? null : { auth, servicesId, relayUrl: getRequiredSetting('LINTEL_APPLE_RELAY_URL') };
 
     return createCredentialSignIn(auth, {
         apple: apple === null ? null : () => authorizeWithApple({ ...apple, appRedirectUrl }),

@@ -78,7 +78,7 @@ test('the measurements stay when the 3D view cannot load', async () => {
 
     fireEvent(await screen.findByTestId('web-view'), 'error');
 
-    expect(await screen.findByText('3D isn’t available')).toBeOnTheScreen();
+    expect(await screen.findByText("3D isn't available")).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Wall 1, 5.40 m' })).toBeOnTheScreen();
 });
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 
 import AppText from '@/components/primitives/AppText';
 import IconButton from '@/components/primitives/IconButton';
@@ -41,7 +41,7 @@ const InspectorHeader = ({ title, siblings, index, onMove, children }: Inspector
                 />
             ))}
             {children}
-            <IconButton label="Remove" icon={Trash2} onPress={removeSelection} />
+            <IconButton label="Remove" icon={Trash} onPress={removeSelection} />
         </View>
     );
 };

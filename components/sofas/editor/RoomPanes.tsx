@@ -48,7 +48,7 @@ const RoomPanes = ({ editor, projectId, placedResult }: RoomPanesProps): ReactNo
                 <MessageView
                     icon={Ruler}
                     title="Does it fit?"
-                    text="Stand the sofa, to scale, on the plan of one of the project’s scans."
+                    text="Stand the sofa, to scale, on the plan of one of the project's scans."
                 />
             ) : (
                 <QueryStateView result={placedResult}>{renderPlan}</QueryStateView>

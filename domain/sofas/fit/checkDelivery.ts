@@ -4,7 +4,7 @@ import type { SofaLayout } from '../layOutSofa';
 import type { Part } from '../lines';
 import { CM_PER_METER } from './pose';
 
-export type DoorCheck = { name: string; widthCm: number; heightCm: number; isPassable: boolean };
+type DoorCheck = { name: string; widthCm: number; heightCm: number; isPassable: boolean };
 
 /** `crossSectionCm` is the two shorter sides of the module with the largest cross-section, the shortest first. */
 export type DeliveryCheck = { moduleName: string; crossSectionCm: [number, number]; doors: DoorCheck[] };

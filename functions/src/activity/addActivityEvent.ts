@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ActivityType } from '@/domain/records/activityEvent';
+import type { ActivityEventType } from '@/domain/records/activityEvent';
 import type { Membership } from '@/domain/records/membership';
 
 import { setRecord, type TransactionScope } from '../database/writeRecords';
 
 export type ActivityDescription = {
-    type: ActivityType;
+    type: ActivityEventType;
     targetId: string;
     targetName: string;
     detail?: string | null;

@@ -8,18 +8,18 @@ import type { Dependencies } from '../dependencies';
 import { findMembership } from '../operations/access';
 import { addActivityEvent, type ActivityDescription } from './addActivityEvent';
 
-type OwnedCollection = CollectionWith<{ ownerId: string }>;
+type CollectionWithOwner = CollectionWith<{ ownerId: string }>;
 
 export type ActivityTrigger = ReturnType<typeof onDocumentWritten>;
 
 /** Returns null for a change that is not worth an event. `before` is null for a new record. */
-export type DescribeChange<Name extends OwnedCollection> = (
+export type DescribeChange<Name extends CollectionWithOwner> = (
     before: RecordOf<Name> | null,
     after: RecordOf<Name>,
 ) => ActivityDescription | null;
 
 /** Records direct writes to `collectionName`. Only a record's owner can write it, so the owner is the actor. */
-export const createActivityTrigger = <Name extends OwnedCollection>(
+export const createActivityTrigger = <Name extends CollectionWithOwner>(
     getDependencies: () => Dependencies,
     collectionName: Name,
     describeChange: DescribeChange<Name>,
@@ -35,7 +35,7 @@ export const createActivityTrigger = <Name extends OwnedCollection>(
         const description = describeChange(before, after);
         if (description === null) return;
 
-        const record: RecordOf<OwnedCollection> = after;
+        const record: RecordOf<CollectionWithOwner> = after;
         const workspaceId = 'workspaceId' in record ? record.workspaceId : record.id;
         await runTransaction(getDependencies().firestore, async (scope) => {
             const actor = await findMembership(scope, { workspaceId, userId: record.ownerId });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Size } from '@/domain/fitSize';
 
-import { findSetting, getSetting, parseSetting } from '../settings';
+import { findSetting, getRequiredSetting, parseSetting } from '../settings';
 
 const maskConventionSchema = z.enum(['transparent', 'white', 'none']);
 
@@ -40,10 +40,10 @@ const createListSchema = <Item>(itemSchema: z.ZodType<Item, string>): z.ZodType<
 
 export const readProcessorSettings = (): ProcessorSettings => ({
     baseUrl: parseSetting('LINTEL_AI_BASE_URL', urlSchema).replace(/\/$/, ''),
-    apiKey: getSetting('LINTEL_AI_API_KEY'),
-    name: getSetting('LINTEL_AI_NAME'),
-    imageModel: getSetting('LINTEL_AI_IMAGE_MODEL'),
-    videoModel: getSetting('LINTEL_AI_VIDEO_MODEL'),
+    apiKey: getRequiredSetting('LINTEL_AI_API_KEY'),
+    name: getRequiredSetting('LINTEL_AI_NAME'),
+    imageModel: getRequiredSetting('LINTEL_AI_IMAGE_MODEL'),
+    videoModel: getRequiredSetting('LINTEL_AI_VIDEO_MODEL'),
     maskField: findSetting('LINTEL_AI_MASK_FIELD') ?? 'mask',
     maskConvention: parseSetting('LINTEL_AI_MASK_CONVENTION', maskConventionSchema, 'transparent'),
     maxImageCount: parseSetting('LINTEL_AI_MAX_IMAGE_COUNT', countSchema, '16'),

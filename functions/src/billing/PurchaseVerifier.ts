@@ -23,7 +23,7 @@ export type VerifiedPurchase = {
 /** `isRefunded` is false for a refund that the store has reversed. */
 export type RefundChange = { transactionId: string; isRefunded: boolean; changedAt: number };
 
-/** What a store has vouched for. Both are null while nothing has been paid. */
+/** What a store has confirmed. Both are null while nothing has been paid. */
 export type StoreReport = { purchase: VerifiedPurchase | null; refund: RefundChange | null };
 
 export const EMPTY_REPORT: StoreReport = { purchase: null, refund: null };

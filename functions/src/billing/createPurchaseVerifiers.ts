@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Store } from '@/domain/records/billing';
 
-import { getSetting, parseSetting } from '../settings';
+import { getRequiredSetting, parseSetting } from '../settings';
 import { createAppleVerifier } from './apple/createAppleVerifier';
 import { certificateSchema } from './apple/verifySignedData';
 import { connectToGooglePlay } from './google/connectToGooglePlay';
@@ -19,6 +19,6 @@ export const createPurchaseVerifiers = (applicationId: string): Record<Store, Pu
     google: createGoogleVerifier({
         ...connectToGooglePlay(),
         packageName: applicationId,
-        pushServiceAccount: getSetting('LINTEL_GOOGLE_PUSH_SERVICE_ACCOUNT'),
+        pushServiceAccount: getRequiredSetting('LINTEL_GOOGLE_PUSH_SERVICE_ACCOUNT'),
     }),
 });

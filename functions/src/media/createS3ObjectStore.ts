@@ -1,7 +1,7 @@
 import { AwsClient } from 'aws4fetch';
 import { XMLParser } from 'fast-xml-parser';
 
-import { getSetting } from '../settings';
+import { getRequiredSetting } from '../settings';
 import {
     DOWNLOAD_URL_LIFETIME_SECONDS,
     UPLOAD_URL_LIFETIME_SECONDS,
@@ -30,10 +30,10 @@ type ListResponse = {
 const listParser = new XMLParser({ parseTagValue: false, isArray: (tagName) => tagName === 'Contents' });
 
 export const readS3Settings = (): S3Settings => ({
-    bucketUrl: getSetting('LINTEL_S3_BUCKET_URL'),
-    region: getSetting('LINTEL_S3_REGION'),
-    accessKeyId: getSetting('LINTEL_S3_ACCESS_KEY_ID'),
-    secretAccessKey: getSetting('LINTEL_S3_SECRET_ACCESS_KEY'),
+    bucketUrl: getRequiredSetting('LINTEL_S3_BUCKET_URL'),
+    region: getRequiredSetting('LINTEL_S3_REGION'),
+    accessKeyId: getRequiredSetting('LINTEL_S3_ACCESS_KEY_ID'),
+    secretAccessKey: getRequiredSetting('LINTEL_S3_SECRET_ACCESS_KEY'),
 });
 
 export const createS3ObjectStore = ({ bucketUrl, ...credentials }: S3Settings): ObjectStore => {

@@ -12,8 +12,9 @@ import { loadSharp } from '../../media/loadSharp';
 import { storeImageCopies } from '../../media/storeImage';
 import { getResultPrefix, readJobInput } from '../jobMedia';
 import { fitOnFrame } from './fitOnFrame';
-import { runFfmpeg, withTemporaryDirectory } from './runFfmpeg';
+import { runFfmpeg } from './runFfmpeg';
 import { buildJoinArguments, planVideo, type VideoPlan } from './videoPlan';
+import { withTemporaryDirectory } from './withTemporaryDirectory';
 
 /** The part of the progress bar that the clips fill. Joining them fills the rest. */
 const CLIP_PROGRESS_SHARE = 0.8;

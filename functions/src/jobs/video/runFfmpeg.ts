@@ -1,7 +1,4 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 
@@ -34,13 +31,4 @@ export const runFfmpeg = async ({ ffmpegPath, ffmpegArguments, signal, onOutputS
         });
     }
     await execution;
-};
-
-export const withTemporaryDirectory = async <Result>(run: (directory: string) => Promise<Result>): Promise<Result> => {
-    const directory = await mkdtemp(path.join(tmpdir(), 'lintel-video-'));
-    try {
-        return await run(directory);
-    } finally {
-        await rm(directory, { recursive: true, force: true });
-    }
 };
