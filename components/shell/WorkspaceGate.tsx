@@ -7,6 +7,7 @@ import { WorkspaceContext, type CurrentWorkspace } from '@/context/workspace';
 import type { QueryResult } from '@/hooks/live/types';
 import { useSignOut } from '@/hooks/mutations/useSignOut';
 import { useCurrentWorkspaceQuery } from '@/hooks/queries/useCurrentWorkspaceQuery';
+import { useMembershipEndToast } from '@/hooks/useMembershipEndToast';
 import { useResetOnWorkspaceChange } from '@/hooks/useResetOnWorkspaceChange';
 import { colors, spacing } from '@/theme/tokens';
 
@@ -41,6 +42,7 @@ const WorkspaceGate = ({ children }: PropsWithChildren): ReactNode => {
     const result = useCurrentWorkspaceQuery();
     const workspaceId = result.data?.workspaceId;
     useResetOnWorkspaceChange(workspaceId);
+    useMembershipEndToast(result.data);
 
     return (
         <WorkspaceContext value={result.data}>

@@ -13,6 +13,7 @@ export const TEAM_ERROR_MESSAGES = {
     invitation_expired: 'This code has expired. Ask an admin for a new one.',
     invitation_rate_limited: `Too many wrong codes. Try again in ${REDEMPTION_WINDOW_MINUTES} minutes.`,
     already_member: "You're already in this workspace.",
+    membership_ended: "You're no longer a member of that workspace.",
     last_admin: 'A workspace needs an admin. Make someone else an admin first.',
     recent_sign_in_required: 'Sign in again to confirm that this is you.',
     account_has_running_job: 'One of your generations is still running. Try again when it has finished.',

@@ -7,7 +7,7 @@ import { saveRecords } from '@/dev/seed/seedContext';
 import { SHOP_THE_LOOK_FLAG_ID } from '@/domain/records/featureFlag';
 
 import { appBackend } from '../support/backends';
-import { createAdmin } from '../support/fixtures/accounts';
+import { createAdmin, createTeammate } from '../support/fixtures/accounts';
 import { createProject } from '../support/fixtures/projects';
 import { buildActivityEvent, getCachedFlagFile } from '../support/fixtures/teams';
 import { createTestDevice } from '../support/native/createTestDevice';
@@ -37,6 +37,17 @@ test("redeeming a code on a phone opens that workspace's projects", async () => 
     await press('Join');
 
     expect(await screen.findByRole('button', { name: 'Loft' })).toBeOnTheScreen();
+});
+
+test('a member who is removed is told why the workspace has closed', async () => {
+    const admin = await createAdmin(appBackend);
+    const [teammate] = await Promise.all([createTeammate(admin), createProject(admin, { name: 'Loft' })]);
+    renderApp(await createTestDevice({ deviceClass: 'phone', user: teammate }));
+    await screen.findByText('Loft');
+
+    await runOperationAs(admin, 'removeMember', { memberId: teammate.userId });
+
+    expect(await screen.findByText("You're no longer a member of that workspace.")).toBeOnTheScreen();
 });
 
 test('Activity groups events under one heading per day', async () => {
