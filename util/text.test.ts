@@ -1,4 +1,4 @@
-import { joinDetails, truncateText } from './text';
+import { getInitials, joinDetails, truncateText } from './text';
 
 test('joins left-to-right details without control characters', () => {
     expect(joinDetails('Loft', null, '3 items')).toBe('Loft · 3 items');
@@ -13,4 +13,8 @@ test.each([
     ['🏡🏡🏡🏡', '🏡🏡…'],
 ])('truncates %s to three whole characters', (text, expectedText) => {
     expect(truncateText(text, 3)).toBe(expectedText);
+});
+
+test('keeps two Arabic initials from joining', () => {
+    expect(getInitials('بيت الحديقة')).toBe('ب\u200Cا');
 });

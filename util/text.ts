@@ -33,10 +33,15 @@ export const truncateText = (text: string, maxLength: number): string => {
               .trimEnd()}…`;
 };
 
+/** Two Arabic letters would join into a word. */
+const ARABIC_PAIR_PATTERN = /^([\u0600-\u06FF])([\u0600-\u06FF])$/;
+const ZERO_WIDTH_NON_JOINER = '\u200C';
+
 /** The first letters of the first two words: "FS" for "Ferrer & Sons". */
 export const getInitials = (name: string): string =>
     (name.match(/[\p{L}\p{N}]\S*/gu) ?? [name])
         .slice(0, 2)
         .map((word) => [...word][0])
         .join('')
+        .replace(ARABIC_PAIR_PATTERN, `$1${ZERO_WIDTH_NON_JOINER}$2`)
         .toUpperCase();

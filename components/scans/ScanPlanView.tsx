@@ -25,6 +25,8 @@ const MIN_ZOOM_LIMIT = 3;
 const DETAIL_SCALE = 240;
 /** The drawing exceeds the viewport by this factor, so that a pan reveals plan before the redraw. */
 const OVERSCAN = 1.5;
+/** In a lower viewport, such as above the expanded panel of a small phone, labels would leave no room for the plan. */
+const MIN_LABELED_HEIGHT = 180;
 
 type ScanPlanViewProps = {
     plan: StoryPlan;
@@ -37,7 +39,9 @@ type ScanPlanViewProps = {
 const ScanPlanView = ({ plan, unitSystem, selectedWallId, onSelectWall }: ScanPlanViewProps): ReactNode => {
     const [viewport, measureViewport] = useMeasuredSize();
     const { fontSize } = viewport.width >= sizes.wideWindow ? typography.label : typography.micro;
-    const fitScale = getFitScale(plan.bounds, viewport, DIMENSION_MARGIN_EM * fontSize + spacing.xs);
+    const hasLabels = viewport.height >= MIN_LABELED_HEIGHT;
+    const margin = hasLabels ? DIMENSION_MARGIN_EM * fontSize + spacing.xs : spacing.md;
+    const fitScale = getFitScale(plan.bounds, viewport, margin);
     const zoomBounds = { viewport, content: viewport, maxScale: Math.max(MIN_ZOOM_LIMIT, DETAIL_SCALE / fitScale) };
     const { transform, zoomStyle, pinch, pan, doubleTap } = useZoomGesture(zoomBounds);
     const zoom = useSettledZoom(transform);
@@ -46,9 +50,9 @@ const ScanPlanView = ({ plan, unitSystem, selectedWallId, onSelectWall }: ScanPl
     const shapes = useMemo(
         () => [
             ...drawStructure(plan, { scale, selectedWallId }),
-            ...drawAnnotations(plan, { scale, selectedWallId, fontSize, unitSystem }),
+            ...(hasLabels ? drawAnnotations(plan, { scale, selectedWallId, fontSize, unitSystem }) : []),
         ],
-        [plan, scale, selectedWallId, fontSize, unitSystem],
+        [plan, scale, selectedWallId, fontSize, unitSystem, hasLabels],
     );
 
     const planCenter = getBoundsCenter(plan.bounds);

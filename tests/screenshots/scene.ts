@@ -24,12 +24,14 @@ export const runScene = async ({ name, createUser = () => getSeedUser('admin'), 
     const user = await createUser();
     const page = await openDevice({ deviceClass, user, viewport: VIEWPORTS[size], query });
     const waitUntilIdle = trackMediaRequests(page);
+    const skeleton = page.getByRole('progressbar', { name: 'Loading', exact: true }).first();
     const writePicture = (stateName) => page.screenshot({ path: `screenshots/${size}/${name}-${stateName}.png` });
     const capture = async (stateName) => {
-        if (!stateName.endsWith('loading')) {
-            await page.getByRole('progressbar', { name: 'Loading', exact: true }).first().waitFor({ state: 'hidden' });
-        }
         await waitUntilIdle(SETTLE_TIME_MS);
+        while (!stateName.endsWith('loading') && (await skeleton.isVisible())) {
+            await skeleton.waitFor({ state: 'hidden' });
+            await waitUntilIdle(SETTLE_TIME_MS);
+        }
         await writePicture(stateName);
     };
     try {

@@ -56,10 +56,13 @@ export const scenes = [
         createUser: createLongNameOwner,
         run: async ({ page, user, capture, goTo }) => {
             await goTo(`/moodboards/${user.moodboard.id}`);
+            await waitForText(page, 'Travertine');
             await capture('board');
             const isPreview = ({ pathname }) => pathname.endsWith('preview.jpg');
             await page.route(isPreview, (route) => route.abort());
-            await startDownload(page);
+            await clickButton(page, 'Keep on this device');
+            await capture('sheet');
+            await clickButton(page, 'Download');
             await waitForText(page, 'Download unfinished');
             await capture('failed');
 
