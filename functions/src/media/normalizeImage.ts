@@ -1,3 +1,5 @@
+import { limitAsync } from 'es-toolkit';
+
 import { DomainError } from '@/domain/errors/DomainError';
 import {
     assertPhotoPixelCount,
@@ -10,8 +12,7 @@ import { loadSharp } from './loadSharp';
 
 const MASTER_JPEG_OPTIONS = { quality: 92, chromaSubsampling: '4:4:4' };
 
-/** Re-encodes a JPEG or PNG as an upright, opaque sRGB JPEG within the size limit, without any metadata. */
-export const normalizeImage = async (bytes: Buffer): Promise<Buffer> => {
+const encodeMaster = async (bytes: Buffer): Promise<Buffer> => {
     if (detectPhotoFormat(bytes) === 'heic') {
         throw new DomainError('photo_unsupported', 'HEIC must be converted to JPEG on the device');
     }
@@ -29,3 +30,9 @@ export const normalizeImage = async (bytes: Buffer): Promise<Buffer> => {
         .toBuffer()
         .catch(throwUnreadableImage);
 };
+
+/**
+ * Re-encodes a JPEG or PNG as an upright, opaque sRGB JPEG within the size limit, without any metadata. Calls run one
+ * at a time: a progressive or interlaced file is decoded whole, which takes over 1 GiB at the pixel limit.
+ */
+export const normalizeImage = limitAsync(encodeMaster, 1);

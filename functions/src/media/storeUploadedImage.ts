@@ -6,6 +6,7 @@ import { assertOwnUpload } from '../operations/access';
 import type { OperationContext } from '../operations/types';
 import { assertStorageAvailable } from './assertStorageAvailable';
 import { normalizeImage } from './normalizeImage';
+import { processUpload } from './processUpload';
 import { storeImage } from './storeImage';
 
 /**
@@ -24,5 +25,7 @@ export const storeUploadedImage = async (
     assertPhotoByteSize(byteSize);
     await assertStorageAvailable(context, byteSize);
 
-    return storeImage(objectStore, { keyPrefix, masterBytes: await normalizeImage(await objectStore.read(uploadKey)) });
+    return processUpload(async () =>
+        storeImage(objectStore, { keyPrefix, masterBytes: await normalizeImage(await objectStore.read(uploadKey)) }),
+    );
 };
