@@ -4,7 +4,7 @@ import { activityEventSchema } from './records/activityEvent';
 import { assetSchema } from './records/asset';
 import { billingAccountSchema, storeTransactionSchema, subscriptionSchema } from './records/billing';
 import { catalogItemSchema, catalogRevisionSchema } from './records/catalogItem';
-import { accountDeletionSchema, memberRemovalSchema } from './records/cleanup';
+import { accountDeletionSchema, fileDeletionSchema, memberRemovalSchema } from './records/cleanup';
 import { clientSchema } from './records/client';
 import { consentSchema } from './records/consent';
 import { creditBalanceSchema, ledgerEntrySchema } from './records/credits';
@@ -35,6 +35,7 @@ const SCHEMAS = {
     creditBalances: creditBalanceSchema,
     creditLedger: ledgerEntrySchema,
     featureFlags: featureFlagSchema,
+    fileDeletions: fileDeletionSchema,
     generationJobs: generationJobSchema,
     invitationAttempts: invitationAttemptsSchema,
     invitations: invitationSchema,

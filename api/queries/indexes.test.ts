@@ -17,6 +17,7 @@ const OTHER_QUERIES = [
     'generationJobs: ownerId, resultAssetId, workspaceId; resultImage.byteSize ASCENDING',
     'moodboards: ownerId; byteSize ASCENDING',
     'scans: ownerId; byteSize ASCENDING',
+    'versions: ownerId, restoredFromNumber; image.byteSize ASCENDING',
 ];
 
 const describeIndex = (collectionName, equalityFields, { fieldPath, order }) =>

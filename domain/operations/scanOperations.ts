@@ -28,6 +28,15 @@ export const SCAN_OPERATIONS = {
         }),
         output: z.object({ scanId: idSchema }),
     },
+    /**
+     * The scan that the caller's own `saveScan` has stored, if any. It needs no permission, so that a user who lost the
+     * reply and then their role does not save a second copy elsewhere.
+     */
+    findSavedScan: {
+        permission: null,
+        input: z.object({ projectId: idSchema, localId: idSchema }),
+        output: z.object({ scanId: idSchema.nullable() }),
+    },
     renameScan: {
         permission: 'editContent',
         input: scanReferenceSchema.extend({ name: nameSchema }),

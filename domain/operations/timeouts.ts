@@ -7,7 +7,6 @@ const DEFAULT_TIMEOUT_SECONDS = 70;
 
 /** Their duration grows with the number of documents and files. */
 const LONG_RUNNING_OPERATIONS: OperationName[] = [
-    'deleteAccount',
     'deleteClient',
     'deleteMoodboard',
     'deleteProject',

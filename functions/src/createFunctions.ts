@@ -4,6 +4,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onInit } from 'firebase-functions/v2/core';
 
+import { createAccountDeletionTrigger } from './accounts/completeAccountDeletion';
 import { createAppleSignInRelay } from './accounts/createAppleSignInRelay';
 import { createMemberNameTrigger } from './accounts/syncMemberNames';
 import { createActivityTriggers } from './activity/createActivityTriggers';
@@ -33,6 +34,7 @@ export const createFunctions = (
 
     return {
         runOperation: createOperationCallable(getDependencies),
+        completeAccountDeletion: createAccountDeletionTrigger(getDependencies),
         deleteAbandonedUploads: createUploadCleanupSchedule(getDependencies),
         ...createJobFunctions(getDependencies, maxConcurrentJobCount),
         receiveAppStoreNotification: createStoreNotificationEndpoint(getDependencies, 'apple'),

@@ -5,6 +5,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { connectAdmin } from '@/dev/stack/connectAdmin';
 import { getUploadPrefix, getWorkspacePrefix } from '@/domain/storageKeys';
 import { MAX_SIGN_IN_AGE_MINUTES } from '@/domain/teams/limits';
+import { completeAccountDeletion } from '@/functions/src/accounts/completeAccountDeletion';
 import { resumeCleanups } from '@/functions/src/cleanup/resumeCleanups';
 import { findRecord, getRecord, listRecords } from '@/functions/src/database/readRecords';
 
@@ -26,8 +27,14 @@ const initializeAs = (user, name = null) => runOperationAs(user, 'initializeAcco
 
 const listMemberships = ({ userId }) => listRecords(handlerBackend, 'memberships', { userId });
 
-const deleteAs = (user, options = {}) =>
+const requestDeletionAs = (user, options = {}) =>
     runOperationAs(user, 'deleteAccount', {}, { deviceClass: 'phone', signedInAt: Date.now(), ...options });
+
+/** The handlers' project has no triggers, so this also runs the trigger's handler. */
+const deleteAs = async (user, options = {}) => {
+    await requestDeletionAs(user, options);
+    await completeAccountDeletion(user.backend, user.userId);
+};
 
 describe('initializeAccount', () => {
     test('creates a profile, a zero balance and a workspace with the user as admin', async () => {
@@ -94,6 +101,24 @@ describe('deleteAccount', () => {
         await expect(deleteAs(await createAdmin(handlerBackend), { signedInAt })).rejects.toMatchObject({
             code: 'recent_sign_in_required',
         });
+    });
+
+    test('has ended the sign-in and the memberships when it replies', async () => {
+        const user = await createAdmin(handlerBackend);
+
+        await requestDeletionAs(user);
+
+        await expect(auth.getUser(user.userId)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+        expect(await listMemberships(user)).toEqual([]);
+    });
+
+    test("replies without waiting for the user's documents to pass to an admin", async () => {
+        const designer = await createTeammate(await createAdmin(handlerBackend));
+        const project = await createProject(designer);
+
+        await requestDeletionAs(designer);
+
+        expect((await getRecord(handlerBackend, 'projects', project.id)).ownerId).toBe(designer.userId);
     });
 
     test("deletes the user's sign-in, profile, credits and uploads", async () => {
@@ -166,14 +191,28 @@ describe('deleteAccount', () => {
         const user = await createAdmin(handlerBackend);
         await deleteAs(user);
 
-        await expect(deleteAs(user)).resolves.toBeNull();
+        await expect(requestDeletionAs(user)).resolves.toBeNull();
+    });
+
+    test('the schedule completes a deletion that was interrupted before the sign-in ended', async () => {
+        const backend = { ...handlerBackend, ...connectAdmin('demo-lintel-account-deletion') };
+        const user = await createAdmin(backend);
+        const failingAuth = { deleteUser: () => Promise.reject(new Error('auth is unreachable')) };
+        await expect(requestDeletionAs(user, { auth: failingAuth })).rejects.toThrow('auth is unreachable');
+
+        await resumeCleanups(backend);
+
+        await expect(backend.auth.getUser(user.userId)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+        expect(await findRecord(backend, 'users', user.userId)).toBeNull();
     });
 
     test('the schedule completes an interrupted deletion', async () => {
         const backend = { ...handlerBackend, ...connectAdmin('demo-lintel-account-deletion') };
         const user = await createAdmin(backend);
         const failingStore = { ...objectStore, list: () => Promise.reject(new Error('store is unreachable')) };
-        await expect(deleteAs(user, { objectStore: failingStore })).rejects.toThrow('store is unreachable');
+        await requestDeletionAs(user);
+        const completion = completeAccountDeletion({ ...backend, objectStore: failingStore }, user.userId);
+        await expect(completion).rejects.toThrow('store is unreachable');
 
         await resumeCleanups(backend);
 

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { MAX_FAILED_REDEMPTIONS, MAX_OPEN_INVITATIONS } from '@/domain/teams/limits';
+import { range } from 'es-toolkit';
+
+import { MAX_FAILED_REDEMPTIONS, MAX_MEMBERS_PER_WORKSPACE, MAX_OPEN_INVITATIONS } from '@/domain/teams/limits';
 
 import { handlerBackend } from '../support/backends';
-import { createAdmin, createTeammate } from '../support/fixtures/accounts';
+import { addMembership, createAdmin, createTeammate } from '../support/fixtures/accounts';
 import { getRolesByUserId, listActivityEvents } from '../support/fixtures/teams';
 import { runOperationAs } from '../support/runOperationAs';
 
@@ -153,4 +155,12 @@ test('limits the open invitations of a workspace', async () => {
     for (let index = 0; index < MAX_OPEN_INVITATIONS; index += 1) await createInvitationAs(admin);
 
     await expect(createInvitationAs(admin)).rejects.toMatchObject({ code: 'invitation_limit' });
+});
+
+test('refuses a member past the limit', async () => {
+    const { admin, guest, code } = await createInvitedGuest();
+    const addViewer = () => addMembership({ ...admin, userId: randomUUID() }, { ...admin, role: 'viewer' });
+    await Promise.all(range(MAX_MEMBERS_PER_WORKSPACE - 1).map(addViewer));
+
+    await expect(redeemAs(guest, code)).rejects.toMatchObject({ code: 'member_limit' });
 });

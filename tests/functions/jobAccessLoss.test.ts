@@ -1,3 +1,5 @@
+import { completeAccountDeletion } from '@/functions/src/accounts/completeAccountDeletion';
+
 import { handlerBackend } from '../support/backends';
 import { addMembership, createTeammate } from '../support/fixtures/accounts';
 import {
@@ -87,6 +89,7 @@ test("deleting a workspace refunds a former member's running job", async () => {
     await runOperationAs(admin, 'removeMember', { memberId: owner.userId });
 
     await runOperationAs(admin, 'deleteAccount', {}, { signedInAt: Date.now() });
+    await completeAccountDeletion(handlerBackend, admin.userId);
 
     expect(await getBalance(owner)).toBe(INITIAL_BALANCE);
 });

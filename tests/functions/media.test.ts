@@ -1,10 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import { MAX_STORED_BYTES } from '@/domain/photos/limits';
 import { getUploadPrefix, getWorkspacePrefix } from '@/domain/storageKeys';
 
 import { handlerBackend } from '../support/backends';
 import { createAdmin, createTeammate } from '../support/fixtures/accounts';
 import { createJobOwner, queueImageJob, updateJob } from '../support/fixtures/jobs';
-import { createPhoto, createProject } from '../support/fixtures/projects';
+import { createPhoto, createProject, createVersion } from '../support/fixtures/projects';
 import { runOperationAs } from '../support/runOperationAs';
 
 const UPLOAD = { contentType: 'image/jpeg', byteSize: 3 };
@@ -62,6 +64,27 @@ describe('the storage limit', () => {
 
     test('counts results that are not saved', async () => {
         await expect(signUpload(await createOwnerWithFullResult())).rejects.toMatchObject({ code: 'storage_full' });
+    });
+
+    /** The owner has room for exactly `UPLOAD`, and a version that was restored once. */
+    const createOwnerWithRestoredVersion = async () => {
+        const owner = await createAdmin(handlerBackend);
+        const project = await createProject(owner);
+        const version = await createVersion(owner, await createPhoto(owner, project, { byteSize: 0 }));
+        await createPhoto(owner, project, { byteSize: MAX_STORED_BYTES - version.image.byteSize - UPLOAD.byteSize });
+        await runOperationAs(owner, 'restoreVersion', { versionId: version.id, newVersionId: randomUUID() });
+        return owner;
+    };
+
+    test('does not count a restored version a second time', async () => {
+        await expect(signUpload(await createOwnerWithRestoredVersion())).resolves.toHaveProperty('url');
+    });
+
+    test('still counts the version that was restored', async () => {
+        const owner = await createOwnerWithRestoredVersion();
+        await handlerBackend.objectStore.write(getUploadKey(owner, 'earlier'), Buffer.alloc(1), 'image/jpeg');
+
+        await expect(signUpload(owner)).rejects.toMatchObject({ code: 'storage_full' });
     });
 
     test('does not count results in a workspace that the user has left', async () => {

@@ -10,6 +10,7 @@ const ACCOUNT_OPERATIONS = [
     'createWorkspace',
     'deleteAccount',
     'deleteUpload',
+    'findSavedScan',
     'getAccountToken',
     'getProcessorName',
     'initializeAccount',

@@ -11,6 +11,7 @@ import { handlerBackend } from '../support/backends';
 import { addMembership, createAdmin, createTeammate } from '../support/fixtures/accounts';
 import { CAPTURE_TEXT, createUpload, listOwnScans, MODEL_BYTES, saveScanAs } from '../support/fixtures/capture';
 import { createProject } from '../support/fixtures/projects';
+import { runOperationAs } from '../support/runOperationAs';
 
 const { objectStore } = handlerBackend;
 const SAME_CAPTURE = { localId: 'capture-1' };
@@ -122,6 +123,30 @@ describe('a repeated localId', () => {
         await saveRecords(handlerBackend, 'projects', [{ ...project, isDeleting: true }]);
 
         await expect(saveScanAs(user, project, SAME_CAPTURE)).rejects.toMatchObject({ code: 'project_unavailable' });
+    });
+});
+
+describe('findSavedScan', () => {
+    const findAs = (caller) => runOperationAs(caller, 'findSavedScan', { ...SAME_CAPTURE, projectId: project.id });
+
+    test('confirms the scan to its author after they became a viewer', async () => {
+        const { scanId } = await saveScanAs(user, project, SAME_CAPTURE);
+        await addMembership(user, { workspaceId: user.workspaceId, role: 'viewer' });
+
+        expect(await findAs(user)).toEqual({ scanId });
+    });
+
+    test("does not find another user's scan", async () => {
+        await saveScanAs(user, project, SAME_CAPTURE);
+
+        expect(await findAs(await createTeammate(user))).toEqual({ scanId: null });
+    });
+
+    test('confirms nothing while the project is being deleted', async () => {
+        await saveScanAs(user, project, SAME_CAPTURE);
+        await saveRecords(handlerBackend, 'projects', [{ ...project, isDeleting: true }]);
+
+        await expect(findAs(user)).rejects.toMatchObject({ code: 'project_unavailable' });
     });
 });
 

@@ -2,9 +2,10 @@ import { createActivityTriggers } from '@/functions/src/activity/createActivityT
 import { getRecord } from '@/functions/src/database/readRecords';
 
 import { appBackend, handlerBackend } from '../support/backends';
-import { createAdmin } from '../support/fixtures/accounts';
+import { createAdmin, createTeammate } from '../support/fixtures/accounts';
 import { createProject } from '../support/fixtures/projects';
 import { listActivityEvents } from '../support/fixtures/teams';
+import { runOperationAs } from '../support/runOperationAs';
 import { waitUntil } from '../support/waitUntil';
 
 const updateDocument = (path, changes) => appBackend.firestore.doc(path).update(changes);
@@ -54,6 +55,17 @@ test("copies a user's new name to their memberships", async () => {
     await updateDocument(`users/${admin.userId}`, { name: 'Maya Ortega' });
 
     expect(await waitUntil(getChangedName)).toBe('Maya Ortega');
+});
+
+test("passes on a deleted account's documents after the reply", async () => {
+    const admin = await createAdmin(appBackend);
+    const designer = await createTeammate(admin);
+    const project = await createProject(designer);
+
+    await runOperationAs(designer, 'deleteAccount', {}, { signedInAt: Date.now() });
+
+    await waitUntil(async () => (await getRecord(appBackend, 'accountDeletions', designer.userId)).isComplete);
+    expect((await getRecord(appBackend, 'projects', project.id)).ownerId).toBe(admin.userId);
 });
 
 test('does not ask for a retry of an event whose document is invalid', async () => {

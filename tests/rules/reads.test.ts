@@ -36,9 +36,14 @@ const COLLECTIONS = [
     { name: 'catalogItems', readerIds: SIGNED_IN_IDS },
     { name: 'catalogRevisions', readerIds: SIGNED_IN_IDS },
     { name: 'featureFlags', readerIds: SIGNED_IN_IDS },
-    ...['accountDeletions', 'billingAccounts', 'invitationAttempts', 'memberRemovals', 'storeTransactions'].map(
-        (name) => ({ name, readerIds: [], id: 'owner' }),
-    ),
+    ...[
+        'accountDeletions',
+        'billingAccounts',
+        'fileDeletions',
+        'invitationAttempts',
+        'memberRemovals',
+        'storeTransactions',
+    ].map((name) => ({ name, readerIds: [], id: 'owner' })),
 ];
 
 test('the cases cover every collection', () => {

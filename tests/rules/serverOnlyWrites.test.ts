@@ -22,6 +22,7 @@ const FORGED_FIELDS = {
     creditBalances: { balance: 1000 },
     creditLedger: { delta: 1000, reason: 'purchase' },
     featureFlags: { isEnabled: true },
+    fileDeletions: { keys: ['workspaces/other/photo.jpg'] },
     generationJobs: { status: 'queued', creditsCost: 0 },
     invitationAttempts: { failureCount: 0 },
     invitations: { role: 'admin' },

@@ -2,13 +2,14 @@ import { onSchedule, type ScheduleFunction } from 'firebase-functions/v2/schedul
 
 import type { CollectionName, RecordFilters, RecordOf } from '@/domain/collections';
 
-import { completeAccountDeletion } from '../accounts/deleteAccount';
+import { completeAccountDeletion } from '../accounts/completeAccountDeletion';
 import { purgeClient } from '../clients/deleteClient';
 import { processEachRecord } from '../database/processEachRecord';
 import { listValidRecords } from '../database/readRecords';
 import type { Dependencies } from '../dependencies';
 import { purgeProject } from '../projects/purgeProject';
 import { completeMemberRemoval } from '../teams/completeMemberRemovals';
+import { completeFileDeletions } from './fileDeletions';
 
 /** Completes every deletion and member removal that was interrupted. */
 export const resumeCleanups = async (dependencies: Dependencies): Promise<void> => {
@@ -19,6 +20,7 @@ export const resumeCleanups = async (dependencies: Dependencies): Promise<void> 
         complete: (record: RecordOf<Name>) => Promise<void>,
     ): Promise<void> => processEachRecord(await listValidRecords(firestore, collectionName, filters), complete);
 
+    await completeFileDeletions(dependencies, await listValidRecords(firestore, 'fileDeletions', {}));
     await resumeEach('accountDeletions', { isComplete: false }, ({ id }) => completeAccountDeletion(dependencies, id));
     await resumeEach('memberRemovals', {}, (removal) => completeMemberRemoval(firestore, removal));
     await resumeEach('projects', { isDeleting: true }, (project) => purgeProject(dependencies, project));

@@ -21,14 +21,19 @@ const getUnsavedResultByteCount = async (firestore: Firestore, ownerId: string):
     return sumField(buildQuery(firestore, 'generationJobs', filters), 'resultImage.byteSize');
 };
 
+/** A restored version has its own asset, but shares the files of the version that it restores. */
+const getRestoredByteCount = (firestore: Firestore, ownerId: string): Promise<number> =>
+    sumField(buildQuery(firestore, 'versions', { ownerId }).where('restoredFromNumber', '>', 0), 'image.byteSize');
+
 /** Sums the records themselves, so no counter has to follow deletions and changes of owner. */
-const getStoredByteCount = async (firestore: Firestore, ownerId: string): Promise<number> =>
-    sum(
-        await Promise.all([
-            ...METERED_COLLECTIONS.map((name) => sumField(buildQuery(firestore, name, { ownerId }), 'byteSize')),
-            getUnsavedResultByteCount(firestore, ownerId),
-        ]),
-    );
+const getStoredByteCount = async (firestore: Firestore, ownerId: string): Promise<number> => {
+    const [restoredByteCount, ...byteCounts] = await Promise.all([
+        getRestoredByteCount(firestore, ownerId),
+        getUnsavedResultByteCount(firestore, ownerId),
+        ...METERED_COLLECTIONS.map((name) => sumField(buildQuery(firestore, name, { ownerId }), 'byteSize')),
+    ]);
+    return sum(byteCounts) - restoredByteCount;
+};
 
 /** Throws `storage_full` unless the user has room for `addedByteCount` more bytes. Call it outside a transaction. */
 export const assertStorageAvailable = async (

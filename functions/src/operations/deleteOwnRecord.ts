@@ -1,6 +1,7 @@
 import type { RecordOf } from '@/domain/collections';
 
 import { addActivityEvent, type ActivityDescription } from '../activity/addActivityEvent';
+import { addFileDeletion, completeFileDeletions } from '../cleanup/fileDeletions';
 import { deleteRecord, runTransaction } from '../database/writeRecords';
 import { findOwnRecord, getMembership, type OwnedCollection } from './access';
 import type { OperationContext } from './types';
@@ -9,20 +10,24 @@ type Deletion<Name extends OwnedCollection> = {
     workspaceId: string;
     id: string;
     describeDeletion: (record: RecordOf<Name>) => Omit<ActivityDescription, 'targetId'>;
+    getFileKeys?: (record: RecordOf<Name>) => string[];
 };
 
-/** Deletes one of the caller's records and adds the activity event. Resolves to null when it is already deleted. */
-export const deleteOwnRecord = <Name extends OwnedCollection>(
-    { firestore, userId }: OperationContext,
+/** Deletes one of the caller's records with its files, and adds the activity event. Succeeds when it is already gone. */
+export const deleteOwnRecord = async <Name extends OwnedCollection>(
+    context: OperationContext,
     collectionName: Name,
-    { workspaceId, id, describeDeletion }: Deletion<Name>,
-): Promise<RecordOf<Name> | null> =>
-    runTransaction(firestore, async (scope) => {
+    { workspaceId, id, describeDeletion, getFileKeys }: Deletion<Name>,
+): Promise<void> => {
+    const { firestore, userId } = context;
+    const fileDeletions = await runTransaction(firestore, async (scope) => {
         const record = await findOwnRecord(scope, collectionName, { workspaceId, id, userId });
-        if (record === null) return null;
+        if (record === null) return [];
 
         const actor = await getMembership(scope, { workspaceId, userId });
         deleteRecord(scope, collectionName, id);
         addActivityEvent(scope, { ...describeDeletion(record), targetId: id, actor });
-        return record;
+        return getFileKeys ? [addFileDeletion(scope, getFileKeys(record))] : [];
     });
+    await completeFileDeletions(context, fileDeletions);
+};

@@ -5,8 +5,8 @@ import { runTransaction, updateRecord } from '../database/writeRecords';
 import { assertOwner, getMembership, getWorkspaceRecord } from '../operations/access';
 import { deleteOwnRecord } from '../operations/deleteOwnRecord';
 import type { OperationHandler, OperationHandlers } from '../operations/types';
-import { saveScan } from './saveScan';
-import { deleteScanFiles } from './scanFiles';
+import { findSavedScan, saveScan } from './saveScan';
+import { getScanFileKeys } from './scanFiles';
 
 const renameScan: OperationHandler<'renameScan'> = ({ firestore, userId }, { workspaceId, scanId: id, name }) =>
     runTransaction(firestore, async (scope) => {
@@ -27,13 +27,18 @@ const renameScan: OperationHandler<'renameScan'> = ({ firestore, userId }, { wor
     });
 
 const deleteScan: OperationHandler<'deleteScan'> = async (context, { workspaceId, scanId }) => {
-    const scan = await deleteOwnRecord(context, 'scans', {
+    await deleteOwnRecord(context, 'scans', {
         workspaceId,
         id: scanId,
         describeDeletion: ({ name, projectId }) => ({ type: 'scan_deleted', targetName: name, projectId }),
+        getFileKeys: getScanFileKeys,
     });
-    if (scan !== null) await deleteScanFiles(context.objectStore, scan);
     return null;
 };
 
-export const SCAN_HANDLERS: OperationHandlers<typeof SCAN_OPERATIONS> = { saveScan, renameScan, deleteScan };
+export const SCAN_HANDLERS: OperationHandlers<typeof SCAN_OPERATIONS> = {
+    findSavedScan,
+    saveScan,
+    renameScan,
+    deleteScan,
+};

@@ -1,13 +1,15 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
 import { compact } from 'es-toolkit';
 
-import { getErrorCode } from '@/domain/errors/DomainError';
+import type { OperationInput } from '@/domain/operations/operations';
 import { isRoleAllowed } from '@/domain/permissions';
+import type { FileDeletion } from '@/domain/records/cleanup';
 import type { Scan } from '@/domain/records/scan';
 import { getProjectPrefix } from '@/domain/storageKeys';
 
 import { addActivityEvent } from '../activity/addActivityEvent';
+import { addFileDeletion, completeFileDeletions } from '../cleanup/fileDeletions';
 import { findRecord, listRecords } from '../database/readRecords';
 import {
     createRecord,
@@ -16,10 +18,10 @@ import {
     updateRecord,
     type TransactionScope,
 } from '../database/writeRecords';
-import { deleteObjects } from '../media/deleteObjects';
+import { deleteObjects, deleteObjectsUnder } from '../media/deleteObjects';
 import { assertOwnUpload, getMembership, getOpenProject } from '../operations/access';
-import type { OperationHandler } from '../operations/types';
-import { deleteScanFiles, storeScanFiles } from './scanFiles';
+import type { OperationContext, OperationHandler } from '../operations/types';
+import { getScanFileKeys, storeScanFiles } from './scanFiles';
 
 /** Includes the user, so that one user's `localId` can never name another user's scan. */
 const deriveScanId = (...parts: [userId: string, projectId: string, localId: string]): string =>
@@ -41,8 +43,8 @@ const listSupersededScans = async (scope: TransactionScope, { ownerId, localId }
     );
 };
 
-/** Creates `scan` unless a concurrent request has done so. Resolves to the records that it replaces. */
-const commitScan = async (scope: TransactionScope, scan: Scan): Promise<Scan[]> => {
+/** Creates `scan` unless a concurrent request has done so. Resolves to the deletions of the files that it replaces. */
+const commitScan = async (scope: TransactionScope, scan: Scan): Promise<FileDeletion[]> => {
     await getOpenProject(scope, scan);
     if ((await findRecord(scope, 'scans', scan.id)) !== null) return [];
     const actor = await getMembership(scope, { workspaceId: scan.workspaceId, userId: scan.ownerId });
@@ -58,38 +60,52 @@ const commitScan = async (scope: TransactionScope, scan: Scan): Promise<Scan[]> 
         targetName: scan.name,
         projectId: scan.projectId,
     });
-    return supersededScans;
+    return supersededScans.map((superseded) => addFileDeletion(scope, getScanFileKeys(superseded)));
 };
 
-export const saveScan: OperationHandler<'saveScan'> = async (context, { captureUpload, modelUpload, ...fields }) => {
-    const { firestore, objectStore, userId } = context;
-    const uploadKeys = compact([captureUpload.key, modelUpload?.key]);
-    uploadKeys.forEach((key) => assertOwnUpload(key, userId));
-    // Before the test for a retry: a record in a project that is being deleted must not count as stored.
-    await getOpenProject(context, fields);
-
-    const scanId = deriveScanId(userId, fields.projectId, fields.localId);
-    if ((await findRecord(context, 'scans', scanId)) === null) {
-        const keyPrefix = `${getProjectPrefix(fields)}scans/${scanId}/`;
+const importScan = async (
+    context: OperationContext,
+    scanId: string,
+    { captureUpload, modelUpload, ...fields }: OperationInput<'saveScan'>,
+): Promise<void> => {
+    // Each attempt has its own directory, so that no deletion of earlier files can reach the files of a later one.
+    const keyPrefix = `${getProjectPrefix(fields)}scans/${randomUUID()}/`;
+    try {
         const scan: Scan = {
             ...fields,
             ...(await storeScanFiles(context, { keyPrefix, captureUpload, modelUpload })),
             id: scanId,
-            ownerId: userId,
+            ownerId: context.userId,
             status: 'synced',
             deviceHasSensor: true,
             createdAt: Date.now(),
         };
-        try {
-            const supersededScans = await runTransaction(firestore, (scope) => commitScan(scope, scan));
-            await Promise.all(supersededScans.map((superseded) => deleteScanFiles(objectStore, superseded)));
-        } catch (error) {
-            // After any other error, a concurrent request may have committed these same keys.
-            if (getErrorCode(error) === 'project_unavailable') await deleteScanFiles(objectStore, scan);
-            throw error;
-        }
+        const fileDeletions = await runTransaction(context.firestore, (scope) => commitScan(scope, scan));
+        await completeFileDeletions(context, fileDeletions);
+    } finally {
+        const storedScan = await findRecord(context, 'scans', scanId);
+        if (!storedScan?.captureKey.startsWith(keyPrefix)) await deleteObjectsUnder(context.objectStore, keyPrefix);
     }
+};
+
+export const saveScan: OperationHandler<'saveScan'> = async (context, input) => {
+    const { objectStore, userId } = context;
+    const uploadKeys = compact([input.captureUpload.key, input.modelUpload?.key]);
+    uploadKeys.forEach((key) => assertOwnUpload(key, userId));
+    // Before the test for a retry: a record in a project that is being deleted must not count as stored.
+    await getOpenProject(context, input);
+
+    const scanId = deriveScanId(userId, input.projectId, input.localId);
+    if ((await findRecord(context, 'scans', scanId)) === null) await importScan(context, scanId, input);
 
     await deleteObjects(objectStore, uploadKeys);
     return { scanId };
+};
+
+export const findSavedScan: OperationHandler<'findSavedScan'> = async (context, { projectId, localId }) => {
+    const scan = await findRecord(context, 'scans', deriveScanId(context.userId, projectId, localId));
+    if (scan === null) return { scanId: null };
+
+    await getOpenProject(context, scan);
+    return { scanId: scan.id };
 };

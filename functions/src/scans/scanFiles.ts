@@ -13,8 +13,8 @@ import type { Scan } from '@/domain/records/scan';
 import { parseCapture } from '@/domain/scans/parseCapture';
 
 import { assertStorageAvailable } from '../media/assertStorageAvailable';
-import { deleteObjects } from '../media/deleteObjects';
 import type { ObjectStore } from '../media/ObjectStore';
+import { processUpload } from '../media/processUpload';
 import type { OperationContext } from '../operations/types';
 import { assertUsdz } from './assertUsdz';
 
@@ -30,17 +30,10 @@ const readUpload = async (objectStore: ObjectStore, { key, byteSize }: ScanUploa
     return objectStore.read(key);
 };
 
-/** Verifies the uploads, derives `roomData` from the JSON, and copies both files under `keyPrefix`. */
-export const storeScanFiles = async (
-    context: OperationContext,
+const copyVerifiedUploads = async (
+    objectStore: ObjectStore,
     { keyPrefix, captureUpload, modelUpload }: StoreOptions,
-): Promise<ScanFiles> => {
-    const { objectStore } = context;
-    const modelByteSize = modelUpload?.byteSize ?? 0;
-    const byteSize = captureUpload.byteSize + modelByteSize;
-    assertScanByteSizes({ captureByteSize: captureUpload.byteSize, modelByteSize });
-    await assertStorageAvailable(context, byteSize);
-
+): Promise<Omit<ScanFiles, 'byteSize'>> => {
     const captureBytes = await readUpload(objectStore, captureUpload);
     const roomData = parseCapture(captureBytes.toString('utf8'));
 
@@ -54,8 +47,18 @@ export const storeScanFiles = async (
 
     const captureKey = keyPrefix + getCaptureFileName();
     await objectStore.write(captureKey, captureBytes, CAPTURE_CONTENT_TYPE);
-    return { captureKey, modelKey, byteSize, roomData };
+    return { captureKey, modelKey, roomData };
 };
 
-export const deleteScanFiles = (objectStore: ObjectStore, { captureKey, modelKey }: ScanFiles): Promise<void> =>
-    deleteObjects(objectStore, compact([captureKey, modelKey]));
+/** Verifies the uploads, derives `roomData` from the JSON, and copies both files under `keyPrefix`. */
+export const storeScanFiles = async (context: OperationContext, options: StoreOptions): Promise<ScanFiles> => {
+    const captureByteSize = options.captureUpload.byteSize;
+    const modelByteSize = options.modelUpload?.byteSize ?? 0;
+    const byteSize = captureByteSize + modelByteSize;
+    assertScanByteSizes({ captureByteSize, modelByteSize });
+    await assertStorageAvailable(context, byteSize);
+
+    return { ...(await processUpload(() => copyVerifiedUploads(context.objectStore, options))), byteSize };
+};
+
+export const getScanFileKeys = ({ captureKey, modelKey }: ScanFiles): string[] => compact([captureKey, modelKey]);
