@@ -5,7 +5,7 @@ import type { Backend } from '@/services/types';
 
 import { throwDomainError } from './convertFirebaseError';
 
-type RecordFields<Name extends CollectionName> = { id: string } & Partial<RecordOf<Name>>;
+export type RecordFields<Name extends CollectionName> = { id: string } & Partial<RecordOf<Name>>;
 
 /** The fields that the rules require of every direct write. */
 const getWriteTag = ({ deviceClass }: Backend): Record<string, unknown> => ({

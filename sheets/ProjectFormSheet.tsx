@@ -19,17 +19,24 @@ type ProjectFormSheetProps = {
     /** The project to edit. Without it, the sheet creates one. */
     projectId?: string;
     initialValues?: ProjectFormValues;
+    /** Receives the project's id before the server answers, so it also runs when the sheet is closed early. */
+    onSend?: (projectId: string) => void;
     /** Receives the saved project's id. */
     onClose: CloseSheet<string>;
 };
 
-const ProjectFormSheet = ({ projectId, initialValues = EMPTY_VALUES, onClose }: ProjectFormSheetProps): ReactNode => {
+const ProjectFormSheet = ({
+    projectId,
+    initialValues = EMPTY_VALUES,
+    onSend,
+    onClose,
+}: ProjectFormSheetProps): ReactNode => {
     const { control, handleSubmit, formState } = useForm({
         resolver: zodResolver(projectFormSchema),
         defaultValues: initialValues,
     });
     const { field: clientId } = useController({ control, name: 'clientId' });
-    const saveProject = useSaveOwnedRecord('projects');
+    const saveProject = useSaveOwnedRecord('projects', { onSend });
 
     const submitForm = handleSubmit((values) => {
         if (saveProject.isPending) return;

@@ -1,5 +1,6 @@
 import { getUserDirectory } from '@/domain/devicePaths';
 import type { Services } from '@/services/types';
+import { showSuccessToast } from '@/util/toasts';
 
 import type { LiveQueryStore } from '../live/createLiveQueryStore';
 import { signOutUser } from './passwordAuth';
@@ -9,4 +10,5 @@ export const forgetDeletedAccount = async (services: Services, store: LiveQueryS
     store.stopListeners();
     await signOutUser(services);
     await services.deviceStorage.remove(getUserDirectory(store.userId));
+    showSuccessToast('Your account has been deleted');
 };

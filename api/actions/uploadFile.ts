@@ -1,14 +1,19 @@
-import { randomUUID } from 'expo-crypto';
-
 import { getUploadPrefix } from '@/domain/storageKeys';
 import type { LocalFile, Services, TransferOptions } from '@/services/types';
 
-/** Uploads `file` under a new key, and resolves to that key for the operation that will commit it. */
+type UploadOptions = TransferOptions & {
+    userId: string;
+    /** A retry passes the same id, so that it replaces the earlier upload, which counts toward the storage limit. */
+    uploadId: string;
+    file: LocalFile;
+};
+
+/** Uploads `file`, and resolves to its key for the operation that will commit it. */
 export const uploadFile = async (
     { mediaStore }: Services,
-    { userId, file, ...options }: { userId: string; file: LocalFile } & TransferOptions,
+    { userId, uploadId, file, ...options }: UploadOptions,
 ): Promise<string> => {
-    const uploadKey = getUploadPrefix(userId) + randomUUID();
+    const uploadKey = getUploadPrefix(userId) + uploadId;
     await mediaStore.put(uploadKey, file, options);
     return uploadKey;
 };

@@ -19,6 +19,6 @@ export const uploadPhoto = async (
     services: Services,
     { workspaceId, projectId, assetId, sourceScanId = null, ...upload }: UploadPhotoOptions,
 ): Promise<void> => {
-    const uploadKey = await uploadFile(services, upload);
+    const uploadKey = await uploadFile(services, { ...upload, uploadId: assetId });
     await callOperation(services, 'addPhoto', { workspaceId, projectId, assetId, uploadKey, sourceScanId });
 };

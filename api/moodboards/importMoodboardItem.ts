@@ -23,7 +23,11 @@ export const importMoodboardItem = async (
         callOperation(services, 'storeMoodboardImage', { workspaceId, moodboardId, imageId: id, source: imageSource });
 
     if (source.kind === 'upload') {
-        const uploadKey = await uploadFile(services, { userId: ownerId, file: await source.photo.prepare() });
+        const uploadKey = await uploadFile(services, {
+            userId: ownerId,
+            uploadId: id,
+            file: await source.photo.prepare(),
+        });
         const storedImage = await storeImage({ kind: 'upload', uploadKey });
         return (content) => addCollageItem(content, { ...storedImage, id, type: source.type, ref: null, label: '' });
     }

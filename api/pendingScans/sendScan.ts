@@ -22,25 +22,30 @@ export const sendScan = async (services: Services, { userId, scan, onProgress }:
     const modelFile = scan.fileNames.includes(getModelFileName()) ? await getFile(getModelFileName()) : null;
     const modelByteSize = modelFile?.byteSize ?? 0;
     assertScanByteSizes({ captureByteSize: captureFile.byteSize, modelByteSize });
+    const { workspaceId, projectId } = destination;
+    const savedScan = await callOperation(services, 'findSavedScan', { projectId, localId });
+    if (savedScan.scanId !== null) return savedScan.scanId;
+
     const totalByteCount = captureFile.byteSize + modelByteSize;
 
-    const sendFile = async (file: LocalFile, sentByteCount: number): Promise<ScanUpload> => ({
+    const sendFile = async (file: LocalFile, uploadId: string, sentByteCount: number): Promise<ScanUpload> => ({
         byteSize: file.byteSize,
         key: await uploadFile(services, {
             userId,
+            uploadId,
             file,
             onProgress: (fraction) => onProgress((sentByteCount + fraction * file.byteSize) / totalByteCount),
         }),
     });
 
     const { scanId } = await callOperation(services, 'saveScan', {
-        workspaceId: destination.workspaceId,
-        projectId: destination.projectId,
+        workspaceId,
+        projectId,
         localId,
         name: getPendingScanName(scan),
         capturedAt,
-        captureUpload: await sendFile(captureFile, 0),
-        modelUpload: modelFile && (await sendFile(modelFile, captureFile.byteSize)),
+        captureUpload: await sendFile(captureFile, `${localId}-capture`, 0),
+        modelUpload: modelFile && (await sendFile(modelFile, `${localId}-model`, captureFile.byteSize)),
     });
     return scanId;
 };

@@ -10,6 +10,7 @@ import { LiveQueryProvider } from '@/context/liveQueries';
 import { useOpenPendingLink } from '@/context/pendingLink';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { usePurchaseWatcher } from '@/hooks/usePurchaseWatcher';
+import { useUnconfirmedWrites } from '@/hooks/useUnconfirmedWrites';
 
 // iOS 26 swipes back from anywhere by default, which competes with sliders and other sideways drags.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
@@ -21,6 +22,7 @@ const WorkspaceStack = (): ReactNode => {
     const { workspaceId } = useCurrentWorkspace();
     useOpenPendingLink();
     usePurchaseWatcher();
+    useUnconfirmedWrites();
     return (
         <Fragment key={workspaceId}>
             <Stack screenOptions={SCREEN_OPTIONS} />

@@ -37,13 +37,13 @@ export const useOpportunityMenu = ({ opportunity, project, currency }: Opportuni
     const editOpportunity = (): Promise<void> =>
         openSheet((close) => <OpportunityFormSheet opportunity={opportunity} currency={currency} onClose={close} />);
 
+    const linkProject = (projectId: string): void => saveOpportunity.mutate({ id, projectId });
+
     const startProject = async (): Promise<void> => {
         const projectId = await openSheet<string>((close) => (
-            <ProjectFormSheet initialValues={{ name: title, clientId }} onClose={close} />
+            <ProjectFormSheet initialValues={{ name: title, clientId }} onSend={linkProject} onClose={close} />
         ));
-        if (projectId === undefined) return;
-        saveOpportunity.mutate({ id, projectId });
-        router.push(`/projects/${projectId}`);
+        if (projectId !== undefined) router.push(`/projects/${projectId}`);
     };
 
     const confirmDeletion = async (): Promise<void> => {

@@ -8,6 +8,7 @@ export const GENERAL_ERROR_MESSAGES = {
     not_found: 'This item is no longer available.',
     project_unavailable: 'This project has been deleted.',
     invalid_input: "Something in this request isn't valid. Check it and try again.",
+    earlier_write_refused: "A change from last time couldn't be saved. Its item is gone or no longer yours to edit.",
     upload_failed: "The upload didn't finish. Try again.",
     download_failed: "The download didn't finish. Try again.",
     image_unreadable: 'This file is damaged and could not be opened.',

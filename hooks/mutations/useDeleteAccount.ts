@@ -2,7 +2,6 @@ import { forgetDeletedAccount } from '@/api/actions/forgetDeletedAccount';
 import { callOperation } from '@/api/callOperation';
 import { useLiveQueryStore } from '@/context/liveQueries';
 import { useServices } from '@/context/services';
-import { showSuccessToast } from '@/util/toasts';
 
 import { useOnlineMutation, type Mutation } from './useOnlineMutation';
 
@@ -21,6 +20,5 @@ export const useDeleteAccount = (): Mutation => {
             throw error;
         }
         await forgetDeletedAccount(services, store);
-        showSuccessToast('Your account has been deleted');
     });
 };

@@ -1,4 +1,4 @@
-import { updateRecord } from '@/api/writeRecords';
+import { sendWrite } from '@/api/unconfirmedWrites/sendWrites';
 import { useServices } from '@/context/services';
 import { useCurrentWorkspace } from '@/context/workspace';
 
@@ -6,6 +6,12 @@ import { useOnlineMutation, type Mutation } from './useOnlineMutation';
 
 export const useRenameWorkspace = (): Mutation<string> => {
     const services = useServices();
-    const { workspaceId } = useCurrentWorkspace();
-    return useOnlineMutation((name) => updateRecord(services, 'workspaces', { id: workspaceId, name }));
+    const { workspaceId, userId } = useCurrentWorkspace();
+    return useOnlineMutation((name) =>
+        sendWrite(services, userId, {
+            kind: 'update',
+            collectionName: 'workspaces',
+            fields: { id: workspaceId, name },
+        }),
+    );
 };

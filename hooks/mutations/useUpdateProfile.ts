@@ -1,4 +1,4 @@
-import { updateRecord } from '@/api/writeRecords';
+import { sendWrite } from '@/api/unconfirmedWrites/sendWrites';
 import { useServices } from '@/context/services';
 import { useCurrentWorkspace } from '@/context/workspace';
 import type { UserProfile } from '@/domain/records/user';
@@ -8,5 +8,7 @@ import { useOnlineMutation, type Mutation } from './useOnlineMutation';
 export const useUpdateProfile = (): Mutation<Partial<Pick<UserProfile, 'name' | 'unitSystem'>>> => {
     const services = useServices();
     const { userId } = useCurrentWorkspace();
-    return useOnlineMutation((changes) => updateRecord(services, 'users', { ...changes, id: userId }));
+    return useOnlineMutation((changes) =>
+        sendWrite(services, userId, { kind: 'update', collectionName: 'users', fields: { ...changes, id: userId } }),
+    );
 };

@@ -164,7 +164,7 @@ describe('Account', () => {
         await press('Delete forever');
         await screen.findByText('Your account has been deleted');
 
-        expect(await findRecord(appBackend, 'users', user.userId)).toBeNull();
+        await waitFor(async () => expect(await findRecord(appBackend, 'users', user.userId)).toBeNull());
         expect(await phone.deviceStorage.listDirectory(getUserDirectory(user.userId))).toEqual([]);
     });
 

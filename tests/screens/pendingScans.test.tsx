@@ -1,14 +1,17 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 
-import { getPendingScanPath, getPendingScansDirectory } from '@/domain/pendingScans/files';
+import { getModelFileName, getPendingScanPath, getPendingScansDirectory } from '@/domain/pendingScans/files';
+import { MAX_MODEL_BYTES } from '@/domain/pendingScans/limits';
+import { MAX_STORED_BYTES } from '@/domain/photos/limits';
 import { createHttpMediaStore } from '@/services/createHttpMediaStore';
 
 import { appBackend } from '../support/backends';
 import { addMembership, createAdmin, createTeammate, TEST_PASSWORD } from '../support/fixtures/accounts';
 import { CAPTURE_TEXT, createPendingScan, listOwnScans } from '../support/fixtures/capture';
-import { createProject } from '../support/fixtures/projects';
+import { createPhoto, createProject } from '../support/fixtures/projects';
 import { createScanningPhone } from '../support/native/createScanningPhone';
+import { cutRequests } from '../support/native/cutRequests';
 import { press, renderApp, typeInto } from '../support/native/renderApp';
 import { runOperationAs } from '../support/runOperationAs';
 
@@ -45,17 +48,6 @@ const expectOneUploadedScan = async (projectId = project.id) => {
 
 /** The phone, with `sendFile` in place of the HTTP PUT. */
 const replaceTransport = (sendFile) => ({ ...phone, mediaStore: createHttpMediaStore(phone, sendFile) });
-
-/** The server runs the next `saveScan`, but its reply never arrives. */
-const dropNextSaveReply = () => {
-    const sendRequest = globalThis.fetch;
-    const spy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, request) => {
-        const response = await sendRequest(url, request);
-        if (!String(request?.body).includes('"saveScan"')) return response;
-        spy.mockRestore();
-        throw new TypeError('Network request failed');
-    });
-};
 
 describe('capture', () => {
     test('uploads under the name typed in Review', async () => {
@@ -226,7 +218,7 @@ describe('a pending scan', () => {
 
     test('stays pending after a lost reply, and a retry does not duplicate it', async () => {
         renderApp(phone, `/projects/${project.id}?tab=scans`);
-        dropNextSaveReply();
+        cutRequests('saveScan', 'before its reply');
         await press('Retry');
         await screen.findByText(/^We can't reach.* safe on your phone/);
         expect(await listOwnScans(user)).toHaveLength(1);
@@ -235,6 +227,42 @@ describe('a pending scan', () => {
         await press('Retry');
 
         await expectOneUploadedScan();
+    });
+
+    test('needs no move when the role was lost after a lost reply', async () => {
+        renderApp(phone, '/pending-scans');
+        cutRequests('saveScan', 'before its reply');
+        await press('Retry');
+        await screen.findByText(/^We can't reach.* safe on your phone/);
+        await addMembership(user, { workspaceId: user.workspaceId, role: 'viewer' });
+
+        await press('Retry');
+
+        await expectOneUploadedScan();
+    });
+
+    test('stays pending when the storage limit refuses it', async () => {
+        await createPhoto(user, project, { byteSize: MAX_STORED_BYTES });
+        renderApp(phone, '/pending-scans');
+
+        await press('Retry');
+
+        expect(await screen.findByText(/20 GB of storage.* safe on your phone/)).toBeOnTheScreen();
+        expect(await listLocalIds()).toHaveLength(1);
+    });
+
+    test('stays pending, and sends nothing, when its model is over the size limit', async () => {
+        const [localId] = await listLocalIds();
+        const modelPath = getPendingScanPath({ userId: user.userId, localId }, getModelFileName());
+        phone.deviceStorage.files.set(modelPath, Buffer.alloc(MAX_MODEL_BYTES + 1));
+        const sendFile = jest.fn();
+        renderApp(replaceTransport(sendFile), '/pending-scans');
+
+        await press('Retry');
+
+        expect(await screen.findByText(/limit of 50 MB.* safe on your phone/)).toBeOnTheScreen();
+        expect(sendFile).not.toHaveBeenCalled();
+        expect(await listLocalIds()).toEqual([localId]);
     });
 
     test('is named in the warning before its project is deleted', async () => {

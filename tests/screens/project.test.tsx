@@ -5,7 +5,7 @@ import { findRecord, listRecords } from '@/functions/src/database/readRecords';
 
 import { appBackend } from '../support/backends';
 import { createAdmin, createTeammate } from '../support/fixtures/accounts';
-import { createJpeg } from '../support/fixtures/images';
+import { createPickedPhoto } from '../support/fixtures/images';
 import { createPhoto, createProject, createVersion } from '../support/fixtures/projects';
 import { createTestDevice } from '../support/native/createTestDevice';
 import { press, renderApp } from '../support/native/renderApp';
@@ -22,12 +22,6 @@ const openProject = async (options = {}) => {
     const device = await createTestDevice({ deviceClass: 'tablet', user: owner, ...options });
     renderApp(device, `/projects/${project.id}`);
     return device;
-};
-
-const createPickedPhoto = async (fileName) => {
-    const bytes = await createJpeg();
-    const uri = `data:image/jpeg;base64,${bytes.toString('base64')}`;
-    return { fileName, prepare: jest.fn(async () => ({ uri, contentType: 'image/jpeg', byteSize: bytes.length })) };
 };
 
 test("a teammate's project names its owner and has no options", async () => {

@@ -1,42 +1,58 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
+import { memoize, sortBy } from 'es-toolkit';
 
-import { callOperation } from '@/api/callOperation';
 import { useIsOffline } from '@/context/connection';
 import { LiveQueryProvider } from '@/context/liveQueries';
 import { ServicesContext } from '@/context/services';
 import { WorkspaceContext } from '@/context/workspace';
-import { DomainError } from '@/domain/errors/DomainError';
 import { OPERATIONS } from '@/domain/operations/operations';
-import { getWorkspacePrefix } from '@/domain/storageKeys';
+import { getUploadPrefix, getWorkspacePrefix } from '@/domain/storageKeys';
 import { executeOperation } from '@/functions/src/operations/executeOperation';
 
 import { handlerBackend } from '../support/backends';
 import { createJobOwner } from '../support/fixtures/jobs';
-import { readUri } from '../support/native/createMemoryDeviceStorage';
 import { createTestDevice } from '../support/native/createTestDevice';
-import { DIRECT_WRITES, OPERATION_WRITES } from '../support/native/writeCases';
+import { cutRequests, listCuts } from '../support/native/cutRequests';
+import { DIRECT_WRITES, MOODBOARD_UPLOAD, OPERATION_WRITES } from '../support/native/writeCases';
 
-// The app's hooks call the server's handlers in this process, so that a test can lose a reply after the commit.
-jest.mock('@/api/callOperation');
 jest.mock('@/context/connection');
 
 /** These store nothing that a repetition could duplicate. */
 const STATELESS_OPERATIONS = [
     'countProjectItems',
     'deleteUpload',
+    'findSavedScan',
     'getProcessorName',
     'signDownloadUrls',
     'signUploadUrl',
 ];
-/** No mutation hook calls these directly. `tests/functions/` repeats each of them. */
+/** No mutation hook calls these directly. `interruptedFlows.test.tsx` cuts each of them. */
 const ACCOUNT_OPERATIONS = ['deleteAccount', 'getAccountToken', 'initializeAccount', 'redeemPurchase'];
+
+const originalFetch = globalThis.fetch;
+
+/** Runs operations in this process, in the project without triggers. Returns the list of the steps that arrive. */
+const connectToServer = ({ userId }) => {
+    const sentSteps = [];
+    globalThis.fetch = async (url, request) => {
+        if (request?.method === 'PUT') sentSteps.push('PUT');
+        if (!String(url).endsWith('/runOperation')) return originalFetch(url, request);
+
+        const { data } = JSON.parse(request.body);
+        sentSteps.push(data.operation);
+        const result = await executeOperation(handlerBackend, { userId, data });
+        return { status: 200, json: async () => ({ result }) };
+    };
+    return sentSteps;
+};
 
 const renderWrite = async ({ deviceClass = 'tablet', prepare, useWrite }) => {
     const fixtures = await createJobOwner(handlerBackend, { creditBalance: 10 });
     const { owner } = fixtures;
-    const put = async (key, file) => handlerBackend.objectStore.write(key, await readUri(file.uri), file.contentType);
-    const device = await createTestDevice({ deviceClass, mediaStore: { put, getUrl: async (key) => key } });
+    const device = await createTestDevice({ deviceClass });
+    device.mediaStore.getUrl = async (key) => key;
+    const sentSteps = connectToServer(owner);
     const variables = await prepare({ ...fixtures, device });
 
     const queryClient = new QueryClient();
@@ -58,15 +74,8 @@ const renderWrite = async ({ deviceClass = 'tablet', prepare, useWrite }) => {
         await act(() => result.current.mutateAsync(variables).catch((error) => (errorCode = error.code ?? error)));
         return errorCode;
     };
-    return { owner, runWrite };
+    return { owner, runWrite, sentSteps };
 };
-
-const connectToServer = ({ userId }, { lostOperation = null } = {}) =>
-    callOperation.mockImplementation(async ({ deviceClass }, operation, input) => {
-        const output = await executeOperation(handlerBackend, { userId, data: { operation, deviceClass, input } });
-        if (operation === lostOperation) throw new DomainError('unreachable', `the reply to ${operation} was lost`);
-        return output;
-    });
 
 /** The user's and the workspace's documents and files, with the counters that a repeated write could raise. */
 const readServerState = async ({ userId, workspaceId }) => {
@@ -76,21 +85,26 @@ const readServerState = async ({ userId, workspaceId }) => {
             Object.entries({ workspaceId, userId }).map(([field, value]) => collection.where(field, '==', value).get()),
         ),
     );
+    const documents = snapshots.flatMap(({ docs }) =>
+        docs.map((document) => {
+            const { byteSize, latestVersionNumber, revision } = document.data();
+            return { collectionName: document.ref.parent.id, byteSize, latestVersionNumber, revision };
+        }),
+    );
     return {
-        documents: snapshots.flatMap(({ docs }) =>
-            docs.map((document) => {
-                const { byteSize, latestVersionNumber, revision } = document.data();
-                return { collectionName: document.ref.parent.id, byteSize, latestVersionNumber, revision };
-            }),
-        ),
+        documents: sortBy(documents, [(document) => JSON.stringify(document)]),
         fileCount: (await handlerBackend.objectStore.list(getWorkspacePrefix(workspaceId))).length,
         balance: (await handlerBackend.firestore.doc(`creditBalances/${userId}`).get()).get('balance'),
     };
 };
 
-beforeEach(() => {
-    jest.resetAllMocks();
-    useIsOffline.mockReturnValue(false);
+const listUploads = ({ userId }) => handlerBackend.objectStore.list(getUploadPrefix(userId));
+
+beforeEach(() => useIsOffline.mockReturnValue(false));
+
+afterEach(() => {
+    jest.restoreAllMocks();
+    globalThis.fetch = originalFetch;
 });
 
 test('the table covers every operation', () => {
@@ -103,24 +117,43 @@ test.each(Object.entries({ ...OPERATION_WRITES, ...DIRECT_WRITES }))(
     '%s is refused offline before anything is sent',
     async (_name, writeCase) => {
         useIsOffline.mockReturnValue(true);
-        const { runWrite } = await renderWrite(writeCase);
+        const { runWrite, sentSteps } = await renderWrite(writeCase);
 
         expect(await runWrite()).toBe('offline');
-        expect(callOperation).not.toHaveBeenCalled();
+        expect(sentSteps).toEqual([]);
     },
 );
 
-test.each(Object.entries(OPERATION_WRITES))(
-    'a retry of %s after a lost reply succeeds and duplicates nothing',
-    async (operation, writeCase) => {
-        const { owner, runWrite } = await renderWrite(writeCase);
-        connectToServer(owner, { lostOperation: operation });
-        expect(await runWrite()).toBe('unreachable');
-        const committedState = await readServerState(owner);
+describe.each(Object.entries({ ...OPERATION_WRITES, 'a moodboard upload': MOODBOARD_UPLOAD }))(
+    '%s',
+    (name, writeCase) => {
+        const { steps = [name] } = writeCase;
+        const runUninterrupted = memoize(async () => {
+            const { owner, runWrite, sentSteps } = await renderWrite(writeCase);
+            await runWrite();
+            return { sentSteps, state: await readServerState(owner) };
+        });
 
-        connectToServer(owner);
+        test('consists of the steps that are cut', async () => {
+            expect((await runUninterrupted()).sentSteps).toEqual(steps);
+        });
 
-        expect(await runWrite()).toBeNull();
-        expect(await readServerState(owner)).toEqual(committedState);
+        test.each(listCuts(steps))(
+            'fails when %s is cut %s (%d), and a retry stores it once',
+            async (step, moment, skipCount) => {
+                const { state: expectedState } = await runUninterrupted();
+                const { owner, runWrite } = await renderWrite(writeCase);
+                const isCommitted = step === steps.at(-1) && moment === 'before its reply';
+                const initialState = await readServerState(owner);
+                cutRequests(step, moment, { skipCount });
+                expect(await runWrite()).toBe('unreachable');
+                expect(await readServerState(owner)).toEqual(isCommitted ? expectedState : initialState);
+
+                expect(await runWrite()).toBeNull();
+
+                expect(await readServerState(owner)).toEqual(expectedState);
+                expect(await listUploads(owner)).toEqual([]);
+            },
+        );
     },
 );

@@ -25,7 +25,7 @@ import { usePendingScansQuery } from '@/hooks/queries/usePendingScansQuery';
 import { createAdmin, createTeammate } from '../fixtures/accounts';
 import { createPendingScan, saveScanAs } from '../fixtures/capture';
 import { createClient, createOpportunity } from '../fixtures/clients';
-import { createJpeg } from '../fixtures/images';
+import { createJpeg, createPickedPhoto } from '../fixtures/images';
 import { buildImageRequest, echoImage, failRequest, grantConsent, queueImageJob, runJob } from '../fixtures/jobs';
 import { createMoodboard } from '../fixtures/moodboards';
 import { createVersion } from '../fixtures/projects';
@@ -33,8 +33,8 @@ import { createScan } from '../fixtures/scans';
 import { createSofa } from '../fixtures/sofas';
 import { runOperationAs } from '../runOperationAs';
 
-// A case is `{ prepare, useWrite, deviceClass? }`. `prepare` builds the server's data and resolves to the variables,
-// which go to both `useWrite` and the mutation that it returns.
+// A case is `{ prepare, useWrite, deviceClass?, steps? }`. `prepare` builds the server's data and resolves to the
+// variables, which go to both `useWrite` and the mutation that it returns. `steps` lists its requests if it has several.
 
 /** For an operation that a screen runs through `useOperationMutation`. */
 const buildOperationCase = (operation, prepare) => ({
@@ -54,9 +54,33 @@ const prepareMember = async ({ owner }) => ({ memberId: (await createTeammate(ow
 const createInvitation = (admin, id = randomUUID()) =>
     runOperationAs(admin, 'createInvitation', { id, role: 'viewer' });
 
+const buildMoodboardImportCase = (createSource) => ({
+    deviceClass: 'web',
+    prepare: async ({ owner, photo }) => {
+        const moodboard = await createMoodboard(owner);
+        const persistence = { saveVersion: async () => {}, writeDraft: () => {}, removeDraft: () => {} };
+        const initialVersion = { revision: 0, content: moodboard };
+        const store = createEditorStore(persistence, { initialVersion, draft: null });
+        return { ...(await createSource(photo)), moodboard, store };
+    },
+    useWrite: ({ moodboard, store }) => useImportMoodboardItem(moodboard, store),
+});
+
+export const UPLOAD_STEPS = ['signUploadUrl', 'PUT'];
+
+export const MOODBOARD_UPLOAD = {
+    ...buildMoodboardImportCase(async () => ({
+        kind: 'upload',
+        type: 'image',
+        photo: await createPickedPhoto('a.jpg'),
+    })),
+    steps: [...UPLOAD_STEPS, 'storeMoodboardImage'],
+};
+
 /** Every write that goes through an operation, by the operation's name. */
 export const OPERATION_WRITES = {
     addPhoto: {
+        steps: [...UPLOAD_STEPS, 'addPhoto'],
         prepare: async ({ owner }) => ({
             scan: await createScan(owner),
             jpegDataUri: `data:image/jpeg;base64,${(await createJpeg()).toString('base64')}`,
@@ -103,6 +127,7 @@ export const OPERATION_WRITES = {
     ...buildOperationCase('reportResult', prepareEndedJob(echoImage)),
 
     saveScan: {
+        steps: ['findSavedScan', ...UPLOAD_STEPS, ...UPLOAD_STEPS, 'saveScan'],
         prepare: ({ owner, project, device }) => createPendingScan(device, { user: owner, project }),
         useWrite: () => {
             usePendingScansQuery();
@@ -112,19 +137,7 @@ export const OPERATION_WRITES = {
     ...buildOperationCase('renameScan', prepareScan),
     ...buildOperationCase('deleteScan', prepareScan),
 
-    storeMoodboardImage: {
-        deviceClass: 'web',
-        prepare: async ({ owner, photo }) => {
-            const moodboard = await createMoodboard(owner);
-            const persistence = { saveVersion: async () => {}, writeDraft: () => {}, removeDraft: () => {} };
-            const store = createEditorStore(persistence, {
-                initialVersion: { revision: 0, content: moodboard },
-                draft: null,
-            });
-            return { kind: 'asset', assetId: photo.id, moodboard, store };
-        },
-        useWrite: ({ moodboard, store }) => useImportMoodboardItem(moodboard, store),
-    },
+    storeMoodboardImage: buildMoodboardImportCase((photo) => ({ kind: 'asset', assetId: photo.id })),
     duplicateMoodboard: {
         deviceClass: 'web',
         prepare: ({ owner }) => createMoodboard(owner),
