@@ -4,7 +4,15 @@ import { encodeCapture } from '@/dev/scans/encodeCapture';
 import { createRowOfRooms, FOUR_ROOM_APARTMENT, L_SHAPED_ROOM } from '@/dev/scans/layouts';
 import { buildCapture, buildRoomData, buildTwoStoryCapture } from '@/tests/support/fixtures/captures';
 
-import { MAX_CAPTURE_BYTES, MAX_SCAN_OPENINGS, MAX_SCAN_WALLS } from './limits';
+import {
+    MAX_CAPTURE_BYTES,
+    MAX_FLOOR_CORNERS,
+    MAX_SCAN_FLOORS,
+    MAX_SCAN_OBJECTS,
+    MAX_SCAN_OPENINGS,
+    MAX_SCAN_ROOMS,
+    MAX_SCAN_WALLS,
+} from './limits';
 import { measureWalls } from './measureScan';
 import { parseCapture } from './parseCapture';
 import { roomDataSchema } from './roomData';
@@ -196,6 +204,24 @@ describe('refused input', () => {
         [
             'too many openings',
             encodeWith({ doors: Array(MAX_SCAN_OPENINGS).fill(capture.doors[0]) }),
+            'capture_too_complex',
+        ],
+        ['too many rooms', encodeWith({ rooms: Array(MAX_SCAN_ROOMS + 1).fill({}) }), 'capture_too_complex'],
+        [
+            'too much furniture',
+            encodeWith({ objects: Array(MAX_SCAN_OBJECTS + 1).fill(capture.objects[0]) }),
+            'capture_too_complex',
+        ],
+        [
+            'too many floors',
+            encodeWith({ floors: Array(MAX_SCAN_FLOORS + 1).fill(capture.floors[0]) }),
+            'capture_too_complex',
+        ],
+        [
+            'too many corners',
+            encodeWith({
+                floors: [{ ...capture.floors[0], polygonCorners: Array(MAX_FLOOR_CORNERS + 1).fill([0, 0, 0]) }],
+            }),
             'capture_too_complex',
         ],
         ['too many bytes', ' '.repeat(MAX_CAPTURE_BYTES + 1), 'capture_too_large'],
