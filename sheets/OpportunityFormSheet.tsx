@@ -68,7 +68,7 @@ const OpportunityFormSheet = ({ opportunity, currency, onClose }: OpportunityFor
                 control={control}
                 name="value"
                 label={`Value in ${currency}`}
-                keyboardType="numbers-and-punctuation"
+                inputMode="decimal"
                 hintText={typedAmount ? formatMoney(typedAmount.minorUnits, currency) : 'Optional'}
             />
             <OptionPicker label="Stage" options={STAGE_OPTIONS} value={stage.value} onChange={stage.onChange} />
