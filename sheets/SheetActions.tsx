@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import ActionButton from '@/components/primitives/ActionButton';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { spacing } from '@/theme/tokens';
 
 type SheetActionsProps = {
@@ -23,24 +24,29 @@ const SheetActions = ({
     isDanger = false,
     isBusy,
     isDisabled,
-}: SheetActionsProps): ReactNode => (
-    <View style={styles.actions}>
-        <ActionButton label={cancelLabel} variant="secondary" isLarge onPress={onCancel} style={styles.button} />
-        <ActionButton
-            label={confirmLabel}
-            variant={isDanger ? 'danger' : 'primary'}
-            isLarge
-            isBusy={isBusy}
-            isDisabled={isDisabled}
-            onPress={onConfirm}
-            style={styles.button}
-        />
-    </View>
-);
+}: SheetActionsProps): ReactNode => {
+    const isSideBySide = !useWindowLayout().hasLargeText;
+    const buttonStyle = isSideBySide && styles.button;
+    return (
+        <View style={[styles.actions, isSideBySide && styles.row]}>
+            <ActionButton label={cancelLabel} variant="secondary" isLarge onPress={onCancel} style={buttonStyle} />
+            <ActionButton
+                label={confirmLabel}
+                variant={isDanger ? 'danger' : 'primary'}
+                isLarge
+                isBusy={isBusy}
+                isDisabled={isDisabled}
+                onPress={onConfirm}
+                style={buttonStyle}
+            />
+        </View>
+    );
+};
 
 export default SheetActions;
 
 const styles = StyleSheet.create({
-    actions: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
+    actions: { gap: spacing.sm, marginTop: spacing.xs },
+    row: { flexDirection: 'row' },
     button: { flex: 1 },
 });

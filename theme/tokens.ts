@@ -62,8 +62,14 @@ export const MOTION_DURATION_MS = 300;
 /** Caps system text scaling inside bars whose height is fixed. */
 export const MAX_BAR_FONT_SCALE = 1.2;
 
-/** iOS scales text up to 3.5 times, at which one word of a heading is wider than a phone. */
-export const MAX_HEADING_FONT_SCALE = 2;
+/** Android's largest text size, and the one that WCAG asks for. iOS goes on to 3.5, where a line holds one word. */
+export const MAX_FONT_SCALE = 2;
+
+/** Above this, one word of a heading is wider than a phone. */
+export const MAX_HEADING_FONT_SCALE = 1.5;
+
+/** From this system text size, texts that share a line are stacked. */
+export const LARGE_FONT_SCALE = 1.5;
 
 export const HEADING_FONT = 'DelaGothicOne';
 

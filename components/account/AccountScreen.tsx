@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import Ruler from 'lucide-react-native/icons/ruler';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -15,7 +16,9 @@ import DetailScreen from '@/components/shell/DetailScreen';
 import TwoColumnPage from '@/components/shell/TwoColumnPage';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { useUpdateProfile } from '@/hooks/mutations/useUpdateProfile';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useAskName } from '@/sheets/NameSheet';
+import { spacing } from '@/theme/tokens';
 
 import ProfileSummary from './ProfileSummary';
 import SignOutRow from './SignOutRow';
@@ -29,6 +32,7 @@ const AccountScreen = (): ReactNode => {
     const { profile } = useCurrentWorkspace();
     const updateProfile = useUpdateProfile();
     const askName = useAskName();
+    const { hasLargeText } = useWindowLayout();
 
     const editName = (): Promise<void> =>
         askName({
@@ -55,7 +59,14 @@ const AccountScreen = (): ReactNode => {
                         <ProfileSummary />
                         <RowGroup>
                             <ListRow label="Name" icon={User} value={profile.name} hasChevron onPress={editName} />
-                            <ListRow label="Units" icon={Ruler} trailing={unitPicker} />
+                            {hasLargeText ? (
+                                <View>
+                                    <ListRow label="Units" icon={Ruler} />
+                                    <View style={styles.stackedPicker}>{unitPicker}</View>
+                                </View>
+                            ) : (
+                                <ListRow label="Units" icon={Ruler} trailing={unitPicker} />
+                            )}
                         </RowGroup>
                     </>
                 }
@@ -78,3 +89,5 @@ const AccountScreen = (): ReactNode => {
 };
 
 export default AccountScreen;
+
+const styles = StyleSheet.create({ stackedPicker: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md } });

@@ -5,17 +5,19 @@ import AppText from '@/components/primitives/AppText';
 import InitialsAvatar from '@/components/primitives/InitialsAvatar';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { useCreditBalance } from '@/hooks/queries/useCreditBalance';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { colors, radii, spacing } from '@/theme/tokens';
 import { formatCount, formatNumber } from '@/util/text';
 
 const ProfileSummary = (): ReactNode => {
     const { profile } = useCurrentWorkspace();
     const creditBalance = useCreditBalance();
+    const { hasLargeText } = useWindowLayout();
 
     return (
-        <View style={styles.card}>
+        <View style={[styles.card, !hasLargeText && styles.row]}>
             <InitialsAvatar name={profile.name} isLarge />
-            <View style={styles.identity}>
+            <View style={!hasLargeText && styles.identity}>
                 <AppText variant="headline" numberOfLines={2}>
                     {profile.name}
                 </AppText>
@@ -24,7 +26,11 @@ const ProfileSummary = (): ReactNode => {
                 </AppText>
             </View>
             {creditBalance !== undefined && (
-                <View accessible aria-label={formatCount(creditBalance, 'credit')} style={styles.balance}>
+                <View
+                    accessible
+                    aria-label={formatCount(creditBalance, 'credit')}
+                    style={!hasLargeText && styles.balance}
+                >
                     <AppText variant="heading" role="none">
                         {formatNumber(creditBalance)}
                     </AppText>
@@ -40,14 +46,8 @@ const ProfileSummary = (): ReactNode => {
 export default ProfileSummary;
 
 const styles = StyleSheet.create({
-    card: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.md,
-        padding: spacing.lg,
-        borderRadius: radii.card,
-        backgroundColor: colors.tinted,
-    },
+    card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card, backgroundColor: colors.tinted },
+    row: { flexDirection: 'row', alignItems: 'center' },
     identity: { flex: 1 },
     balance: { alignItems: 'flex-end' },
 });

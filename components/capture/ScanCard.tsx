@@ -10,6 +10,7 @@ import ScanPlanThumbnail from '@/components/scans/ScanPlanThumbnail';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { formatFloorArea } from '@/domain/scans/measureScan';
 import type { RoomData } from '@/domain/scans/roomData';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { colors, radii, spacing } from '@/theme/tokens';
 import { formatDay } from '@/util/dates';
 import { joinDetails } from '@/util/text';
@@ -41,6 +42,7 @@ const ScanCard = ({
     children,
 }: ScanCardProps): ReactNode => {
     const { unitSystem } = useCurrentWorkspace().profile;
+    const { hasLargeText } = useWindowLayout();
     const area = roomData && formatFloorArea(roomData, unitSystem);
     const details = joinDetails(area, formatDay(capturedAt));
 
@@ -77,9 +79,10 @@ const ScanCard = ({
                         </View>
                     </View>
                 </PressableSurface>
-                {action}
+                {!hasLargeText && action}
             </View>
             {children && <View style={styles.footer}>{children}</View>}
+            {hasLargeText && action && <View style={styles.footer}>{action}</View>}
         </View>
     );
 };

@@ -20,6 +20,7 @@ import { useBoardDrag } from './useBoardDrag';
 
 const COLUMN_GAP = spacing.md;
 const MIN_COLUMN_WIDTH = 170;
+const MIN_LARGE_TEXT_COLUMN_WIDTH = 260;
 
 const OpportunityBoard = ({ header }: { header: ReactElement }): ReactNode => {
     const insets = useScreenInsets();
@@ -28,8 +29,9 @@ const OpportunityBoard = ({ header }: { header: ReactElement }): ReactNode => {
     // The first column's error or offline view stands for the whole board, so that it shows once.
     const boardResult = leadResult.data === undefined ? { ...leadResult, data: undefined } : workspaceResult;
     const currency = workspaceResult.data?.currency;
-    const { width, margin } = useWindowLayout();
-    const columnWidth = Math.max(MIN_COLUMN_WIDTH, (width - 2 * margin + COLUMN_GAP) / STAGES.length - COLUMN_GAP);
+    const { width, margin, hasLargeText } = useWindowLayout();
+    const minColumnWidth = hasLargeText ? MIN_LARGE_TEXT_COLUMN_WIDTH : MIN_COLUMN_WIDTH;
+    const columnWidth = Math.max(minColumnWidth, (width - 2 * margin + COLUMN_GAP) / STAGES.length - COLUMN_GAP);
     const drag = useBoardDrag(columnWidth + COLUMN_GAP);
     const { active, position } = drag;
     const draggedStyle = useAnimatedStyle(() => ({

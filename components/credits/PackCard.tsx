@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 import AppText from '@/components/primitives/AppText';
 import PressableSurface from '@/components/primitives/PressableSurface';
 import type { Offer } from '@/domain/billing/offers';
-import { colors, radii, sizes, spacing } from '@/theme/tokens';
+import { colors, MAX_FONT_SCALE, radii, sizes, spacing } from '@/theme/tokens';
 import { formatCount, formatNumber } from '@/util/text';
 
 const MIN_WIDTH = 88;
@@ -19,7 +19,7 @@ const PackCard = ({ pack, savingPercent, isBusy, isDisabled, onPress }: PackCard
             aria-busy={isBusy}
             isDisabled={isDisabled}
             onPress={onPress}
-            style={[styles.card, { flexBasis: MIN_WIDTH * fontScale }]}
+            style={[styles.card, { flexBasis: MIN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }]}
         >
             <View style={styles.amount}>
                 <AppText variant="title" role="none">

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { groupItems } from '@/domain/moodboards/items';
 import type { MoodboardItem } from '@/domain/records/moodboard';
-import { spacing } from '@/theme/tokens';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { MAX_FONT_SCALE, spacing } from '@/theme/tokens';
 
 import Collage from './Collage';
 import type { ItemFrameComponent } from './itemFrame';
@@ -33,11 +34,13 @@ const MoodboardSections = ({
     children,
 }: MoodboardSectionsProps): ReactNode => {
     const { collageItems, colorItems, productItems } = groupItems(items);
+    const cellScale = useWindowLayout().hasLargeText ? MAX_FONT_SCALE : 1;
     const hasCollage = collageItems.length > 0;
     const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH && hasCollage;
     const collageWidth = width * COLLAGE_WIDTH_FRACTION;
     const columnWidth = isSideBySide ? width - collageWidth - spacing.xl : Math.min(width, MIN_SIDE_BY_SIDE_WIDTH);
-    const countColumns = (minCellWidth: number): number => Math.max(2, Math.floor(columnWidth / minCellWidth));
+    const countColumns = (minCellWidth: number): number =>
+        Math.max(2, Math.floor(columnWidth / (minCellWidth * cellScale)));
 
     return (
         <View style={isSideBySide ? styles.row : [styles.column, { width: columnWidth }]}>

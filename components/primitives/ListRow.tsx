@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { colors, sizes, spacing } from '@/theme/tokens';
 
 import AppText from './AppText';
@@ -35,6 +36,12 @@ const ListRow = ({
     isDanger = false,
     isDisabled,
 }: ListRowProps): ReactNode => {
+    const { hasLargeText } = useWindowLayout();
+    const valueText = !!value && (
+        <AppText color="textSecondary" isTabular numberOfLines={1} style={!hasLargeText && styles.value}>
+            {value}
+        </AppText>
+    );
     const content = (
         <>
             {Icon && <Icon size={sizes.icon} color={isDanger ? colors.danger : colors.textSecondary} />}
@@ -48,12 +55,9 @@ const ListRow = ({
                         {description}
                     </AppText>
                 )}
+                {hasLargeText && valueText}
             </View>
-            {!!value && (
-                <AppText color="textSecondary" isTabular numberOfLines={1} style={styles.value}>
-                    {value}
-                </AppText>
-            )}
+            {!hasLargeText && valueText}
             {trailing}
             {hasChevron && <ChevronRight size={sizes.icon} color={colors.textSecondary} />}
         </>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { LucideIcon } from 'lucide-react-native';
 
@@ -12,9 +12,9 @@ const MAX_TEXT_WIDTH = 340;
 
 type MessageViewProps = { icon: LucideIcon; title: string; text: string; action?: ReactNode };
 
-/** An empty, error or offline state: an icon, a title, one sentence and at most one button. */
+/** An empty, error or offline state: an icon, a title, one sentence and at most one button. Scrolls if too tall. */
 const MessageView = ({ icon, title, text, action }: MessageViewProps): ReactNode => (
-    <View style={styles.message}>
+    <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.message}>
         <IconTile icon={icon} isLarge />
         <View style={styles.text}>
             <AppText variant="heading" isCentered>
@@ -25,7 +25,7 @@ const MessageView = ({ icon, title, text, action }: MessageViewProps): ReactNode
             </AppText>
         </View>
         {action}
-    </View>
+    </ScrollView>
 );
 
 export default MessageView;

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'rea
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 
-import { colors, radii, shadows, sizes, spacing, typography } from '@/theme/tokens';
+import { colors, MAX_FONT_SCALE, radii, shadows, sizes, spacing, typography } from '@/theme/tokens';
 
 import IconButton from './IconButton';
 
@@ -28,6 +28,7 @@ const SearchField = ({ label, value, onChangeText, style }: SearchFieldProps): R
                 placeholderTextColor={colors.textSecondary}
                 selectionColor={colors.focus}
                 keyboardAppearance="dark"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 enterKeyHint="search"
                 autoCorrect={false}
                 autoCapitalize="none"

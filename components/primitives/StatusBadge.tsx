@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { LucideIcon } from 'lucide-react-native';
 
-import { colors, radii, sizes, spacing } from '@/theme/tokens';
+import { colors, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '@/theme/tokens';
 
 import AppText from './AppText';
 
@@ -26,7 +26,13 @@ const StatusBadge = ({ label, tone = 'neutral', icon: Icon, style }: StatusBadge
     return (
         <View style={[styles.badge, { backgroundColor: colors[surface] }, style]}>
             {Icon && <Icon size={sizes.iconSmall} color={colors[text]} />}
-            <AppText variant="micro" color={text} numberOfLines={1} style={styles.label}>
+            <AppText
+                variant="micro"
+                color={text}
+                numberOfLines={1}
+                maxFontSizeMultiplier={tone === 'overlay' ? MAX_BAR_FONT_SCALE : undefined}
+                style={styles.label}
+            >
                 {label}
             </AppText>
         </View>
@@ -37,6 +43,7 @@ export default StatusBadge;
 
 const styles = StyleSheet.create({
     badge: {
+        maxWidth: '100%',
         alignSelf: 'flex-start',
         flexDirection: 'row',
         alignItems: 'center',

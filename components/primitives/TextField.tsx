@@ -2,7 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { colors, radii, shadows, sizes, spacing, typography } from '@/theme/tokens';
+import { colors, MAX_FONT_SCALE, radii, shadows, sizes, spacing, typography } from '@/theme/tokens';
 
 import AppText from './AppText';
 
@@ -27,6 +27,7 @@ const TextField = ({ label, errorText, hintText, style, onFocus, onBlur, ...prop
                 aria-label={label}
                 accessibilityHint={footerText}
                 keyboardAppearance="dark"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 placeholderTextColor={colors.textSecondary}
                 selectionColor={colors.focus}
                 {...props}

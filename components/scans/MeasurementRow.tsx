@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/primitives/AppText';
 import PressableSurface from '@/components/primitives/PressableSurface';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 import { joinDetails } from '@/util/text';
 
@@ -18,19 +19,24 @@ const MeasurementRow = ({ item, isSelected, onSelectWall }: MeasurementRowProps)
     const { name, summary, value, wallId, isFirst, isLast } = item;
     const details = (isSelected && item.details) || [];
     const style = [styles.row, isFirst && styles.first, isLast && styles.last, isSelected && styles.selected];
+    const { hasLargeText } = useWindowLayout();
+    const summaryText = (
+        <AppText variant="caption" color="textSecondary" style={!hasLargeText && styles.summary}>
+            {summary}
+        </AppText>
+    );
     const content = (
         <>
             <View style={styles.line}>
                 <AppText variant="bodyStrong" style={styles.name}>
                     {name}
                 </AppText>
-                <AppText variant="caption" color="textSecondary" style={styles.summary}>
-                    {summary}
-                </AppText>
+                {!hasLargeText && summaryText}
                 <AppText variant="bodyStrong" isTabular>
                     {value}
                 </AppText>
             </View>
+            {hasLargeText && summary !== '' && summaryText}
             {details.map((detail) => (
                 <View key={detail.label} style={styles.line}>
                     <AppText variant="caption" color="link" style={styles.summary}>
@@ -77,7 +83,7 @@ const styles = StyleSheet.create({
     first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
     last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
     selected: { backgroundColor: colors.tinted },
-    line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
     name: { flexShrink: 1 },
     summary: { flex: 1 },
 });

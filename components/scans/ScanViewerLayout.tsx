@@ -36,7 +36,7 @@ const ScanViewerLayout = ({ drawing, panelHeader, renderList, footer }: ScanView
         : [styles.bottomPanel, isExpanded && styles.expandedPanel];
     return (
         <View style={[styles.viewer, isLandscape && styles.sideBySide]}>
-            <View style={styles.drawing}>{drawing}</View>
+            <View style={[styles.drawing, isLandscape && { marginBottom: bottom }]}>{drawing}</View>
             <View style={[styles.panel, panelStyle]}>
                 <GestureDetector gesture={swipe}>
                     <View collapsable={false}>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '@/components/primitives/AppText';
 import IconButton from '@/components/primitives/IconButton';
+import { FontScaleLimitContext } from '@/context/fontScaleLimit';
 import { ScreenInsetsContext } from '@/context/screenInsets';
 import { useGoBack } from '@/hooks/useGoBack';
 import { colors, MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens';
@@ -50,7 +51,7 @@ const DetailScreen = ({ title, subtitle, actions, onBack, children }: DetailScre
                         </AppText>
                     )}
                 </View>
-                {actions}
+                <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>{actions}</FontScaleLimitContext>
             </View>
             <OfflineBanner />
             <ScreenInsetsContext value={insets}>{children}</ScreenInsetsContext>

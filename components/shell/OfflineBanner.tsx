@@ -6,9 +6,10 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import InlineNotice from '@/components/primitives/InlineNotice';
 import { useIsOffline } from '@/context/connection';
+import { FontScaleLimitContext } from '@/context/fontScaleLimit';
 import { useLastSyncTime } from '@/hooks/queries/useLastSyncTime';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { spacing } from '@/theme/tokens';
+import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens';
 import { formatFullDate, formatTime } from '@/util/dates';
 
 const describeSyncTime = (time: number): string =>
@@ -20,7 +21,9 @@ const OfflineNotice = (): ReactNode => {
     const text = syncTime === null ? "You're offline." : `You're offline. Last synced ${describeSyncTime(syncTime)}.`;
     return (
         <View style={[styles.banner, { paddingHorizontal: margin }]}>
-            <InlineNotice tone="warning" icon={WifiOff} text={text} />
+            <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>
+                <InlineNotice tone="warning" icon={WifiOff} text={text} />
+            </FontScaleLimitContext>
         </View>
     );
 };

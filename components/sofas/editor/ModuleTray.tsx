@@ -10,7 +10,7 @@ import { moduleTypeSchema } from '@/domain/records/sofaConfig';
 import { addModule } from '@/domain/sofas/designEdits';
 import { MAX_SOFA_MODULES } from '@/domain/sofas/limits';
 import { SOFA_LINES } from '@/domain/sofas/lines';
-import { colors, radii, sizes, spacing } from '@/theme/tokens';
+import { colors, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '@/theme/tokens';
 
 import SofaDrawing from '../SofaDrawing';
 import type { DesignEditor } from './useDesignEditor';
@@ -47,7 +47,9 @@ const ModuleTray = ({ editor: { design, selectedIndex, editDesign } }: { editor:
                             />
                             <View style={styles.caption}>
                                 <Icon size={sizes.iconSmall} color={addition ? colors.link : colors.textSecondary} />
-                                <AppText variant="label">{name}</AppText>
+                                <AppText variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                                    {name}
+                                </AppText>
                             </View>
                         </PressableSurface>
                     );

@@ -12,7 +12,7 @@ import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import AppText from '@/components/primitives/AppText';
 import IconButton from '@/components/primitives/IconButton';
 import type { Pose } from '@/domain/sofas/fit/pose';
-import { spacing } from '@/theme/tokens';
+import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens';
 
 import type { MoveSofa } from '../fit/usePoseGesture';
 
@@ -33,7 +33,7 @@ const STEPS = [
 /** Everything that the drag and rotation gestures do, for a keyboard, a mouse or a screen reader. */
 const PoseButtons = ({ pose, onMove }: { pose: Pose; onMove: MoveSofa }): ReactNode => (
     <View style={styles.bar}>
-        <AppText variant="caption" color="textSecondary" style={styles.hint}>
+        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.hint}>
             Drag the sofa, or turn it with two fingers. It snaps to walls.
         </AppText>
         {STEPS.map(({ label, icon, x = 0, y = 0, angleDeg = 0 }) => (

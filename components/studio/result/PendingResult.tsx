@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import StoredImageView from '@/components/media/StoredImageView';
 import { fitSize } from '@/domain/fitSize';
@@ -17,7 +17,7 @@ const PendingResult = ({ job }: { job: GenerationJob }): ReactNode => {
     const { isWide } = useWindowLayout();
 
     return (
-        <View style={styles.pending}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.pending}>
             <View onLayout={measureBounds} style={[styles.bounds, isWide && StyleSheet.absoluteFill]}>
                 <View style={[styles.frame, fitSize(getCropRectangle(job.sourceImage, job.aspect), bounds)]}>
                     <StoredImageView image={job.sourceImage} variant="preview" style={StyleSheet.absoluteFill} />
@@ -25,14 +25,14 @@ const PendingResult = ({ job }: { job: GenerationJob }): ReactNode => {
                 </View>
             </View>
             <JobStateCard job={job} />
-        </View>
+        </ScrollView>
     );
 };
 
 export default PendingResult;
 
 const styles = StyleSheet.create({
-    pending: { flex: 1, justifyContent: 'center', gap: spacing.md },
+    pending: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
     bounds: { flex: 1, alignItems: 'center', justifyContent: 'center' },
     frame: { position: 'absolute', borderRadius: radii.control, overflow: 'hidden' },
     scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },

@@ -6,7 +6,7 @@ import AppText from '@/components/primitives/AppText';
 import { useScreenInsets } from '@/context/screenInsets';
 import type { GenerationJob } from '@/domain/records/generationJob';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { sizes, spacing } from '@/theme/tokens';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '@/theme/tokens';
 
 import PendingResult from './PendingResult';
 import VariantStrip from './VariantStrip';
@@ -22,7 +22,14 @@ const ResultView = ({ job, footer }: { job: GenerationJob; footer: ReactNode }):
                 <PendingResult job={job} />
             )}
             {job.variantCount > 1 && <VariantStrip job={job} />}
-            <AppText variant="caption" color="textSecondary" isCentered numberOfLines={2} style={styles.prompt}>
+            <AppText
+                variant="caption"
+                color="textSecondary"
+                isCentered
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                style={styles.prompt}
+            >
                 {job.prompt}
             </AppText>
             {footer}
