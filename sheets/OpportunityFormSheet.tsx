@@ -69,7 +69,11 @@ const OpportunityFormSheet = ({ opportunity, currency, onClose }: OpportunityFor
                 name="value"
                 label={`Value in ${currency}`}
                 inputMode="decimal"
-                hintText={typedAmount ? formatMoney(typedAmount.minorUnits, currency) : 'Optional'}
+                hintText={
+                    typedAmount
+                        ? formatMoney(typedAmount.minorUnits, currency)
+                        : 'Optional. The currency is set in More › Workspaces.'
+                }
             />
             <OptionPicker label="Stage" options={STAGE_OPTIONS} value={stage.value} onChange={stage.onChange} />
             <RowGroup isRaised>

@@ -6,6 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 
 import ListRow from '@/components/primitives/ListRow';
 import RowGroup from '@/components/primitives/RowGroup';
+import { useOpenSheet } from '@/context/sheets';
 import { useCurrentWorkspace } from '@/context/workspace';
 import { canChangeRecord } from '@/domain/permissions';
 import type { Membership } from '@/domain/records/membership';
@@ -14,14 +15,17 @@ import { isLastAdmin } from '@/domain/teams/roles';
 import { useOperationMutation } from '@/hooks/mutations/useOperationMutation';
 import { useRenameWorkspace } from '@/hooks/mutations/useRenameWorkspace';
 import { useConfirm } from '@/sheets/ConfirmSheet';
+import CurrencySheet from '@/sheets/CurrencySheet';
 import { useAskName } from '@/sheets/NameSheet';
 
 const WorkspaceSettings = ({ workspace, members }: { workspace: Workspace; members: Membership[] }): ReactNode => {
     const actor = useCurrentWorkspace();
     const renameWorkspace = useRenameWorkspace();
     const leaveWorkspace = useOperationMutation('leaveWorkspace');
+    const openSheet = useOpenSheet();
     const askName = useAskName();
     const confirm = useConfirm();
+    const canChange = canChangeRecord(actor, workspace);
     const isOnlyAdmin = isLastAdmin(members, actor.userId);
 
     const editName = (): Promise<void> =>
@@ -31,6 +35,9 @@ const WorkspaceSettings = ({ workspace, members }: { workspace: Workspace; membe
             initialName: workspace.name,
             onSubmit: renameWorkspace.mutateAsync,
         });
+
+    const editCurrency = (): Promise<void> =>
+        openSheet((close) => <CurrencySheet currency={workspace.currency} onClose={close} />);
 
     const confirmLeaving = async (): Promise<void> => {
         const isConfirmed = await confirm({
@@ -43,8 +50,14 @@ const WorkspaceSettings = ({ workspace, members }: { workspace: Workspace; membe
 
     return (
         <RowGroup title="Settings">
-            {canChangeRecord(actor, workspace) && <ListRow label="Rename workspace" icon={Pencil} onPress={editName} />}
-            <ListRow label="Currency" icon={Coins} value={workspace.currency} />
+            {canChange && <ListRow label="Rename workspace" icon={Pencil} onPress={editName} />}
+            <ListRow
+                label="Currency"
+                icon={Coins}
+                value={workspace.currency}
+                hasChevron={canChange}
+                onPress={canChange ? editCurrency : undefined}
+            />
             {members.length > 1 && (
                 <ListRow
                     label="Leave workspace"

@@ -8,7 +8,7 @@ const GROUPED_DIGITS = /^(\d+|[1-9]\d{0,2}(?:([.,_])\d{2,3})?(?:\2\d{2,3})*[.,_]
 /** `isAmbiguous` is true when the one separator could be either a decimal or a thousands mark, as in "12.500". */
 export type ParsedAmount = { minorUnits: number; isAmbiguous: boolean };
 
-const getFractionDigitCount = memoize(
+export const getFractionDigitCount = memoize(
     (currency: string): number =>
         new Intl.NumberFormat('en-US', { style: 'currency', currency }).resolvedOptions().maximumFractionDigits ?? 2,
 );

@@ -12,6 +12,8 @@ export const TEAM_ERROR_MESSAGES = {
     invitation_invalid: "This code doesn't work. It may be mistyped, used or revoked. Ask an admin for a new one.",
     invitation_expired: 'This code has expired. Ask an admin for a new one.',
     invitation_rate_limited: `Too many wrong codes. Try again in ${REDEMPTION_WINDOW_MINUTES} minutes.`,
+    currency_decimals_differ:
+        'This currency has a different number of decimals, so you can switch to it only while there are no opportunities.',
     already_member: "You're already in this workspace.",
     membership_ended: "You're no longer a member of that workspace.",
     last_admin: 'A workspace needs an admin. Make someone else an admin first.',

@@ -16,4 +16,6 @@ export const workspaceFormSchema = z.object({
         ),
 });
 
+export const currencyFormSchema = workspaceFormSchema.pick({ currency: true });
+
 export const joinWorkspaceFormSchema = z.object({ code: invitationCodeSchema });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { joinWorkspaceFormSchema, workspaceFormSchema } from '../forms/workspaceForms';
+import { currencyFormSchema, joinWorkspaceFormSchema, workspaceFormSchema } from '../forms/workspaceForms';
 import { idSchema, timestampSchema } from '../records/fields';
 import { roleSchema } from '../records/membership';
 import type { OperationDefinitions } from './definition';
@@ -8,6 +8,11 @@ import type { OperationDefinitions } from './definition';
 export const TEAM_OPERATIONS = {
     /** Has no workspace to check a permission in, so its handler checks the device class. */
     createWorkspace: { permission: null, input: workspaceFormSchema.extend({ id: z.uuid() }), output: z.null() },
+    changeCurrency: {
+        permission: 'manageTeam',
+        input: currencyFormSchema.extend({ workspaceId: idSchema }),
+        output: z.null(),
+    },
     /** A retry with the same `id` replaces the code, since the first one never reached the caller. */
     createInvitation: {
         permission: 'manageTeam',

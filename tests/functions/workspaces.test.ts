@@ -64,6 +64,45 @@ describe('createWorkspace', () => {
     });
 });
 
+describe('changeCurrency', () => {
+    const getCurrency = async ({ workspaceId }) =>
+        (await getRecord(handlerBackend, 'workspaces', workspaceId)).currency;
+
+    test('changes the currency of a workspace with opportunities', async () => {
+        const owner = await createAdmin(handlerBackend);
+        await addOwnedDocument(owner, 'opportunities');
+
+        await runOperationAs(owner, 'changeCurrency', { currency: 'gbp' });
+
+        expect(await getCurrency(owner)).toBe('GBP');
+    });
+
+    test('accepts another number of decimals while there is no opportunity', async () => {
+        const owner = await createAdmin(handlerBackend);
+
+        await runOperationAs(owner, 'changeCurrency', { currency: 'JPY' });
+
+        expect(await getCurrency(owner)).toBe('JPY');
+    });
+
+    test('refuses another number of decimals once there is an opportunity', async () => {
+        const owner = await createAdmin(handlerBackend);
+        await addOwnedDocument(owner, 'opportunities');
+
+        await expect(runOperationAs(owner, 'changeCurrency', { currency: 'JPY' })).rejects.toMatchObject({
+            code: 'currency_decimals_differ',
+        });
+    });
+
+    test("refuses an admin who is not the workspace's owner", async () => {
+        const { teammate } = await createTeam('admin');
+
+        await expect(runOperationAs(teammate, 'changeCurrency', { currency: 'GBP' })).rejects.toMatchObject({
+            code: 'not_owner',
+        });
+    });
+});
+
 describe.each(['createInvitation', 'revokeInvitation', 'changeMemberRole', 'removeMember'])('%s', (operation) => {
     const buildInput = ({ userId }) => ({ id: 'id', invitationId: 'id', memberId: userId, role: 'admin' });
 

@@ -26,6 +26,16 @@ test('an admin sends an invitation code through the share sheet', async () => {
     expect(tablet.fileExporter.shareMessage).toHaveBeenCalledWith(expect.stringContaining(code));
 });
 
+test("an owner changes the workspace's currency", async () => {
+    renderApp(await createTestDevice({ deviceClass: 'tablet', user: await createAdmin(appBackend) }), '/workspaces');
+
+    await press('Currency');
+    await typeInto('Currency code', 'chf');
+    await press('Save');
+
+    expect(await screen.findByText('CHF')).toBeOnTheScreen();
+});
+
 test("redeeming a code on a phone opens that workspace's projects", async () => {
     const [admin, guest] = await Promise.all([createAdmin(appBackend), createAdmin(appBackend)]);
     await createProject(admin, { name: 'Loft' });

@@ -1,6 +1,7 @@
 import type { TEAM_OPERATIONS } from '@/domain/operations/teamOperations';
 
 import type { OperationHandlers } from '../operations/types';
+import { changeCurrency } from './changeCurrency';
 import { changeMemberRole } from './changeMemberRole';
 import { createWorkspace } from './createWorkspace';
 import { createInvitation, revokeInvitation } from './manageInvitations';
@@ -8,6 +9,7 @@ import { redeemInvitation } from './redeemInvitation';
 import { leaveWorkspace, removeMember } from './removeMember';
 
 export const TEAM_HANDLERS: OperationHandlers<typeof TEAM_OPERATIONS> = {
+    changeCurrency,
     changeMemberRole,
     createInvitation,
     createWorkspace,

@@ -156,6 +156,7 @@ export const OPERATION_WRITES = {
     })),
 
     ...buildOperationCase('createWorkspace', () => ({ id: randomUUID(), name: 'Second studio', currency: 'EUR' })),
+    ...buildOperationCase('changeCurrency', () => ({ currency: 'GBP' })),
     ...buildOperationCase('createInvitation', () => ({ id: randomUUID(), role: 'designer' })),
     ...buildOperationCase('revokeInvitation', async ({ owner }) => {
         const invitationId = randomUUID();
