@@ -25,6 +25,8 @@ export const getActivityPath = (
             return `/versions/${targetId}`;
         case 'video_created':
             return `/videos/${targetId}`;
+        case 'video_deleted':
+            return getProjectPath('videos');
         case 'scan_added':
         case 'scan_renamed':
             return `/scans/${targetId}`;

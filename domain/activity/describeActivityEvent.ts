@@ -21,6 +21,7 @@ const SENTENCES: Record<ActivityEventType, (detail: string | null) => SentencePa
     version_saved: (number) => ({ action: `saved ${describeVersion(number)} of` }),
     version_restored: (number) => ({ action: `restored an earlier render as ${describeVersion(number)} of` }),
     video_created: () => ({ action: 'made a video of' }),
+    video_deleted: () => ({ action: 'deleted a video from' }),
     scan_added: () => ({ action: 'added the scan' }),
     scan_renamed: () => ({ action: 'renamed a scan to' }),
     scan_deleted: () => ({ action: 'deleted the scan' }),

@@ -18,6 +18,7 @@ export const PROJECT_OPERATIONS = {
         output: z.null(),
     },
     deletePhoto: { permission: 'editContent', input: workspaceInput.extend({ assetId: idSchema }), output: z.null() },
+    deleteVideo: { permission: 'editContent', input: workspaceInput.extend({ assetId: idSchema }), output: z.null() },
     /** With a null `assetId`, the cover follows the latest version again. */
     setProjectCover: {
         permission: 'editContent',

@@ -14,6 +14,7 @@ export const activityEventTypeSchema = z.enum([
     'version_saved',
     'version_restored',
     'video_created',
+    'video_deleted',
     'scan_added',
     'scan_renamed',
     'scan_deleted',

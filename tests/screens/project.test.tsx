@@ -69,6 +69,17 @@ test('"Archive instead" keeps the project', async () => {
     expect(await findRecord(appBackend, 'projects', project.id)).toMatchObject({ status: 'archived' });
 });
 
+test('deleting a video returns to the Videos tab without it', async () => {
+    await createPhoto(owner, project, { kind: 'video', durationSeconds: 5 });
+    renderApp(await createTestDevice({ deviceClass: 'tablet', user: owner }), `/projects/${project.id}?tab=videos`);
+    await press('Video 1');
+
+    await press('Delete video');
+    await press('Delete');
+
+    expect(await screen.findByText('No videos yet')).toBeOnTheScreen();
+});
+
 test('restoring opens the new version', async () => {
     const photo = await createPhoto(owner, project);
     await createVersion(owner, photo);

@@ -6,6 +6,7 @@ import { countProjectItems } from './countProjectItems';
 import { createComparisonImage } from './createComparisonImage';
 import { deletePhoto } from './deletePhoto';
 import { deleteProject } from './deleteProject';
+import { deleteVideo } from './deleteVideo';
 import { restoreVersion } from './restoreVersion';
 import { setProjectCover } from './setProjectCover';
 
@@ -15,6 +16,7 @@ export const PROJECT_HANDLERS: OperationHandlers<typeof PROJECT_OPERATIONS> = {
     createComparisonImage,
     deletePhoto,
     deleteProject,
+    deleteVideo,
     restoreVersion,
     setProjectCover,
 };

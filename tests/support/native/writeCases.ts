@@ -28,7 +28,7 @@ import { createClient, createOpportunity } from '../fixtures/clients';
 import { createJpeg, createPickedPhoto } from '../fixtures/images';
 import { buildImageRequest, echoImage, failRequest, grantConsent, queueImageJob, runJob } from '../fixtures/jobs';
 import { createMoodboard } from '../fixtures/moodboards';
-import { createVersion } from '../fixtures/projects';
+import { createPhoto, createVersion } from '../fixtures/projects';
 import { createScan } from '../fixtures/scans';
 import { createSofa } from '../fixtures/sofas';
 import { runOperationAs } from '../runOperationAs';
@@ -91,6 +91,9 @@ export const OPERATION_WRITES = {
         },
     },
     ...buildOperationCase('deletePhoto', ({ photo }) => ({ assetId: photo.id })),
+    ...buildOperationCase('deleteVideo', async ({ owner, project }) => ({
+        assetId: (await createPhoto(owner, project, { kind: 'video', durationSeconds: 5 })).id,
+    })),
     ...buildOperationCase('setProjectCover', ({ project, photo }) => ({ projectId: project.id, assetId: photo.id })),
     ...buildOperationCase('deleteProject', ({ project }) => ({ projectId: project.id })),
     restoreVersion: { prepare: ({ owner, photo }) => createVersion(owner, photo), useWrite: useRestoreVersion },
