@@ -1,4 +1,4 @@
-import { forgetDeletedAccount } from '@/api/actions/forgetDeletedAccount';
+import { clearDeletedAccount } from '@/api/actions/clearDeletedAccount';
 import { callOperation } from '@/api/callOperation';
 import { useLiveQueryStore } from '@/context/liveQueries';
 import { useServices } from '@/context/services';
@@ -19,6 +19,6 @@ export const useDeleteAccount = (): Mutation => {
             store.restartListeners();
             throw error;
         }
-        await forgetDeletedAccount(services, store);
+        await clearDeletedAccount(services, store);
     });
 };

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { forgetDeletedAccount } from '@/api/actions/forgetDeletedAccount';
+import { clearDeletedAccount } from '@/api/actions/clearDeletedAccount';
 import { callOperation } from '@/api/callOperation';
 import { getScopeKey } from '@/api/live/liveQueryOptions';
 import { useAuth } from '@/context/auth';
@@ -24,7 +24,7 @@ export const useAccountInitialization = ({ isEnabled }: { isEnabled: boolean }):
 
     const isAccountDeleted = getErrorCode(initialization.failureReason) === 'account_deleted';
     useEffect(() => {
-        if (isAccountDeleted) forgetDeletedAccount(services, store).catch(console.warn);
+        if (isAccountDeleted) clearDeletedAccount(services, store).catch(console.warn);
     }, [isAccountDeleted, services, store]);
 
     return initialization;

@@ -1,10 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { CollectionWith } from '@/domain/collections';
-
 import { deleteMatchingRecords, updateMatchingRecords } from '../database/changeMatchingRecords';
-
-type OwnedCollection = CollectionWith<{ workspaceId: string; ownerId: string }>;
+import type { OwnedCollection } from '../operations/access';
 
 /**
  * Every collection of owned workspace documents; the type makes a missing one a compile error. The `ownerId` of a job

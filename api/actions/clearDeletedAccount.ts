@@ -6,7 +6,7 @@ import type { LiveQueryStore } from '../live/createLiveQueryStore';
 import { signOutUser } from './passwordAuth';
 
 /** Signs out and, unlike a plain sign-out, also removes the user's pending scans and drafts. */
-export const forgetDeletedAccount = async (services: Services, store: LiveQueryStore): Promise<void> => {
+export const clearDeletedAccount = async (services: Services, store: LiveQueryStore): Promise<void> => {
     store.stopListeners();
     await signOutUser(services);
     await services.deviceStorage.remove(getUserDirectory(store.userId));
