@@ -19,6 +19,7 @@ type ComparisonPickerProps = {
 
 const ComparisonPicker = ({ version, otherVersion, onChange }: ComparisonPickerProps): ReactNode => {
     const { data: versions = [], loadMore } = useVersionsQuery(version.projectId);
+    const beforeName = version.originalImage === null ? 'Source' : 'Original';
     return (
         <View style={styles.picker}>
             <AppText variant="label" color="textSecondary">
@@ -34,8 +35,8 @@ const ComparisonPicker = ({ version, otherVersion, onChange }: ComparisonPickerP
                 renderItem={({ item: option }) => (
                     <ImageOption
                         image={option?.image ?? getBeforeImage(version)}
-                        label={option ? getVersionName(option) : 'Before'}
-                        badgeText={option ? `v${option.number}` : 'Before'}
+                        label={option ? getVersionName(option) : beforeName}
+                        badgeText={option ? `v${option.number}` : beforeName}
                         isSelected={option?.id === otherVersion?.id}
                         onPress={() => onChange(option)}
                         style={styles.option}
