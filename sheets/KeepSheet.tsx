@@ -17,7 +17,8 @@ import SheetActions from './SheetActions';
 import SheetLayout from './SheetLayout';
 
 const CONTENT_TEXTS = {
-    projects: "Its photos, versions, scans and videos open with no signal, and stay up to date while you're online.",
+    projects:
+        "Its photos, versions, scans and videos open with no signal, and stay up to date while you're online. Moodboards are kept separately.",
     moodboards: "The board, its slides and its products open with no signal, and stay up to date while you're online.",
 };
 
