@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import { useQueryClient } from '@tanstack/react-query';
 
@@ -25,7 +25,8 @@ export const AuthProvider = ({ children }: PropsWithChildren): ReactNode => {
     const [userId, setUserId] = useState<string | null>();
     const [newAccountName, setNewAccountName] = useState<string | null>(null);
 
-    useEffect(
+    // A layout effect, so that the device's files are read while the first frame is drawn.
+    useLayoutEffect(
         () =>
             subscribeToSignedInUser(services, queryClient, (signedInUserId) => {
                 setUserId(signedInUserId);

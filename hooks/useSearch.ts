@@ -1,5 +1,7 @@
 import { useDeferredValue, useMemo } from 'react';
 
+import { once } from 'es-toolkit';
+
 import { buildSearchIndex, searchIndex } from '@/domain/search';
 
 /** Filters `items` by `searchText`. `getText` must keep its identity between renders, or the index is rebuilt. */
@@ -8,7 +10,11 @@ export const useSearch = <Item>(
     searchText: string,
     getText: (item: Item) => string,
 ): Item[] | undefined => {
-    const index = useMemo(() => items && buildSearchIndex(items, getText), [items, getText]);
+    // Built by the first search, so that a list that is only browsed does not pay for it.
+    const getIndex = useMemo(() => items && once(() => buildSearchIndex(items, getText)), [items, getText]);
     const deferredText = useDeferredValue(searchText);
-    return useMemo(() => index && searchIndex(index, deferredText), [index, deferredText]);
+    return useMemo(
+        () => (getIndex && deferredText !== '' ? searchIndex(getIndex(), deferredText) : items),
+        [items, getIndex, deferredText],
+    );
 };

@@ -15,6 +15,7 @@ import { useStageQuery } from '@/hooks/queries/useStageQuery';
 import { colors, radii, spacing } from '@/theme/tokens';
 import { formatNumber } from '@/util/text';
 
+import { getClientCaption } from './clientCaption';
 import OpportunityTile from './OpportunityTile';
 import type { BoardDrag } from './useBoardDrag';
 
@@ -70,7 +71,7 @@ const StageColumn = ({ stage, currency, width, drag }: StageColumnProps): ReactN
                             <OpportunityTile
                                 opportunity={item}
                                 isDisabled={drag.active?.opportunity.id === item.id}
-                                subtitle={clientNames.get(item.clientId) ?? 'No client'}
+                                subtitle={getClientCaption(item.clientId, clientNames.get(item.clientId))}
                                 currency={currency}
                             />
                         </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useRouter } from 'expo-router';
 
+import { getClientCaption } from '@/components/clients/clientCaption';
 import KeptBadge from '@/components/keptItems/KeptBadge';
 import StoredImageView from '@/components/media/StoredImageView';
 import AppText from '@/components/primitives/AppText';
@@ -51,7 +52,7 @@ const ProjectTile = ({ project, clientName }: ProjectTileProps): ReactNode => {
                         {project.name}
                     </AppText>
                     <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-                        {clientName ?? 'No client'}
+                        {getClientCaption(project.clientId, clientName)}
                     </AppText>
                 </View>
                 <AppText variant="caption" color="textSecondary">

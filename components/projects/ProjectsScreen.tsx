@@ -33,7 +33,10 @@ const ProjectsScreen = (): ReactNode => {
     const [searchText, setSearchText] = useState('');
     const pagedResult = useProjectsQuery(status);
     const searchResult = useProjectSearch(searchText, status);
-    const clientNames = useClientNames();
+    // Firestore answers simultaneous listeners together, so the list of all clients would delay the first page.
+    const clientNames = useClientNames({
+        isEnabled: pagedResult.data !== undefined || searchResult.data !== undefined,
+    });
     const canCreate = usePermission('editContent');
     const openSheet = useOpenSheet();
     const { isWide, isLandscape } = useWindowLayout();

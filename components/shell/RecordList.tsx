@@ -1,10 +1,11 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, StyleSheet, View, type ViewStyle } from 'react-native';
+import { startTransition, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, RefreshControl, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 
 import SkeletonBlock from '@/components/primitives/SkeletonBlock';
+import { useIsTabIdle } from '@/context/idleTab';
 import { useListPane } from '@/context/listPane';
 import { useScreenInsets } from '@/context/screenInsets';
 import type { QueryResult } from '@/hooks/live/types';
@@ -46,6 +47,7 @@ const RecordList = <Item extends { id: string }>({
     const insets = useScreenInsets();
     const { width: windowWidth, margin } = useWindowLayout();
     const { width: paneWidth, onScroll } = useListPane();
+    const isTabIdle = useIsTabIdle();
     useScrollToTop(listRef);
 
     const width = paneWidth ?? windowWidth;
@@ -59,6 +61,14 @@ const RecordList = <Item extends { id: string }>({
         await result.refresh();
         setIsRefreshing(false);
     };
+
+    // An idle tab releases its rows and their images. Spacers of the same heights keep its scroll position.
+    const renderCell = ({ item, index }: ListRenderItemInfo<Item>): ReactElement =>
+        isTabIdle ? (
+            <View style={{ height: listRef.current?.getLayout(index)?.height }} />
+        ) : (
+            <View style={styles.cell}>{renderItem(item, index)}</View>
+        );
 
     const skeleton = (
         <View style={styles.skeleton}>
@@ -78,7 +88,7 @@ const RecordList = <Item extends { id: string }>({
             data={result.data}
             numColumns={columnCount}
             keyExtractor={({ id }) => id}
-            renderItem={({ item, index }) => <View style={styles.cell}>{renderItem(item, index)}</View>}
+            renderItem={renderCell}
             ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
             ListEmptyComponent={
                 <QueryStateView result={result} skeleton={skeleton}>
@@ -87,12 +97,13 @@ const RecordList = <Item extends { id: string }>({
             }
             // The rows outside the viewport mount after the first frame, so that they do not delay it.
             drawDistance={hasDrawn ? DRAW_DISTANCE : 0}
-            onLoad={() => setHasDrawn(true)}
+            onLoad={() => startTransition(() => setHasDrawn(true))}
             onEndReached={result.loadMore}
             onEndReachedThreshold={1}
             maintainVisibleContentPosition={SCROLL_ANCHORING}
             keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
+            // Not `keyboardDismissMode`: on the web, it also ends the typing when fewer results shorten the list.
+            onScrollBeginDrag={Keyboard.dismiss}
             refreshControl={
                 <RefreshControl
                     refreshing={isRefreshing}

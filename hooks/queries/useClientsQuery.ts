@@ -4,5 +4,7 @@ import { useCurrentWorkspace } from '@/context/workspace';
 import type { LiveRecord, QueryResult } from '../live/types';
 import { useLiveList } from '../live/useLiveList';
 
-export const useClientsQuery = (): QueryResult<LiveRecord<'clients'>[]> =>
-    useLiveList(getClientsQuery(useCurrentWorkspace().workspaceId));
+export const useClientsQuery = ({ isEnabled = true } = {}): QueryResult<LiveRecord<'clients'>[]> => {
+    const { workspaceId } = useCurrentWorkspace();
+    return useLiveList(isEnabled ? getClientsQuery(workspaceId) : null);
+};

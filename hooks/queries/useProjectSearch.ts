@@ -15,8 +15,9 @@ export const useProjectSearch = (
     searchText: string,
     status: ProjectStatus | 'all',
 ): QueryResult<LiveRecord<'projects'>[]> => {
-    const result = useAllProjectsQuery({ isEnabled: useCanLoadInBackground() || searchText !== '' });
-    const clientNames = useClientNames();
+    const isEnabled = useCanLoadInBackground() || searchText !== '';
+    const result = useAllProjectsQuery({ isEnabled });
+    const clientNames = useClientNames({ isEnabled });
     const candidates = useMemo(() => {
         const projects = result.data?.filter((project) => status === 'all' || project.status === status);
         return projects && orderBy(projects, ['updatedAt'], ['desc']);
