@@ -27,14 +27,13 @@ export const ConnectionProvider = ({ children }: PropsWithChildren): ReactNode =
     // The membership listener runs for as long as the user is signed in, so it shows whether the server answers.
     const isServerAnswering = useLiveState(getOwnMembershipsQuery(userId))?.isConfirmed ?? false;
 
-    useEffect(
-        () =>
-            services.connectivity.subscribe((isNowConnected) => {
-                setIsConnected(isNowConnected);
-                void setNetworkEnabled(services, isNowConnected);
-            }),
-        [services],
-    );
+    useEffect(() => services.connectivity.subscribe(setIsConnected), [services]);
+
+    useEffect(() => {
+        if (isConnected) return;
+        void setNetworkEnabled(services, false);
+        return () => void setNetworkEnabled(services, true);
+    }, [isConnected, services]);
 
     useEffect(() => {
         if (isServerAnswering || !isConnected) return;

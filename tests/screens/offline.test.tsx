@@ -38,6 +38,18 @@ const updateProject = ({ id }, changes) => appBackend.firestore.doc(`projects/${
 const listProjectNames = async ({ workspaceId }) =>
     (await listRecords(appBackend, 'projects', { workspaceId })).map(({ name }) => name).sort();
 
+test('lists stay live when the device changes from one network to another', async () => {
+    const { project, device } = await startWithProject();
+
+    device.connectivity.setConnected(true);
+    await updateProject(project, { name: 'Attic' });
+    await press('Attic');
+
+    expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
+    await updateProject(project, { name: 'Cellar' });
+    expect(await screen.findByRole('heading', { name: 'Cellar' })).toBeOnTheScreen();
+});
+
 describe('a restart in airplane mode', () => {
     test('shows cached projects under the offline banner', async () => {
         const { user, device } = await startWithProject();
