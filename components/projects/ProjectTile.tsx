@@ -12,6 +12,7 @@ import StatusBadge from '@/components/primitives/StatusBadge';
 import type { LiveRecord } from '@/hooks/live/types';
 import { colors, radii, spacing } from '@/theme/tokens';
 import { formatDay } from '@/util/dates';
+import { joinDetails } from '@/util/text';
 
 import BlankCover from './BlankCover';
 
@@ -29,6 +30,11 @@ const ProjectTile = ({ project, clientName }: ProjectTileProps): ReactNode => {
     return (
         <PressableSurface
             label={project.name}
+            accessibilityHint={joinDetails(
+                clientName,
+                project.status === 'archived' && 'Archived',
+                getStateLabel(project),
+            )}
             onPress={() => router.push(`/projects/${project.id}`)}
             style={styles.tile}
         >
