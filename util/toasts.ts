@@ -1,3 +1,5 @@
+import { Keyboard } from 'react-native';
+
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import Toast from 'react-native-toast-message';
 
@@ -6,7 +8,8 @@ import { getErrorCode, getErrorMessage } from '@/domain/errors/DomainError';
 import { announce } from './announce';
 
 const showToast = (type: 'success' | 'error', text: string, feedbackType: NotificationFeedbackType): void => {
-    Toast.show({ type, text1: text });
+    // An open keyboard would hide a toast at the bottom.
+    Toast.show({ type, text1: text, position: Keyboard.isVisible() ? 'top' : 'bottom' });
     announce(text);
     void notificationAsync(feedbackType);
 };

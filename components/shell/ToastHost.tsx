@@ -28,9 +28,9 @@ const TOAST_CONFIG: ToastConfig = {
         ),
 };
 
-/** Mounted in the sheet overlay, so that a toast shows above an open sheet. */
+/** Mounted in the sheet overlay, so that a toast shows above an open sheet. It clears the tab bar and a footer. */
 const ToastHost = (): ReactNode => {
-    const { top } = useSafeAreaInsets();
+    const { top, bottom } = useSafeAreaInsets();
     const isMotionReduced = useReducedMotion();
     return (
         <TrueSheetOverlay>
@@ -38,6 +38,7 @@ const ToastHost = (): ReactNode => {
                 config={TOAST_CONFIG}
                 animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
                 topOffset={top + sizes.header + spacing.lg}
+                bottomOffset={bottom + sizes.tabBar + spacing.xl}
             />
         </TrueSheetOverlay>
     );

@@ -12,7 +12,7 @@ import { joinDetails } from '@/util/text';
 import CropOverlay from './canvas/CropOverlay';
 import MarksOverlay from './MarksOverlay';
 
-const MAX_PICTURE_HEIGHT = 220;
+const MAX_PICTURE_HEIGHT = 260;
 
 /** The marks and references that a job was sent with. Renders nothing for a job that had none. */
 const RequestSummary = ({ jobId }: { jobId: string | null }): ReactNode => {

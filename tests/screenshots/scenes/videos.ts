@@ -1,7 +1,8 @@
 import { appBackend } from '../../support/backends';
 import { clickButton } from '../../support/browser/devices';
+import { grantConsent, queueVideoJob, runJob } from '../../support/fixtures/jobs';
 import { createVideoOwner } from '../../support/fixtures/videos';
-import { TABLETS } from '../scene';
+import { PHONES, TABLETS } from '../scene';
 
 const GENERATION_TIMEOUT_MS = 240_000;
 
@@ -29,6 +30,22 @@ export const scenes = [
             await capture('generating');
             await page.getByRole('button', { name: 'Video 1' }).waitFor({ timeout: GENERATION_TIMEOUT_MS });
             await capture('list');
+            await clickButton(page, 'Video 1');
+            await page.locator('video').waitFor();
+            await capture('player');
+        },
+    },
+    {
+        name: 'videos-on-site',
+        sizes: PHONES,
+        createUser: async () => {
+            const owner = await createVideoOwner(appBackend);
+            await grantConsent(owner, 'video_generation');
+            await runJob(owner, await queueVideoJob(owner, owner.versions));
+            return owner;
+        },
+        run: async ({ page, user, goTo, capture }) => {
+            await goTo(`/projects/${user.project.id}?tab=videos`);
             await clickButton(page, 'Video 1');
             await page.locator('video').waitFor();
             await capture('player');
