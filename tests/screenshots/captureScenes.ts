@@ -1,9 +1,14 @@
 import { readdir } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
+import { Semaphore } from 'es-toolkit';
+
 import { closeBrowser } from '../support/browser/devices';
 import { assertEveryRouteIsListed } from './listVisits';
 import { runScene } from './scene';
+
+/** A scene mostly waits for its screen to settle, so several run at once. */
+const MAX_OPEN_PAGE_COUNT = 6;
 
 /** Runs the scenes in `scenes/` whose names start with a positional argument, or all. Resolves to the exit code. */
 export const captureScenes = async () => {
@@ -19,15 +24,25 @@ export const captureScenes = async () => {
         .flatMap((sceneModule) => sceneModule.scenes)
         .filter(({ name }) => namePrefixes.length === 0 || namePrefixes.some((prefix) => name.startsWith(prefix)));
 
+    const semaphore = new Semaphore(MAX_OPEN_PAGE_COUNT);
     let failureCount = 0;
-    for (const scene of scenes) {
-        const sizes = scene.sizes.filter((size) => values.size?.includes(size) ?? true);
-        const results = await Promise.allSettled(sizes.map((size) => runScene(scene, size)));
-        results.forEach(({ status, reason }, index) => {
-            console.log(`${scene.name} (${sizes[index]}): ${status === 'rejected' ? reason.message : 'written'}`);
-            if (status === 'rejected') failureCount += 1;
-        });
-    }
+    const captureScene = async (scene, size) => {
+        await semaphore.acquire();
+        try {
+            await runScene(scene, size);
+            console.log(`${scene.name} (${size}): written`);
+        } catch (error) {
+            failureCount += 1;
+            console.log(`${scene.name} (${size}): ${error.message}`);
+        } finally {
+            semaphore.release();
+        }
+    };
+    await Promise.all(
+        scenes.flatMap((scene) =>
+            scene.sizes.filter((size) => values.size?.includes(size) ?? true).map((size) => captureScene(scene, size)),
+        ),
+    );
     await closeBrowser();
     return failureCount === 0 ? 0 : 1;
 };

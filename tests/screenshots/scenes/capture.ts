@@ -105,7 +105,7 @@ export const scenes = [
             await clickButton(page, 'Export original files');
             await capture('export');
             await goTo('/pending-scans');
-            await page.getByText("Can't be read").waitFor();
+            await page.getByText("Can't be read", { exact: true }).waitFor();
             await capture('list');
         },
         'capture=damaged',
