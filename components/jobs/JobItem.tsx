@@ -23,7 +23,7 @@ const JobItem = ({ job }: { job: GenerationJob }): ReactNode => {
     const { isWide } = useWindowLayout();
     useJobAnnouncement(job, describeRequest(job));
 
-    if (job.status === 'succeeded') {
+    if (job.status === 'succeeded' && !job.isResultDeleted) {
         return (
             <PressableSurface
                 label={`Open result: ${describeRequest(job)}`}

@@ -5,6 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash';
 
 import StatusBadge from '@/components/primitives/StatusBadge';
 import type { GenerationJob, JobStatus } from '@/domain/records/generationJob';
@@ -24,8 +25,11 @@ const getLabel = ({ status, versionNumber, retryJobId }: GenerationJob): string 
     return retryJobId === null ? JOB_STATUS_LABELS[status] : 'Failed, retried';
 };
 
-const JobStatusBadge = ({ job }: { job: GenerationJob }): ReactNode => (
-    <StatusBadge label={getLabel(job)} {...APPEARANCES[job.status]} />
-);
+const JobStatusBadge = ({ job }: { job: GenerationJob }): ReactNode =>
+    job.isResultDeleted ? (
+        <StatusBadge label="Deleted" icon={Trash} />
+    ) : (
+        <StatusBadge label={getLabel(job)} {...APPEARANCES[job.status]} />
+    );
 
 export default JobStatusBadge;

@@ -35,6 +35,8 @@ export const generationJobSchema = z.object({
     resultImage: storedImageSchema.nullable(),
     /** The saved render, which is also the id of its version, or the video. */
     resultAssetId: idSchema.nullable(),
+    /** True once the video `resultAssetId` has been deleted. */
+    isResultDeleted: z.boolean().default(false),
     versionNumber: z.int().nullable(),
     retryJobId: idSchema.nullable(),
     isReported: z.boolean(),

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { FieldValue } from 'firebase-admin/firestore';
 
 import { ERROR_MESSAGES } from '@/domain/errors/errorMessages';
 
@@ -31,6 +32,14 @@ const createOwnerWithJobs = async () => {
     return owner;
 };
 
+const createOwnerWithVideo = async () => {
+    const owner = await createVideoOwner(appBackend);
+    await grantConsent(owner, 'video_generation');
+    const jobId = await queueVideoJob(owner, owner.versions);
+    await runJob(owner, jobId);
+    return { owner, jobId };
+};
+
 test('Cancel ends a queued job and returns its credit', async () => {
     const owner = await createOwnerWithJobs();
     await openQueue(owner);
@@ -42,10 +51,7 @@ test('Cancel ends a queued job and returns its credit', async () => {
 });
 
 test('a finished video opens from the queue and can be reported', async () => {
-    const owner = await createVideoOwner(appBackend);
-    await grantConsent(owner, 'video_generation');
-    const jobId = await queueVideoJob(owner, owner.versions);
-    await runJob(owner, jobId);
+    const { owner, jobId } = await createOwnerWithVideo();
     await openQueue(owner, 'phone');
 
     await press(/^Open result/);
@@ -54,6 +60,27 @@ test('a finished video opens from the queue and can be reported', async () => {
 
     await screen.findByRole('button', { name: 'Reported' });
     expect(await getJob(owner, jobId)).toMatchObject({ isReported: true });
+});
+
+test("a deleted video's job says so, and opens nothing", async () => {
+    const { owner } = await createOwnerWithVideo();
+    await openQueue(owner);
+
+    await press(/^Open result/);
+    await press('Delete video');
+    await press('Delete');
+
+    expect(await screen.findByText('Deleted')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Open result/ })).toBeNull();
+});
+
+test('a job that version 1.0.0 stored is still ready', async () => {
+    const { owner, jobId } = await createOwnerWithVideo();
+    await appBackend.firestore.doc(`generationJobs/${jobId}`).update({ isResultDeleted: FieldValue.delete() });
+
+    await openQueue(owner);
+
+    expect(await screen.findByText('Ready')).toBeOnTheScreen();
 });
 
 test('Retry asks for a withdrawn consent again, and the task queue runs the new job', async () => {

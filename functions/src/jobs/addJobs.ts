@@ -18,6 +18,7 @@ const INITIAL_STATE = {
     errorCode: null,
     resultImage: null,
     resultAssetId: null,
+    isResultDeleted: false,
     versionNumber: null,
     retryJobId: null,
     isReported: false,

@@ -33,6 +33,17 @@ export const scenes = [
             await clickButton(page, 'Video 1');
             await page.locator('video').waitFor();
             await capture('player');
+            await clickButton(page, 'Report as offensive');
+            await capture('report');
+            await clickButton(page, 'Cancel');
+            await clickButton(page, 'Delete video');
+            await capture('delete');
+            await clickButton(page, 'Delete');
+            await page.getByText('No videos yet').waitFor();
+            await capture('deleted');
+            await goTo('/queue');
+            await page.getByText('Deleted', { exact: true }).waitFor();
+            await capture('deleted-job');
         },
     },
     {
