@@ -1,10 +1,9 @@
 import { useEffect, useRef } from 'react';
 
 import type { CurrentWorkspace } from '@/context/workspace';
-import { DomainError } from '@/domain/errors/DomainError';
-import { showErrorToast } from '@/util/toasts';
+import { showInfoToast } from '@/util/toasts';
 
-/** Tells the user why another workspace has opened when their membership of the previous one has ended. */
+/** Tells the user why another workspace has opened. It is no error, since they may have left, on any device. */
 export const useMembershipEndToast = (workspace: CurrentWorkspace | undefined): void => {
     const previousIdRef = useRef<string>(null);
 
@@ -13,6 +12,6 @@ export const useMembershipEndToast = (workspace: CurrentWorkspace | undefined): 
         const previousId = previousIdRef.current;
         previousIdRef.current = workspace.workspaceId;
         if (previousId === null || workspace.memberships.some(({ workspaceId }) => workspaceId === previousId)) return;
-        showErrorToast(new DomainError('membership_ended', `membership of workspace ${previousId} has ended`));
+        showInfoToast("You're no longer a member of that workspace.");
     }, [workspace]);
 };

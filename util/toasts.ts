@@ -7,16 +7,21 @@ import { getErrorCode, getErrorMessage } from '@/domain/errors/DomainError';
 
 import { announce } from './announce';
 
-const showToast = (type: 'success' | 'error', text: string, feedbackType: NotificationFeedbackType): void => {
+const showToast = (type: 'info' | 'success' | 'error', text: string): void => {
     // An open keyboard would hide a toast at the bottom.
     Toast.show({ type, text1: text, position: Keyboard.isVisible() ? 'top' : 'bottom' });
     announce(text);
-    void notificationAsync(feedbackType);
 };
 
-export const showSuccessToast = (text: string): void => showToast('success', text, NotificationFeedbackType.Success);
+export const showInfoToast = (text: string): void => showToast('info', text);
+
+export const showSuccessToast = (text: string): void => {
+    showToast('success', text);
+    void notificationAsync(NotificationFeedbackType.Success);
+};
 
 export const showErrorToast = (error: unknown): void => {
     if (getErrorCode(error) === 'unknown') console.error(error);
-    showToast('error', getErrorMessage(error), NotificationFeedbackType.Error);
+    showToast('error', getErrorMessage(error));
+    void notificationAsync(NotificationFeedbackType.Error);
 };

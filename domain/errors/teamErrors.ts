@@ -15,7 +15,6 @@ export const TEAM_ERROR_MESSAGES = {
     currency_decimals_differ:
         'This currency has a different number of decimals, so you can switch to it only while there are no opportunities.',
     already_member: "You're already in this workspace.",
-    membership_ended: "You're no longer a member of that workspace.",
     last_admin: 'A workspace needs an admin. Make someone else an admin first.',
     recent_sign_in_required: 'Sign in again to confirm that this is you.',
     account_has_running_job: 'One of your generations is still running. Try again when it has finished.',

@@ -60,6 +60,17 @@ test('a member who is removed is told why the workspace has closed', async () =>
     expect(await screen.findByText("You're no longer a member of that workspace.")).toBeOnTheScreen();
 });
 
+test('leaving a workspace is not shown as an error', async () => {
+    const teammate = await createTeammate(await createAdmin(appBackend));
+    renderApp(await createTestDevice({ deviceClass: 'phone', user: teammate }), '/workspaces');
+
+    await press('Leave workspace');
+    await press('Leave');
+
+    await screen.findByText("You're no longer a member of that workspace.");
+    expect(screen.queryByRole('alert')).toBeNull();
+});
+
 test('Activity groups events under one heading per day', async () => {
     const admin = await createAdmin(appBackend);
     await saveRecords(appBackend, 'activityEvents', [

@@ -4,6 +4,7 @@ import { appBackend } from '../../support/backends';
 import { clickButton } from '../../support/browser/devices';
 import { createAdmin, createTeammate, TEST_PASSWORD } from '../../support/fixtures/accounts';
 import { buyProduct, createBuyer } from '../../support/fixtures/billing';
+import { createOpportunity } from '../../support/fixtures/clients';
 import { runOperationAs } from '../../support/runOperationAs';
 import { waitUntil } from '../../support/waitUntil';
 import { DEVICES, TABLETS } from '../scene';
@@ -138,6 +139,37 @@ export const scenes = [
             await clickButton(page, 'Create');
             await page.getByRole('button', { name: 'Switch workspace, now Sato Hospitality' }).waitFor();
             await capture('created');
+        },
+    },
+    {
+        name: 'team-currency',
+        sizes: TABLETS,
+        createUser: async () => {
+            const admin = await createAdmin(appBackend);
+            await createOpportunity(admin);
+            return admin;
+        },
+        run: async ({ page, capture }) => {
+            await openWorkspaces(page);
+            await clickButton(page, 'Currency');
+            await capture('sheet');
+            await page.getByRole('textbox', { name: 'Currency code' }).fill('JPY');
+            await clickButton(page, 'Save');
+            await page.getByRole('alert').waitFor();
+            await capture('refused');
+        },
+    },
+    {
+        name: 'team-leave',
+        sizes: DEVICES,
+        createUser: async () => createTeammate(await createAdmin(appBackend)),
+        run: async ({ page, capture }) => {
+            await openWorkspaces(page);
+            await clickButton(page, 'Leave workspace');
+            await capture('confirmation');
+            await clickButton(page, 'Leave');
+            await page.getByText("You're no longer a member of that workspace.").waitFor();
+            await capture('left');
         },
     },
     {
