@@ -6,8 +6,12 @@ import { MAX_KEYS_PER_SIGNING_CALL } from '@/domain/limits';
 
 import type { Backend, LocalFile, MediaStore, TransferOptions } from './types';
 
-/** An upload is abandoned when no byte has been sent for this long. */
-const UPLOAD_STALL_TIMEOUT_MS = 60_000;
+/**
+ * An upload is aborted after this many consecutive checks without progress. It is not one timeout, because iOS
+ * continues an upload while the app is suspended, and an overdue timer can fire before the progress is reported.
+ */
+const MAX_STALLED_CHECK_COUNT = 12;
+const STALL_CHECK_INTERVAL_MS = 5000;
 
 /** PUTs `file` to `url` and resolves to the HTTP status, whatever it is. */
 export type UploadFile = (url: string, file: LocalFile, options: TransferOptions) => Promise<number>;
@@ -20,21 +24,24 @@ const uploadUnlessStalled = async (
 
     const controller = new AbortController();
     const abortUpload = (): void => controller.abort();
-    let stallTimer = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
+    let stalledCheckCount = 0;
+    const stallTimer = setInterval(() => {
+        stalledCheckCount += 1;
+        if (stalledCheckCount === MAX_STALLED_CHECK_COUNT) abortUpload();
+    }, STALL_CHECK_INTERVAL_MS);
     signal?.addEventListener('abort', abortUpload);
     try {
         return await upload({
             signal: controller.signal,
             onProgress: (fraction) => {
-                clearTimeout(stallTimer);
-                stallTimer = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
+                stalledCheckCount = 0;
                 onProgress?.(fraction);
             },
         });
     } catch (error) {
         throw new DomainError('unreachable', 'upload got no response', { cause: error });
     } finally {
-        clearTimeout(stallTimer);
+        clearInterval(stallTimer);
         signal?.removeEventListener('abort', abortUpload);
     }
 };
