@@ -8,6 +8,8 @@ import { createWriteFile, listWriteFiles, type DirectWrite } from './unconfirmed
 
 type StoredWrite = { path: string; write: DirectWrite };
 
+const isSignedIn = ({ firebase }: Services, userId: string): boolean => firebase.auth.currentUser?.uid === userId;
+
 /** Removes the write's file when the server has answered. */
 const sendStoredWrite = async (services: Services, userId: string, { path, write }: StoredWrite): Promise<void> => {
     const writeRecord = write.kind === 'create' ? createRecord : updateRecord;
@@ -15,7 +17,7 @@ const sendStoredWrite = async (services: Services, userId: string, { path, write
         await writeRecord(services, write.collectionName, write.fields);
     } finally {
         // The refusal of a write that was sent after the user's sign-in ended is not final.
-        if (services.firebase.auth.currentUser?.uid === userId) await services.deviceStorage.remove(path);
+        if (isSignedIn(services, userId)) await services.deviceStorage.remove(path).catch(console.warn);
     }
 };
 
@@ -31,7 +33,7 @@ export const sendWrite = async <Name extends CollectionName>(
     await sendStoredWrite(services, userId, { path: file.path, write });
 };
 
-/** Sends the writes that an earlier run left unanswered, in their order. Resolves to their count. */
+/** Sends the writes that an earlier run left unanswered, in their order. Resolves to the count of saved ones. */
 export const resendWrites = async (services: Services, userId: string): Promise<number> => {
     const storedWrites: StoredWrite[] = [];
     for (const file of await listWriteFiles(services.deviceStorage, userId)) {
@@ -41,6 +43,8 @@ export const resendWrites = async (services: Services, userId: string): Promise<
 
     // All are queued at once, so that they precede every write of this run.
     const results = await Promise.allSettled(storedWrites.map((stored) => sendStoredWrite(services, userId, stored)));
+    if (!isSignedIn(services, userId)) return 0;
+
     const refusal = results.find((result) => result.status === 'rejected');
     if (refusal) throw new DomainError('earlier_write_refused', 'a resent write failed', { cause: refusal.reason });
     return results.length;

@@ -11,11 +11,11 @@ import { createPickedPhoto } from '../support/fixtures/images';
 import { getBalance } from '../support/fixtures/jobs';
 import { createProject } from '../support/fixtures/projects';
 import { createTestDevice } from '../support/native/createTestDevice';
-import { cutRequests, listCuts } from '../support/native/cutRequests';
+import { interruptRequests, listInterruptions } from '../support/native/interruptRequests';
 import { press, renderApp, typeInto } from '../support/native/renderApp';
 import { UPLOAD_STEPS } from '../support/native/writeCases';
 
-// Firebase Auth keeps the `fetch` that exists when it loads, so it gets one that follows each test's cut.
+// Firebase Auth keeps the `fetch` that exists when it loads, so it gets one that follows each test's interruption.
 jest.mock('firebase/auth', () => {
     const originalFetch = globalThis.fetch;
     globalThis.fetch = (url, request) => globalThis.fetch(url, request);
@@ -32,14 +32,14 @@ const openTablet = async (user, location, overrides = {}) =>
 const findConnectionError = () => screen.findByText(ERROR_MESSAGES.unreachable);
 
 describe('a photo import', () => {
-    test.each(listCuts([...UPLOAD_STEPS, 'addPhoto']))(
-        'names the connection when %s is cut %s, and Retry adds one photo',
+    test.each(listInterruptions([...UPLOAD_STEPS, 'addPhoto']))(
+        'names the connection when %s is interrupted %s, and Retry adds one photo',
         async (step, moment) => {
             const user = await createAdmin(appBackend);
             const { id: projectId } = await createProject(user);
             const pickPhotos = async () => [await createPickedPhoto('kitchen.jpg')];
             await openTablet(user, `/projects/${projectId}`, { photoImporter: { pickPhotos } });
-            cutRequests(step, moment);
+            interruptRequests(step, moment);
             await press('Add photo');
             await findConnectionError();
 
@@ -54,28 +54,31 @@ describe('a photo import', () => {
 describe('a purchase', () => {
     const PACK_BUTTON = 'Buy 20 credits for $9.99';
 
-    const buyWithCut = async (step, moment) => {
+    const buyWithInterruption = async (step, moment) => {
         const buyer = await createAdmin(appBackend);
         await openTablet(buyer, '/account/credits');
-        cutRequests(step, moment);
+        interruptRequests(step, moment);
         await press(PACK_BUTTON);
         return buyer;
     };
 
-    test.each(listCuts(['getAccountToken']))('takes no payment when %s is cut %s', async (step, moment) => {
-        const buyer = await buyWithCut(step, moment);
-        await findConnectionError();
-
-        await press(PACK_BUTTON);
-
-        await screen.findByRole('heading', { name: '20 credits' });
-        expect(await getBalance(buyer)).toBe(20);
-    });
-
-    test.each(listCuts(['redeemPurchase']))(
-        'reports the payment when %s is cut %s, and Restore purchases grants it once',
+    test.each(listInterruptions(['getAccountToken']))(
+        'takes no payment when %s is interrupted %s',
         async (step, moment) => {
-            const buyer = await buyWithCut(step, moment);
+            const buyer = await buyWithInterruption(step, moment);
+            await findConnectionError();
+
+            await press(PACK_BUTTON);
+
+            await screen.findByRole('heading', { name: '20 credits' });
+            expect(await getBalance(buyer)).toBe(20);
+        },
+    );
+
+    test.each(listInterruptions(['redeemPurchase']))(
+        'reports the payment when %s is interrupted %s, and Restore purchases grants it once',
+        async (step, moment) => {
+            const buyer = await buyWithInterruption(step, moment);
             const notice = await screen.findByText(/^Your payment went through/);
 
             await press('Restore purchases');
@@ -108,10 +111,10 @@ describe('creating an account', () => {
         email = `${randomUUID()}@example.com`;
     });
 
-    test.each(listCuts(['accounts:signUp', 'accounts:lookup']))(
-        'stays on the form when %s is cut %s, and a retry opens the account',
+    test.each(listInterruptions(['accounts:signUp', 'accounts:lookup']))(
+        'stays on the form when %s is interrupted %s, and a retry opens the account',
         async (step, moment) => {
-            cutRequests(step, moment);
+            interruptRequests(step, moment);
             await submitForm();
             await findConnectionError();
 
@@ -121,17 +124,20 @@ describe('creating an account', () => {
         },
     );
 
-    test.each(listCuts(['accounts:update']))('keeps the typed name when %s is cut %s', async (step, moment) => {
-        const cut = cutRequests(step, moment);
+    test.each(listInterruptions(['accounts:update']))(
+        'keeps the typed name when %s is interrupted %s',
+        async (step, moment) => {
+            const interruption = interruptRequests(step, moment);
 
-        await submitForm();
+            await submitForm();
 
-        await cut;
-        await expectOneNamedAccount();
-    });
+            await interruption;
+            await expectOneNamedAccount();
+        },
+    );
 
     test('offers a retry while initializeAccount does not arrive', async () => {
-        cutRequests('initializeAccount', 'before it arrives', { cutCount: Infinity });
+        interruptRequests('initializeAccount', 'before it arrives', { failureCount: Infinity });
         await submitForm();
         await findConnectionError();
         jest.restoreAllMocks();
@@ -142,11 +148,11 @@ describe('creating an account', () => {
     });
 
     test('opens the account although the reply to initializeAccount is lost', async () => {
-        const cut = cutRequests('initializeAccount', 'before its reply');
+        const interruption = interruptRequests('initializeAccount', 'before its reply');
 
         await submitForm();
 
-        await cut;
+        await interruption;
         await expectOneNamedAccount();
     });
 
@@ -160,10 +166,10 @@ describe('creating an account', () => {
 });
 
 describe('deleting the account', () => {
-    const deleteWithCut = async (moment) => {
+    const deleteWithInterruption = async (moment) => {
         const user = await createAdmin(appBackend);
         await openTablet(user, '/account/delete');
-        cutRequests('deleteAccount', moment);
+        interruptRequests('deleteAccount', moment);
         await typeInto('Password', TEST_PASSWORD);
         await press('Delete my account');
         await press('Delete forever');
@@ -171,14 +177,14 @@ describe('deleting the account', () => {
     };
 
     test('keeps the account when the request does not arrive', async () => {
-        const { userId } = await deleteWithCut('before it arrives');
+        const { userId } = await deleteWithInterruption('before it arrives');
 
         await findConnectionError();
         expect(await listRecords(appBackend, 'memberships', { userId })).toHaveLength(1);
     });
 
     test('says that it is deleted, and signs out, when the reply is lost', async () => {
-        await deleteWithCut('before its reply');
+        await deleteWithInterruption('before its reply');
 
         expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
         expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();

@@ -11,7 +11,7 @@ import { addMembership, createAdmin, createTeammate, TEST_PASSWORD } from '../su
 import { CAPTURE_TEXT, createPendingScan, listOwnScans } from '../support/fixtures/capture';
 import { createPhoto, createProject } from '../support/fixtures/projects';
 import { createScanningPhone } from '../support/native/createScanningPhone';
-import { cutRequests } from '../support/native/cutRequests';
+import { interruptRequests } from '../support/native/interruptRequests';
 import { press, renderApp, typeInto } from '../support/native/renderApp';
 import { runOperationAs } from '../support/runOperationAs';
 
@@ -218,7 +218,7 @@ describe('a pending scan', () => {
 
     test('stays pending after a lost reply, and a retry does not duplicate it', async () => {
         renderApp(phone, `/projects/${project.id}?tab=scans`);
-        cutRequests('saveScan', 'before its reply');
+        interruptRequests('saveScan', 'before its reply');
         await press('Retry');
         await screen.findByText(/^We can't reach.* safe on your phone/);
         expect(await listOwnScans(user)).toHaveLength(1);
@@ -231,7 +231,7 @@ describe('a pending scan', () => {
 
     test('needs no move when the role was lost after a lost reply', async () => {
         renderApp(phone, '/pending-scans');
-        cutRequests('saveScan', 'before its reply');
+        interruptRequests('saveScan', 'before its reply');
         await press('Retry');
         await screen.findByText(/^We can't reach.* safe on your phone/);
         await addMembership(user, { workspaceId: user.workspaceId, role: 'viewer' });

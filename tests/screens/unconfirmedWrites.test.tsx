@@ -7,7 +7,7 @@ import { ERROR_MESSAGES } from '@/domain/errors/errorMessages';
 import { getRecord, listRecords } from '@/functions/src/database/readRecords';
 
 import { appBackend } from '../support/backends';
-import { createAdmin } from '../support/fixtures/accounts';
+import { createAdmin, createTeammate } from '../support/fixtures/accounts';
 import { createOpportunity } from '../support/fixtures/clients';
 import { createProject } from '../support/fixtures/projects';
 import { createTestDevice } from '../support/native/createTestDevice';
@@ -27,13 +27,13 @@ beforeEach(async () => {
 });
 
 /** The connection drops, and the device has not noticed yet. */
-const cutConnection = () => setNetworkEnabled(device, false);
+const interruptConnection = () => setNetworkEnabled(device, false);
 
 const countWriteFiles = async () => (await listWriteFiles(device.deviceStorage, user.userId)).length;
 const waitForWriteFiles = (count) => waitUntil(async () => (await countWriteFiles()) === count);
 const listProjects = () => listRecords(appBackend, 'projects', { workspaceId: user.workspaceId });
 
-/** A new run on the same files. The earlier run's Firestore stays cut off, so its queue is never sent. */
+/** A new run on the same files. The earlier run's Firestore stays disconnected, so its queue is never sent. */
 const createNextRun = (options = {}) =>
     createTestDevice({ deviceClass: 'tablet', deviceStorage: device.deviceStorage, user, ...options });
 
@@ -42,19 +42,19 @@ const restartOnline = async () => {
     renderApp(await createNextRun());
 };
 
-const createProjectWithCut = async () => {
+const createProjectWithInterruption = async () => {
     renderApp(device);
     await screen.findByText('No projects yet');
     await press('New project');
     await typeInto('Project name', 'Villa');
-    await cutConnection();
+    await interruptConnection();
     await press('Create');
     await waitForWriteFiles(1);
 };
 
 /** Leaves one unanswered rename of `project` for each of `names`. */
-const renameWithCut = async ({ id }, names) => {
-    await cutConnection();
+const renameWithInterruption = async ({ id }, names) => {
+    await interruptConnection();
     for (const name of names) {
         void sendWrite(device, user.userId, { kind: 'update', collectionName: 'projects', fields: { id, name } });
     }
@@ -63,7 +63,7 @@ const renameWithCut = async ({ id }, names) => {
 
 describe('after the app closed on "Saving…"', () => {
     test('a new project is stored at the next start', async () => {
-        await createProjectWithCut();
+        await createProjectWithInterruption();
 
         await restartOnline();
 
@@ -72,7 +72,7 @@ describe('after the app closed on "Saving…"', () => {
     });
 
     test('a new project shows "Saving…" again at an offline start, until it is stored', async () => {
-        await createProjectWithCut();
+        await createProjectWithInterruption();
         const offlineDevice = await restartOffline(device, user);
         await screen.findByRole('button', { name: /^Villa/ });
         await screen.findByText(/Saving…/);
@@ -84,7 +84,7 @@ describe('after the app closed on "Saving…"', () => {
     });
 
     test('a project whose reply was lost is stored once', async () => {
-        await createProjectWithCut();
+        await createProjectWithInterruption();
         const filesAtExit = new Map(device.deviceStorage.files);
         await setNetworkEnabled(device, true);
         await waitForWriteFiles(0);
@@ -99,7 +99,7 @@ describe('after the app closed on "Saving…"', () => {
     test('a change of the profile is stored', async () => {
         renderApp(device, '/account');
         await screen.findByRole('radio', { name: 'Imperial' });
-        await cutConnection();
+        await interruptConnection();
         await press('Imperial', 'radio');
         await waitForWriteFiles(1);
 
@@ -114,7 +114,7 @@ describe('after the app closed on "Saving…"', () => {
         renderApp(device, '/clients');
         await press(/^Guest wing/);
         await press('Start project');
-        await cutConnection();
+        await interruptConnection();
         await press('Create');
         await waitForWriteFiles(2);
 
@@ -127,7 +127,7 @@ describe('after the app closed on "Saving…"', () => {
 
     test('a change to a project that was deleted meanwhile is reported and dropped', async () => {
         const project = await createProject(user);
-        await renameWithCut(project, ['Villa']);
+        await renameWithInterruption(project, ['Villa']);
         await runOperationAs(user, 'deleteProject', { projectId: project.id });
 
         renderApp(await createNextRun());
@@ -137,7 +137,14 @@ describe('after the app closed on "Saving…"', () => {
     });
 
     test('several changes are stored in their order', async () => {
-        await renameWithCut(await createProject(user), ['First', 'Second', 'Third', 'Fourth', 'Fifth', 'Last']);
+        await renameWithInterruption(await createProject(user), [
+            'First',
+            'Second',
+            'Third',
+            'Fourth',
+            'Fifth',
+            'Last',
+        ]);
 
         await resendWrites(await createNextRun(), user.userId);
 
@@ -145,10 +152,20 @@ describe('after the app closed on "Saving…"', () => {
     });
 
     test('a change stays on the device when the sign-in has ended', async () => {
-        await renameWithCut(await createProject(user), ['Villa']);
+        await renameWithInterruption(await createProject(user), ['Villa']);
 
-        await expect(resendWrites(await createNextRun({ user: null }), user.userId)).rejects.toThrow();
+        await resendWrites(await createNextRun({ user: null }), user.userId);
 
+        expect(await countWriteFiles()).toBe(1);
+    });
+
+    test('a change is not sent when another user signs in on the device', async () => {
+        await renameWithInterruption(await createProject(user, { name: 'Loft' }), ['Villa']);
+        const teammate = await createTeammate(user, { role: 'admin' });
+
+        renderApp(await createNextRun({ user: teammate }));
+
+        await screen.findByRole('button', { name: /^Loft/ });
         expect(await countWriteFiles()).toBe(1);
     });
 });
@@ -168,4 +185,13 @@ test('a full disk does not stop a save', async () => {
     await sendWrite(device, user.userId, { kind: 'update', collectionName: 'projects', fields: { id, name: 'Villa' } });
 
     expect(await listProjects()).toMatchObject([{ name: 'Villa' }]);
+});
+
+test('a save succeeds although its file cannot be removed', async () => {
+    const { id } = await createProject(user);
+    device.deviceStorage.remove = () => Promise.reject(new Error('storage is unavailable'));
+
+    const write = { kind: 'update', collectionName: 'projects', fields: { id, name: 'Villa' } } as const;
+
+    await expect(sendWrite(device, user.userId, write)).resolves.toBeUndefined();
 });

@@ -13,7 +13,7 @@ import { executeOperation } from '@/functions/src/operations/executeOperation';
 import { handlerBackend } from '../support/backends';
 import { createJobOwner } from '../support/fixtures/jobs';
 import { createTestDevice } from '../support/native/createTestDevice';
-import { cutRequests, listCuts } from '../support/native/cutRequests';
+import { interruptRequests, listInterruptions } from '../support/native/interruptRequests';
 import { DIRECT_WRITES, MOODBOARD_UPLOAD, OPERATION_WRITES } from '../support/native/writeCases';
 
 jest.mock('@/context/connection');
@@ -27,7 +27,7 @@ const STATELESS_OPERATIONS = [
     'signDownloadUrls',
     'signUploadUrl',
 ];
-/** No mutation hook calls these directly. `interruptedFlows.test.tsx` cuts each of them. */
+/** No mutation hook calls these directly. `interruptedFlows.test.tsx` interrupts each of them. */
 const ACCOUNT_OPERATIONS = ['deleteAccount', 'getAccountToken', 'initializeAccount', 'redeemPurchase'];
 
 const originalFetch = globalThis.fetch;
@@ -134,18 +134,18 @@ describe.each(Object.entries({ ...OPERATION_WRITES, 'a moodboard upload': MOODBO
             return { sentSteps, state: await readServerState(owner) };
         });
 
-        test('consists of the steps that are cut', async () => {
+        test('consists of the steps that are interrupted', async () => {
             expect((await runUninterrupted()).sentSteps).toEqual(steps);
         });
 
-        test.each(listCuts(steps))(
-            'fails when %s is cut %s (%d), and a retry stores it once',
+        test.each(listInterruptions(steps))(
+            'fails when %s is interrupted %s (%d), and a retry stores it once',
             async (step, moment, skipCount) => {
                 const { state: expectedState } = await runUninterrupted();
                 const { owner, runWrite } = await renderWrite(writeCase);
                 const isCommitted = step === steps.at(-1) && moment === 'before its reply';
                 const initialState = await readServerState(owner);
-                cutRequests(step, moment, { skipCount });
+                interruptRequests(step, moment, { skipCount });
                 expect(await runWrite()).toBe('unreachable');
                 expect(await readServerState(owner)).toEqual(isCommitted ? expectedState : initialState);
 

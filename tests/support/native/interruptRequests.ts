@@ -20,27 +20,27 @@ const isStep = (step, url, request) =>
     request?.method === step || String(url).includes(`/${step}?`) || String(request?.body).includes(`"${step}"`);
 
 /**
- * Fails `cutCount` requests of `step` at `moment`, after letting `skipCount` through, or until `jest.restoreAllMocks`.
+ * Fails `failureCount` requests of `step` at `moment`, after letting `skipCount` through, or until `jest.restoreAllMocks`.
  * Resolves when the first one fails.
  */
-export const cutRequests = (step, moment, { skipCount = 0, cutCount = 1 } = {}) => {
+export const interruptRequests = (step, moment, { skipCount = 0, failureCount = 1 } = {}) => {
     const sendRequest = globalThis.fetch;
     let matchCount = 0;
-    let reportCut;
+    let reportFailure;
     jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, request) => {
         if (!isStep(step, url, request)) return sendRequest(url, request);
         matchCount += 1;
-        if (matchCount <= skipCount || matchCount > skipCount + cutCount) return sendRequest(url, request);
+        if (matchCount <= skipCount || matchCount > skipCount + failureCount) return sendRequest(url, request);
 
         await PARTIAL_SENDS[moment](sendRequest, url, request);
-        reportCut();
+        reportFailure();
         throw new TypeError('Network request failed');
     });
-    return new Promise((resolve) => (reportCut = resolve));
+    return new Promise((resolve) => (reportFailure = resolve));
 };
 
-/** Every `[step, moment, skipCount]` at which a write that consists of `steps` can be cut. */
-export const listCuts = (steps) =>
+/** Every `[step, moment, skipCount]` at which a write that consists of `steps` can be interrupted. */
+export const listInterruptions = (steps) =>
     steps.flatMap((step, index) =>
         Object.keys(PARTIAL_SENDS)
             .filter((moment) => step === 'PUT' || moment !== 'midway')
