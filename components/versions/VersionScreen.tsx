@@ -11,6 +11,8 @@ import { useVersionQuery } from '@/hooks/queries/useVersionQuery';
 import ShareVersionButton from './ShareVersionButton';
 import VersionLayout from './VersionLayout';
 
+const SKELETON_PICTURE_WIDTH_FRACTION = 0.72;
+
 const VersionScreen = ({ versionId }: { versionId: string }): ReactNode => {
     const result = useVersionQuery(versionId);
     const project = useProjectQuery(result.data?.projectId ?? null).data;
@@ -27,7 +29,10 @@ const VersionScreen = ({ versionId }: { versionId: string }): ReactNode => {
                 )
             }
         >
-            <QueryStateView result={result} skeleton={<DetailSkeleton pictureWidthFraction={0.72} />}>
+            <QueryStateView
+                result={result}
+                skeleton={<DetailSkeleton pictureWidthFraction={SKELETON_PICTURE_WIDTH_FRACTION} />}
+            >
                 {(version) => (
                     <VersionLayout
                         version={version}

@@ -1,6 +1,6 @@
-import { isolateDirection } from '../../isolateDirection';
 import { capitalize } from 'es-toolkit';
 
+import { isolateDirection } from '../../isolateDirection';
 import type { UnitSystem } from '../../records/user';
 import { formatDimensions } from '../../units';
 import type { DeliveryCheck } from './checkDelivery';
