@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { once } from 'es-toolkit';
 
@@ -12,9 +12,9 @@ export const useSearch = <Item>(
 ): Item[] | undefined => {
     // Built by the first search, so that a list that is only browsed does not pay for it.
     const getIndex = useMemo(() => items && once(() => buildSearchIndex(items, getText)), [items, getText]);
-    const deferredText = useDeferredValue(searchText);
+    // Not deferred: FlashList changes its state while it renders, so an interrupted render leaves rows without items.
     return useMemo(
-        () => (getIndex && deferredText !== '' ? searchIndex(getIndex(), deferredText) : items),
-        [items, getIndex, deferredText],
+        () => (getIndex && searchText !== '' ? searchIndex(getIndex(), searchText) : items),
+        [items, getIndex, searchText],
     );
 };

@@ -1,4 +1,4 @@
-import { startTransition, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, RefreshControl, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
@@ -97,7 +97,7 @@ const RecordList = <Item extends { id: string }>({
             }
             // The rows outside the viewport mount after the first frame, so that they do not delay it.
             drawDistance={hasDrawn ? DRAW_DISTANCE : 0}
-            onLoad={() => startTransition(() => setHasDrawn(true))}
+            onLoad={() => setHasDrawn(true)}
             onEndReached={result.loadMore}
             onEndReachedThreshold={1}
             maintainVisibleContentPosition={SCROLL_ANCHORING}

@@ -1,3 +1,5 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 import { TAB_IDLE_TIMEOUT_MS } from '@/context/idleTab';
 import { saveRecords } from '@/dev/seed/seedContext';
 
@@ -46,6 +48,27 @@ test('a search keeps the keyboard when fewer results shorten a scrolled list', a
     await page.keyboard.type('00', { delay: 200 });
 
     expect(await page.getByRole('searchbox').inputValue()).toBe('Loft 1700');
+});
+
+test('a search survives keystrokes that come while the previous results render', async () => {
+    const page = await openScrolledProjects(40);
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setCPUThrottlingRate', { rate: 6 });
+    await page.getByRole('searchbox').fill('Loft 17');
+    await page.getByRole('button', { name: 'Loft 17' }).waitFor();
+
+    // A text with one match, then with all of them, then with one again.
+    for (const delayMs of [0, 20, 40, 60, 80, 100, 140, 180]) {
+        await page.keyboard.press('Backspace');
+        await page.keyboard.press('Backspace');
+        await delay(delayMs);
+        await page.keyboard.type('17');
+        await delay(300);
+    }
+
+    expect(await page.getByRole('button', { name: /^Loft/ }).allTextContents()).toEqual([
+        expect.stringContaining('Loft 17'),
+    ]);
 });
 
 test('a tab that has released its rows returns at the same scroll position', async () => {
