@@ -8,7 +8,7 @@ import { assertEveryRouteIsListed } from './listVisits';
 import { runScene } from './scene';
 
 /** A scene mostly waits for its screen to settle, so several run at once. */
-const MAX_OPEN_PAGE_COUNT = 5;
+const MAX_OPEN_PAGE_COUNT = 6;
 
 /** Runs the scenes in `scenes/` whose names start with a positional argument, or all. Resolves to the exit code. */
 export const captureScenes = async () => {
