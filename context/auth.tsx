@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import { useQueryClient } from '@tanstack/react-query';
 
@@ -34,6 +34,11 @@ export const AuthProvider = ({ children }: PropsWithChildren): ReactNode => {
             }),
         [services, queryClient],
     );
+
+    // Here and not in the signed-in layout, which the router also remounts for a browser's Back after a reload.
+    useEffect(() => {
+        if (userId) return () => queryClient.removeQueries({ queryKey: [userId] });
+    }, [userId, queryClient]);
 
     const auth = useMemo(() => ({ userId, newAccountName, setNewAccountName }), [userId, newAccountName]);
     return <AuthContext value={auth}>{children}</AuthContext>;

@@ -11,7 +11,7 @@ const [LiveQueryContext, useLiveQueryStore] = createRequiredContext<LiveQuerySto
 
 export { useLiveQueryStore };
 
-/** Give it `key={userId}`: one store serves one user, and unmounting drops that user's data from memory. */
+/** Give it `key={userId}`: one store serves one user. */
 export const LiveQueryProvider = ({ userId, children }: PropsWithChildren<{ userId: string }>): ReactNode => {
     const { deviceStorage, firebase } = useServices();
     const queryClient = useQueryClient();
@@ -19,13 +19,7 @@ export const LiveQueryProvider = ({ userId, children }: PropsWithChildren<{ user
         createLiveQueryStore({ queryClient, deviceStorage, userId, firestore: firebase.firestore }),
     );
 
-    useEffect(
-        () => () => {
-            store.stopListeners();
-            store.queryClient.removeQueries({ queryKey: [store.userId] });
-        },
-        [store],
-    );
+    useEffect(() => store.stopListeners, [store]);
 
     return <LiveQueryContext value={store}>{children}</LiveQueryContext>;
 };

@@ -1,7 +1,7 @@
 import { appBackend } from '../support/backends';
 import { clickButton, getAppUrl, openDevice } from '../support/browser/devices';
 import { createAdmin, TEST_PASSWORD } from '../support/fixtures/accounts';
-import { createProject } from '../support/fixtures/projects';
+import { createPhoto, createProject } from '../support/fixtures/projects';
 
 test("a project's address survives a reload", async () => {
     const user = await createAdmin(appBackend);
@@ -13,6 +13,24 @@ test("a project's address survives a reload", async () => {
     await page.reload();
 
     await page.getByRole('heading', { name: 'Loft' }).waitFor();
+    expect(page.url()).toContain(`/projects/${project.id}`);
+});
+
+test("after a reload, the browser's Back returns to the previous screen", async () => {
+    const user = await createAdmin(appBackend);
+    const project = await createProject(user, { name: 'Loft' });
+    await createPhoto(user, project);
+    const page = await openDevice({ deviceClass: 'web', user });
+    await clickButton(page, 'Loft');
+    await clickButton(page, 'Photo 1');
+    await page.waitForURL(/viewer/);
+    await page.reload();
+    await page.getByRole('button', { name: 'Open in Studio' }).waitFor();
+
+    await page.goBack();
+
+    await page.getByRole('tab', { name: 'Versions' }).click();
+    await page.getByText('No versions yet').waitFor();
     expect(page.url()).toContain(`/projects/${project.id}`);
 });
 

@@ -7,11 +7,6 @@ import { VIEWPORTS } from '../support/viewports';
 const DEVICE_CLASSES = { smallPhone: 'phone', phone: 'phone', tablet: 'tablet', portraitTablet: 'tablet', web: 'web' };
 /** Long enough for fades and sheets to finish. */
 const SETTLE_TIME_MS = 1200;
-/**
- * Back then only pops the stack, as on a device. In a browser, expo-router also waits 100 ms for `history.go`, and
- * lands on Projects when a busy machine takes longer.
- */
-const DISABLE_HISTORY_TRAVERSAL = 'void (history.go = () => {})';
 
 export const PHONES = ['phone', 'smallPhone'];
 export const TABLETS = ['tablet', 'portraitTablet'];
@@ -28,8 +23,6 @@ export const runScene = async ({ name, createUser = () => getSeedUser('admin'), 
     const deviceClass = DEVICE_CLASSES[size];
     const user = await createUser();
     const page = await openDevice({ deviceClass, user, viewport: VIEWPORTS[size], query });
-    await page.addInitScript(DISABLE_HISTORY_TRAVERSAL);
-    await page.evaluate(DISABLE_HISTORY_TRAVERSAL);
     const waitUntilIdle = trackMediaRequests(page);
     const skeleton = page.getByRole('progressbar', { name: 'Loading', exact: true }).first();
     const writePicture = (stateName) => page.screenshot({ path: `screenshots/${size}/${name}-${stateName}.png` });
