@@ -34,7 +34,8 @@ const StoredImageView = ({
     const [failedUri, setFailedUri] = useState<string | null>(null);
     const hasDownloadFailed = resolvedUri === failedUri;
     const uri = hasDownloadFailed ? undefined : resolvedUri;
-    const thumbnailUri = useImageUriQuery(image.thumbnailKey, {
+    // A thumbnail has no fallback. Observing its query twice would render every image of a list once more.
+    const thumbnailUri = useImageUriQuery(variant === 'thumbnail' ? null : image.thumbnailKey, {
         isEnabled: failureCount > 0 || hasDownloadFailed,
     }).data;
     const fallbackSource =
