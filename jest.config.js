@@ -38,7 +38,10 @@ const createNativeProject = (displayName, platform, testMatch) => ({
     transform: { '\\.mjs$': ['babel-jest', { caller: { name: 'metro', platform } }] },
     transformIgnorePatterns: [`/node_modules/(?!${[...REACT_NATIVE_PACKAGES, ...ESM_PACKAGES].join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/native/setup.tsx'],
+    setupFilesAfterEnv: [
+        '<rootDir>/tests/support/native/setup.tsx',
+        '<rootDir>/tests/support/native/reportCorruptStreams.ts',
+    ],
 });
 
 module.exports = {
@@ -47,7 +50,7 @@ module.exports = {
     forceExit: true,
     projects: [
         createNodeProject('unit', ['<rootDir>/**/*.test.ts'], {
-            testPathIgnorePatterns: ['/node_modules/', '<rootDir>/tests/'],
+            testPathIgnorePatterns: ['/node_modules/', '<rootDir>/tests/(?!support/)'],
         }),
         createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),
         createNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts']),
