@@ -29,3 +29,5 @@ export const useConfirm = (): ((confirmation: Confirmation) => Promise<boolean>)
     return async (confirmation) =>
         (await openSheet<boolean>((close) => <ConfirmSheet {...confirmation} onClose={close} />)) ?? false;
 };
+
+export default ConfirmSheet;

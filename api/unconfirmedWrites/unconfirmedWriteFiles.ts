@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { COLLECTION_NAMES } from '@/domain/collections';
 import { getUserDirectory } from '@/domain/devicePaths';
-import { idSchema } from '@/domain/records/fields';
+import { idSchema, timestampSchema } from '@/domain/records/fields';
 import type { DeviceStorage } from '@/services/types';
 
 import type { DeviceFile } from '../deviceFiles';
@@ -12,6 +12,7 @@ const directWriteSchema = z.object({
     kind: z.enum(['create', 'update']),
     collectionName: z.enum(COLLECTION_NAMES),
     fields: z.looseObject({ id: idSchema }),
+    editedAt: timestampSchema,
 });
 
 export type DirectWrite = z.infer<typeof directWriteSchema>;

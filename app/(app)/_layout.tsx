@@ -3,6 +3,7 @@ import { Fragment, type ReactNode } from 'react';
 import { Stack } from 'expo-router';
 
 import BackgroundSync from '@/components/shell/BackgroundSync';
+import { useConfirmOverwrite } from '@/components/shell/useConfirmOverwrite';
 import WorkspaceGate from '@/components/shell/WorkspaceGate';
 import { useAuth } from '@/context/auth';
 import { ConnectionProvider } from '@/context/connection';
@@ -22,7 +23,7 @@ const WorkspaceStack = (): ReactNode => {
     const { workspaceId } = useCurrentWorkspace();
     useOpenPendingLink();
     usePurchaseWatcher();
-    useUnconfirmedWrites();
+    useUnconfirmedWrites(useConfirmOverwrite());
     return (
         <Fragment key={workspaceId}>
             <Stack screenOptions={SCREEN_OPTIONS} />

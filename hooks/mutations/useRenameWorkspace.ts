@@ -1,4 +1,4 @@
-import { sendWrite } from '@/api/unconfirmedWrites/sendWrites';
+import { sendWrite } from '@/api/unconfirmedWrites/sendWrite';
 import { useServices } from '@/context/services';
 import { useCurrentWorkspace } from '@/context/workspace';
 

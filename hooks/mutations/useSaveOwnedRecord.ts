@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { sendWrite } from '@/api/unconfirmedWrites/sendWrites';
+import { sendWrite } from '@/api/unconfirmedWrites/sendWrite';
 import { useServices } from '@/context/services';
 import { useCurrentWorkspace } from '@/context/workspace';
 import type { CollectionWith, RecordOf } from '@/domain/collections';

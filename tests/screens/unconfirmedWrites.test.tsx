@@ -1,8 +1,12 @@
+import { TrueSheet } from '@lodev09/react-native-true-sheet';
 import { screen } from '@testing-library/react-native';
 
 import { setNetworkEnabled } from '@/api/actions/setNetworkEnabled';
-import { resendWrites, sendWrite } from '@/api/unconfirmedWrites/sendWrites';
+import { readDeviceFile } from '@/api/deviceFiles';
+import { resendWrites } from '@/api/unconfirmedWrites/resendWrites';
+import { sendWrite } from '@/api/unconfirmedWrites/sendWrite';
 import { listWriteFiles } from '@/api/unconfirmedWrites/unconfirmedWriteFiles';
+import { updateRecord } from '@/api/writeRecords';
 import { ERROR_MESSAGES } from '@/domain/errors/errorMessages';
 import { getRecord, listRecords } from '@/functions/src/database/readRecords';
 
@@ -17,6 +21,7 @@ import { runOperationAs } from '../support/runOperationAs';
 import { waitUntil } from '../support/waitUntil';
 
 const SAVED_TEXT = 'Your changes from last time are saved';
+const QUESTION_TITLE = 'Save your earlier edit?';
 
 let user;
 let device;
@@ -146,15 +151,28 @@ describe('after the app closed on "Saving…"', () => {
             'Last',
         ]);
 
-        await resendWrites(await createNextRun(), user.userId);
+        await resendWrites(await createNextRun(), user.userId, jest.fn());
 
         expect(await listProjects()).toMatchObject([{ name: 'Last' }]);
+    });
+
+    test('a change to a new project is stored after it', async () => {
+        await createProjectWithInterruption();
+        const [file] = await listWriteFiles(device.deviceStorage, user.userId);
+        const fields = { id: (await readDeviceFile(device.deviceStorage, file)).fields.id, name: 'Attic' };
+        void sendWrite(device, user.userId, { kind: 'update', collectionName: 'projects', fields });
+        await waitForWriteFiles(2);
+
+        await restartOnline();
+
+        await screen.findByText(SAVED_TEXT);
+        expect(await listProjects()).toMatchObject([{ name: 'Attic' }]);
     });
 
     test('a change stays on the device when the sign-in has ended', async () => {
         await renameWithInterruption(await createProject(user), ['Villa']);
 
-        await resendWrites(await createNextRun({ user: null }), user.userId);
+        await resendWrites(await createNextRun({ user: null }), user.userId, jest.fn());
 
         expect(await countWriteFiles()).toBe(1);
     });
@@ -170,12 +188,85 @@ describe('after the app closed on "Saving…"', () => {
     });
 });
 
+describe('an unconfirmed edit of a project that has changed since', () => {
+    /** Renames the project to "Villa" without an answer, and then to `laterName` on another device. */
+    const renameOnBothDevices = async (laterName = 'Attic') => {
+        const { id } = await createProject(user, { name: 'Loft' });
+        await renameWithInterruption({ id }, ['Villa']);
+        await updateRecord(await createTestDevice({ deviceClass: 'tablet', user }), 'projects', {
+            id,
+            name: laterName,
+        });
+    };
+
+    const restartUntilQuestion = async () => {
+        await renameOnBothDevices();
+        renderApp(await createNextRun());
+        await screen.findByText(QUESTION_TITLE);
+    };
+
+    test('is not sent before the user answers', async () => {
+        await restartUntilQuestion();
+
+        expect(screen.getByText(/Attic.* has changed since/)).toBeOnTheScreen();
+        expect(await listProjects()).toMatchObject([{ name: 'Attic' }]);
+    });
+
+    test('is stored when the user saves it', async () => {
+        await restartUntilQuestion();
+
+        await press('Save edit');
+
+        await screen.findByText(SAVED_TEXT);
+        expect(await listProjects()).toMatchObject([{ name: 'Villa' }]);
+    });
+
+    test('is removed when the user discards it', async () => {
+        await restartUntilQuestion();
+
+        await press('Discard edit');
+
+        await waitForWriteFiles(0);
+        expect(await listProjects()).toMatchObject([{ name: 'Attic' }]);
+    });
+
+    test('is offered again at the next start when the user closes the question', async () => {
+        await restartUntilQuestion();
+        screen.UNSAFE_getByType(TrueSheet).props.onDidDismiss();
+        await waitUntil(() => screen.queryByText(QUESTION_TITLE) === null);
+
+        await restartOnline();
+
+        expect(await screen.findByText(QUESTION_TITLE)).toBeOnTheScreen();
+    });
+
+    test('needs no question when the project already has its values', async () => {
+        await renameOnBothDevices('Villa');
+
+        renderApp(await createNextRun());
+
+        expect(await screen.findByText(SAVED_TEXT)).toBeOnTheScreen();
+    });
+
+    test('is asked about when the connection returns after an offline start', async () => {
+        renderApp(device);
+        await screen.findByText('No projects yet');
+        await renameOnBothDevices();
+        const offlineDevice = await restartOffline(device, user);
+        await screen.findByText(/You're offline/);
+
+        offlineDevice.connectivity.setConnected(true);
+
+        expect(await screen.findByText(QUESTION_TITLE)).toBeOnTheScreen();
+    });
+});
+
 test('a confirmed write is not sent again', async () => {
     const { id } = await createProject(user);
 
     await sendWrite(device, user.userId, { kind: 'update', collectionName: 'projects', fields: { id, name: 'Villa' } });
 
-    expect(await resendWrites(device, user.userId)).toBe(0);
+    expect(await resendWrites(device, user.userId, jest.fn())).toBe(0);
 });
 
 test('a full disk does not stop a save', async () => {

@@ -2,7 +2,8 @@ import { appBackend } from '../../support/backends';
 import { clickButton } from '../../support/browser/devices';
 import { createAdmin } from '../../support/fixtures/accounts';
 import { createFilledMoodboard } from '../../support/fixtures/moodboards';
-import { DEVICES } from '../scene';
+import { createProject } from '../../support/fixtures/projects';
+import { DEVICES, TABLETS } from '../scene';
 
 const LONG_NAME = `🏛️ <b>Casa</b> بيت الحديقة ${'and a very long name '.repeat(4)}`.trim();
 
@@ -75,6 +76,27 @@ export const scenes = [
             await page.context().setOffline(true);
             await clickButton(page, "Paused until you're online");
             await capture('paused');
+        },
+    },
+    {
+        name: 'earlier-edit',
+        sizes: TABLETS,
+        createUser: () => createAdmin(appBackend),
+        run: async ({ page, user, capture, goTo }) => {
+            const { id } = await createProject(user, { name: 'Harbor House' });
+            await clickButton(page, 'Harbor House');
+            await page.route('**/Write/channel*', () => {});
+            await clickButton(page, 'Project options');
+            await Promise.all([page.waitForRequest('**/Write/channel*'), clickButton(page, 'Archive')]);
+            await page.goto('about:blank');
+            await page.unrouteAll({ behavior: 'ignoreErrors' });
+            await appBackend.firestore.doc(`projects/${id}`).update({ name: 'Harbor Loft', updatedAt: new Date() });
+            await goTo('/');
+            await waitForText(page, 'Save your earlier edit?');
+            await capture('question');
+            await clickButton(page, 'Save edit');
+            await waitForText(page, 'Your changes from last time are saved');
+            await capture('saved');
         },
     },
 ];
