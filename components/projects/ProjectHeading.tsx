@@ -42,8 +42,8 @@ const ProjectHeading = ({ project, isStacked }: ProjectHeadingProps): ReactNode 
                 >
                     {joinDetails(
                         clientName,
-                        !isOwner && `${isolateDirection(ownerName)}'s project`,
                         project.isSaving ? 'Saving…' : formatDay(project.updatedAt),
+                        !isOwner && `${isolateDirection(ownerName)}'s project`,
                     )}
                 </AppText>
             </View>
