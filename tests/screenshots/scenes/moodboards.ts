@@ -4,7 +4,7 @@ import { isCollageItem } from '@/domain/moodboards/items';
 
 import { appBackend } from '../../support/backends';
 import { clickButton } from '../../support/browser/devices';
-import { addColor, dragOver, openEditor, uploadImages, waitForSaveStatus } from '../../support/browser/moodboardEditor';
+import { addColor, dragOver, uploadImages, waitForSaveStatus } from '../../support/browser/moodboardEditor';
 import { createAdmin } from '../../support/fixtures/accounts';
 import { createFilledMoodboard, createMoodboard } from '../../support/fixtures/moodboards';
 import { createPhoto, createProject, createVersion } from '../../support/fixtures/projects';
@@ -196,7 +196,10 @@ export const scenes = [
         sizes: ['web'],
         createUser: () => createOwnerWithBoard(createFilledMoodboard),
         run: async ({ page, user, capture }) => {
-            await openEditor(page, user.moodboard.id);
+            await page.getByRole('tab', { name: 'Moodboards' }).click();
+            await page.getByRole('button', { name: /^Warm minimal/ }).click();
+            await clickButton(page, 'Edit');
+            await getButton(page, 'Undo').waitFor();
             await capture('board');
             await clickButton(page, 'Travertine');
             await capture('item');

@@ -41,6 +41,7 @@ export const scenes = [
             await clickButton(page, 'Canal Street Loft');
             await capture('images');
             await openTab(page, 'Renders');
+            await capture('renders');
             await clickButton(page, 'Render 1');
             await capture('viewer');
             await page.getByRole('img', { name: 'Render 1' }).dblclick();
