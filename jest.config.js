@@ -38,10 +38,7 @@ const createNativeProject = (displayName, platform, testMatch) => ({
     transform: { '\\.mjs$': ['babel-jest', { caller: { name: 'metro', platform } }] },
     transformIgnorePatterns: [`/node_modules/(?!${[...REACT_NATIVE_PACKAGES, ...ESM_PACKAGES].join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: [
-        '<rootDir>/tests/support/native/setup.tsx',
-        '<rootDir>/tests/support/native/reportCorruptStreams.ts',
-    ],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/native/setup.tsx'],
 });
 
 module.exports = {

@@ -1,5 +1,7 @@
 import { configure } from '@testing-library/react-native';
 
+import { SCREEN_TIMEOUT_MS } from '../timeouts';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
     ...jest.requireActual('react-native-reanimated/mock'),
@@ -52,7 +54,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     };
 });
 
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: SCREEN_TIMEOUT_MS });
 
 // Listeners update the screen whenever the emulators answer, which no act() scope can enclose.
 beforeAll(() => {
